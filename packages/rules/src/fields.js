@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { SIGN_IN_CODE_LENGTH } from './codes.js';
+import { LIMITS } from './limits.js';
+
+// Each input's rules, declared once for the forms and the server.
+
+/** One line of text as people type it, with stray spaces tidied away. */
+export function lineField(maxLength = LIMITS.textLength, { minLength = 1 } = {}) {
+  return z
+    .string()
+    .overwrite((text) => text.normalize().replace(/\s+/g, ' ').trim())
+    .min(minLength, 'must not be empty')
+    .max(maxLength, `must be at most ${maxLength} characters`)
+    .refine((text) => !/[\p{Cc}\p{Cs}]/u.test(text), 'must not contain control characters');
+}
+
+export const displayNameField = lineField();
+
+export const emailField = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'must be at most 254 characters')
+  .check(z.email('must be an e-mail address'));
+
+/** A code pasted from an e-mail may bring spaces or a dash along. */
+export const signInCodeField = z
+  .string()
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), `must be ${SIGN_IN_CODE_LENGTH} digits`);
+
+export const dateField = z.iso
+  .date({ error: 'must be a real date, written YYYY-MM-DD', abort: true })
+  .refine((date) => date >= '2000' && date < '2200', 'must be between the years 2000 and 2199');
+
+export const dayPriceField = z
+  .int('must be a whole number of cents')
+  .min(LIMITS.minDayPriceCents, 'must be at least €1')
+  .max(LIMITS.maxDayPriceCents, 'must be at most €10,000');

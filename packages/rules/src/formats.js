@@ -1,0 +1,60 @@
+import { DateTime } from 'luxon';
+import { SECOND } from './dates.js';
+import { CURRENCY } from './money.js';
+
+const DATE_PATTERNS = {
+  long: 'cccc d MMMM',
+  full: 'cccc d MMMM yyyy',
+  short: 'ccc d MMM',
+  dayMonth: 'd MMM',
+  dayLongMonth: 'd MMMM',
+  dayMonthYear: 'd MMM yyyy',
+  weekday: 'ccc',
+  weekdayInitial: 'ccccc',
+  day: 'd',
+  month: 'LLL',
+  monthYear: 'LLLL yyyy',
+};
+
+const moneyFormats = new Map();
+
+// Building a NumberFormat is slow, and a large plan prints thousands of prices.
+function moneyFormat(language, decimals) {
+  const key = `${language} ${decimals}`;
+  if (!moneyFormats.has(key)) {
+    const digits = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
+    const options = { style: 'currency', currency: CURRENCY, ...digits };
+    moneyFormats.set(key, new Intl.NumberFormat(language, options));
+  }
+  return moneyFormats.get(key);
+}
+
+/** `€25.00` or `25,00 €`. */
+export function formatMoney(cents, language) {
+  return moneyFormat(language, 2).format(cents / 100);
+}
+
+/** As on a price tag: `€25`, but `€25.50`. */
+export function formatPrice(cents, language) {
+  return moneyFormat(language, cents % 100 === 0 ? 0 : 2).format(cents / 100);
+}
+
+export function formatDate(date, language, style = 'long') {
+  return DateTime.fromISO(date, { zone: 'utc', locale: language }).toFormat(DATE_PATTERNS[style]);
+}
+
+/** `18:00`, by the clocks of `timeZone`. */
+export function formatTime(instant, timeZone) {
+  return DateTime.fromJSDate(new Date(instant), { zone: timeZone, locale: 'en' }).toFormat('HH:mm');
+}
+
+/** `9:41`. It rounds up, so `0:00` shows only when the time is really over. */
+export function formatCountdown(milliseconds) {
+  const seconds = Math.max(0, Math.ceil(milliseconds / SECOND));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** Italian writes days and months in lower case, except at the start of a line. */
+export function capitalise(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
