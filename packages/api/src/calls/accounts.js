@@ -1,0 +1,7 @@
+export const accountCalls = (http) => ({
+  requestCode: (email) => http.post('/auth/code', { email }),
+  verifyCode: (email, code) => http.post('/auth/verify', { email, code }),
+  signOut: () => http.delete('/me/session'),
+  me: () => http.get('/me'),
+  updateMe: (changes) => http.patch('/me', changes),
+});
