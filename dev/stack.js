@@ -1,0 +1,63 @@
+import { createHyperswitch } from '@battigia/backend/src/adapters/hyperswitch/index.js';
+import { createSmtpMail } from '@battigia/backend/src/adapters/smtp-mail.js';
+import { buildApp } from '@battigia/backend/src/app.js';
+import { readConfig } from '@battigia/backend/src/config.js';
+import { openDatabase } from '@battigia/backend/src/db/database.js';
+import { migrate } from '@battigia/backend/src/db/migrate.js';
+import { createSettableClock } from './clock.js';
+import { startDesk } from './desk/index.js';
+import { reservePort } from './ports.js';
+import { startStandIns } from './stand-ins.js';
+
+async function startParts(options, onStop) {
+  const { databaseUrl, host = '127.0.0.1', port = 0, deskPort = 0, sweep = true } = options;
+  const { clock = createSettableClock(), settings, logStream } = options;
+
+  const reservation = await reservePort(port, host);
+  onStop(reservation.release);
+  const apiUrl = `http://${host}:${reservation.port}`;
+
+  const { gateway, inbox, ...standIns } = await startStandIns({ clock, host });
+  onStop(standIns.stop);
+  gateway.sendWebhooksTo(`${apiUrl}/gateway/webhook`);
+
+  const config = readConfig({
+    ...standIns.settings,
+    DATABASE_URL: databaseUrl,
+    HOST: host,
+    PORT: String(reservation.port),
+    PUBLIC_URL: apiUrl,
+    LOG_LEVEL: logStream ? 'info' : 'silent',
+    ...settings,
+  });
+  await migrate(databaseUrl);
+  const db = openDatabase(config);
+  onStop(() => db.destroy());
+
+  const adapters = { mail: createSmtpMail(config), cardProcessor: createHyperswitch(config) };
+  const app = await buildApp({ config, db, clock, ...adapters, logStream });
+  onStop(() => app.close());
+  await app.ready();
+  await reservation.handTo(app.server);
+
+  const desk = await startDesk({ port: deskPort, config, db, clock, gateway, inbox });
+  onStop(desk.stop);
+  if (sweep) app.jobs.start();
+
+  return { apiUrl, deskUrl: desk.url, app, db, config, clock, gateway, inbox };
+}
+
+/** The real server on its real adapters, with the stand-ins and the dev desk, in this process. */
+export async function startStack(options) {
+  const stops = [];
+  async function stop() {
+    while (stops.length > 0) await stops.pop()();
+  }
+
+  try {
+    return { ...(await startParts(options, (step) => stops.push(step))), stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
