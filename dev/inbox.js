@@ -42,6 +42,7 @@ export async function startInbox({ clock }) {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 1,
     onMailFrom: callbackify(acceptSender),
     onData: callbackify(receive),
