@@ -7,3 +7,6 @@ export * from './labels.js';
 export * from './languages.js';
 export * from './limits.js';
 export * from './money.js';
+export * from './passes.js';
+export * from './plan.js';
+export * from './stays.js';

@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  coversExactly,
+  hasLiveCode,
+  leadingBooking,
+  refundState,
+  stillCancellable,
+} from '../src/index.js';
+
+const booking = (day, status) => ({
+  spotId: 'c4',
+  date: `2027-07-${day}`,
+  status,
+  cancellableUntil: `2027-07-${day - 1}T16:00:00Z`,
+});
+const bookings = [
+  booking(14, 'checked_in'),
+  booking(15, 'cancelled'),
+  booking(16, 'confirmed'),
+  booking(17, 'cancelled'),
+];
+
+test("a pass opens on today's code, else the next, else the last day that was kept", () => {
+  const opensOn = (today) => leadingBooking({ bookings, today }).date;
+
+  assert.equal(opensOn('2027-07-14'), '2027-07-14');
+  assert.equal(opensOn('2027-07-15'), '2027-07-16');
+  assert.equal(opensOn('2027-08-01'), '2027-07-16');
+});
+
+test('cancelled, unpaid and past bookings have no live code', () => {
+  const all = [...bookings, booking(18, 'held'), booking(19, 'expired')];
+  const live = all.filter((each) => hasLiveCode(each, '2027-07-15'));
+
+  assert.deepEqual(live, [bookings[2]]);
+});
+
+test('only confirmed bookings can be cancelled, and only before their deadline', () => {
+  assert.deepEqual(stillCancellable(bookings, '2027-07-01T00:00:00Z'), [bookings[2]]);
+  assert.deepEqual(stillCancellable(bookings, '2027-07-15T15:59:59Z'), [bookings[2]]);
+  assert.deepEqual(stillCancellable(bookings, '2027-07-15T16:00:00Z'), []);
+});
+
+test('an order matches a stay in any order, but not in part', () => {
+  assert.equal(coversExactly(bookings, bookings.toReversed()), true);
+  assert.equal(coversExactly(bookings, bookings.slice(1)), false);
+});
+
+test('a refund is deferred only while it is pending', () => {
+  assert.equal(refundState({ refundStatus: 'pending', refundDeferred: true }), 'deferred');
+  assert.equal(refundState({ refundStatus: 'done', refundDeferred: true }), 'done');
+});
