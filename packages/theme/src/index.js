@@ -1,1 +1,5 @@
+export * from './illustrations/index.js';
+export * from './logo.js';
+export * from './scenes/index.js';
 export * from './tokens.js';
+export * from './umbrellas.js';

@@ -9,6 +9,7 @@ export const colors = {
   sunOnDark: '#FFBE7D',
   sand: '#FBF0DA',
   sandShade: '#D2C8B5',
+  sandLine: '#96876B',
   sandInk: '#6B5F4A',
   boardwalk: '#E2C795',
   ok: '#1E7A46',
