@@ -1,0 +1,35 @@
+import { LIMITS } from '@battigia/rules';
+import cors from '@fastify/cors';
+import Fastify from 'fastify';
+import { JOBS } from './jobs.js';
+import { errors } from './plugins/errors.js';
+import { guards } from './plugins/guards.js';
+import { jobs } from './plugins/jobs.js';
+import { loggerOptions, requestLog } from './plugins/logging.js';
+import { openApi } from './plugins/open-api.js';
+import { schemas } from './plugins/schemas.js';
+import { SERVER_TIME_HEADER, serverTime } from './plugins/server-time.js';
+import { webApp } from './plugins/web-app.js';
+import { ROUTES } from './routes.js';
+
+/** The whole server, from the parts that an entry point hands in. */
+export async function buildApp({ logStream, ...parts }) {
+  const { config } = parts;
+  const app = Fastify({ ...loggerOptions(config, logStream), bodyLimit: LIMITS.jsonBodyBytes });
+  const services = { ...parts, log: app.log };
+  app.decorate('services', services);
+
+  await app.register(cors, {
+    origin: config.corsOrigins,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER],
+    maxAge: 7200,
+  });
+  for (const plugin of [requestLog, serverTime, errors, schemas, guards, openApi, webApp]) {
+    await app.register(plugin);
+  }
+  await app.register(jobs, { jobs: JOBS });
+  for (const routes of ROUTES) await app.register(routes, { services });
+
+  return app;
+}

@@ -1,0 +1,77 @@
+import { resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { emailField } from '@battigia/rules';
+import { z } from 'zod';
+
+const BUILT_WEB_APP = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+
+const address = (protocol, example) =>
+  z.string().check(z.url({ protocol, error: `must be an address such as ${example}` }));
+
+const webAddress = address(/^https?$/, 'https://example.com').transform((url) =>
+  url.replace(/\/+$/, ''),
+);
+
+const commaList = (item) =>
+  z
+    .string()
+    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(item))
+    .default([]);
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PUBLIC_URL: webAddress,
+  APP_URL: webAddress.optional(),
+  WEB_APP_DIR: z.string().default(BUILT_WEB_APP),
+  CORS_ORIGINS: commaList(webAddress),
+  APP_SECRET: z.string().min(32, 'must be at least 32 characters'),
+  OPERATOR_EMAILS: commaList(emailField),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
+  MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
+  GATEWAY_URL: webAddress,
+  GATEWAY_API_KEY: z.string(),
+  GATEWAY_MERCHANT_ID: z.string(),
+  GATEWAY_WEBHOOK_KEY: z.string(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export class SettingsError extends Error {}
+
+function parseSettings(env) {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ''));
+  const { data, error } = settingsSchema.safeParse(given, {
+    error: (issue) => (issue.input === undefined ? 'is not set' : undefined),
+  });
+  if (!error) return data;
+
+  const lines = error.issues.map((issue) => `  ${issue.path[0]}: ${issue.message}`);
+  throw new SettingsError(`These settings need attention (see .env.example):\n${lines.join('\n')}`);
+}
+
+export function readConfig(env) {
+  const settings = parseSettings(env);
+  const appUrl = settings.APP_URL ?? `${settings.PUBLIC_URL}/app`;
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    databasePoolSize: settings.DATABASE_POOL_SIZE,
+    host: settings.HOST,
+    port: settings.PORT,
+    publicUrl: settings.PUBLIC_URL,
+    appUrl,
+    webAppDir: resolve(settings.WEB_APP_DIR),
+    corsOrigins: [new URL(appUrl).origin, ...settings.CORS_ORIGINS],
+    appSecret: settings.APP_SECRET,
+    operatorEmails: settings.OPERATOR_EMAILS,
+    smtpUrl: settings.SMTP_URL,
+    mailFrom: settings.MAIL_FROM,
+    gatewayUrl: settings.GATEWAY_URL,
+    gatewayApiKey: settings.GATEWAY_API_KEY,
+    gatewayMerchantId: settings.GATEWAY_MERCHANT_ID,
+    gatewayWebhookKey: settings.GATEWAY_WEBHOOK_KEY,
+    logLevel: settings.LOG_LEVEL,
+  };
+}

@@ -1,0 +1,55 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+const LOCK_TIMEOUT_MS = 3000;
+const CONNECTION_TIMEOUT_MS = 5000;
+const MAX_PREPARED_STATEMENTS = 500;
+
+// Left alone, pg turns a date into local midnight, and counts and sums into strings.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.DATE, (date) => date);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+const statementNames = new Map();
+
+function statementName(text) {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+    statementNames.set(text, `battigia_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+/** Names each statement, so that a connection parses and plans it once and not at every call. */
+class PreparingClient extends pg.Client {
+  query(text, values, callback) {
+    if (!values?.length) return super.query(text, values, callback);
+    return super.query({ text, name: statementName(text) }, values, callback);
+  }
+}
+
+export function openDatabase({ databaseUrl, databasePoolSize, lockTimeoutMs = LOCK_TIMEOUT_MS }) {
+  const pool = new pg.Pool({
+    Client: PreparingClient,
+    connectionString: databaseUrl,
+    max: databasePoolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    lock_timeout: lockTimeoutMs,
+    application_name: 'battigia',
+    options: '-c DateStyle=ISO -c jit=off',
+    types,
+  });
+
+  // A broken connection fails its own query and is replaced. Unheard, its event ends the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  return new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+/** Runs `work` with the same services, except that `db` is one transaction. */
+export function inTransaction(services, work) {
+  return services.db.transaction().execute((db) => work({ ...services, db }));
+}

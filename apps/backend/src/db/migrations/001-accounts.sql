@@ -1,0 +1,40 @@
+create table profiles (
+  id uuid primary key default gen_random_uuid(),
+  email text not null unique check (email = lower(email)),
+  display_name text not null,
+  -- True while the display name is still the one guessed from the address.
+  needs_name boolean not null default false,
+  language text not null default 'en',
+  push_token text,
+  created_at timestamptz not null
+);
+
+-- Kept for a day after they expire, because the limits on asking count them.
+create table sign_in_codes (
+  id bigint generated always as identity primary key,
+  address_hash bytea not null,
+  ip_hash bytea not null,
+  code_hash bytea not null,
+  guesses smallint not null default 0,
+  used boolean not null default false,
+  created_at timestamptz not null
+);
+create index on sign_in_codes (address_hash, id);
+create index on sign_in_codes (ip_hash, created_at);
+
+create table sessions (
+  token_hash bytea primary key,
+  user_id uuid not null references profiles on delete cascade,
+  last_used_at timestamptz not null,
+  created_at timestamptz not null
+);
+create index on sessions (user_id);
+
+create table idempotency_keys (
+  user_id uuid not null references profiles on delete cascade,
+  key text not null,
+  request_hash bytea not null,
+  outcome json,
+  created_at timestamptz not null,
+  primary key (user_id, key)
+);

@@ -1,0 +1,11 @@
+-- An e-mail that is owed. It is written when it is sent, so the row holds only ids.
+create table outgoing_mail (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references profiles on delete cascade,
+  kind text not null,
+  details jsonb not null,
+  next_try_at timestamptz not null,
+  created_at timestamptz not null
+);
+create index on outgoing_mail (next_try_at);
+create index on outgoing_mail (user_id);

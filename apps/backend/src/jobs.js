@@ -1,0 +1,23 @@
+import { expireOverdueHolds } from './modules/bookings/end-holds.js';
+import { bookingMails } from './modules/bookings/mail/index.js';
+import { sendOwedMail } from './modules/notifications/outgoing-mail.js';
+import { sendRefund } from './modules/payments/send-refund.js';
+import { settlePayment } from './modules/payments/settle-payment.js';
+
+const MAIL_WRITERS = { ...bookingMails };
+
+/**
+ * Work that must finish. A job with a `table` runs for each of its rows whose `next_try_at` has
+ * come, and any other at every sweep. Each is safe to run twice.
+ */
+export const JOBS = [
+  { name: 'expire holds', run: expireOverdueHolds },
+  { name: 'settle payment', table: 'payments', concurrency: 16, run: settlePayment },
+  { name: 'send refund', table: 'refunds', concurrency: 8, run: sendRefund },
+  {
+    name: 'send mail',
+    table: 'outgoingMail',
+    concurrency: 4,
+    run: (services, id) => sendOwedMail(services, id, MAIL_WRITERS),
+  },
+];

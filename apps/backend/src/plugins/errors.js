@@ -1,0 +1,47 @@
+import fp from 'fastify-plugin';
+import { Refusal, notFound } from '../refusal.js';
+
+const MEGABYTE = 1024 * 1024;
+const MAX_PROBLEMS_LISTED = 20;
+
+// PostgreSQL's lock time-out, deadlock and too many connections.
+const BUSY_CODES = ['55P03', '40P01', '53300'];
+
+function malformed(error) {
+  const problems = error.validation.slice(0, MAX_PROBLEMS_LISTED).map((issue) => ({
+    field: issue.instancePath.slice(1).replaceAll('/', '.') || error.validationContext,
+    message: issue.message,
+  }));
+  const [first] = problems;
+  return new Refusal(400, 'bad_request', `${first.field}: ${first.message}`, { problems });
+}
+
+function toRefusal(error, request) {
+  if (error instanceof Refusal) return error;
+  if (error.validation) return malformed(error);
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    const megabytes = request.routeOptions.bodyLimit / MEGABYTE;
+    return new Refusal(413, 'too_large', `The body must be at most ${megabytes} MB`);
+  }
+  if (error.statusCode < 500) return new Refusal(error.statusCode, 'bad_request', error.message);
+
+  request.log.error({ err: error }, 'request failed');
+  if (BUSY_CODES.includes(error.code)) {
+    return new Refusal(503, 'busy', 'The server is busy. Try again in a moment.');
+  }
+  return new Refusal(500, 'server_error', 'Something went wrong on our side');
+}
+
+export const errors = fp(async (app) => {
+  app.setErrorHandler((error, request, reply) => {
+    const { status, code, message, details } = toRefusal(error, request);
+    reply
+      .status(status)
+      .type('application/json')
+      .send({ code, message, ...details });
+  });
+
+  app.setNotFoundHandler(() => {
+    throw notFound('route');
+  });
+});
