@@ -1,0 +1,3 @@
+export { i18n, useDeviceLanguage } from './i18n';
+export { useErrorText } from './useErrorText';
+export { useFormats } from './useFormats';

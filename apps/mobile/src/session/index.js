@@ -1,0 +1,3 @@
+export { SessionProvider, useApi, useSession } from './SessionProvider';
+export { useProfile, useUpdateProfile } from './useProfile';
+export { useServerNow } from './useServerNow';

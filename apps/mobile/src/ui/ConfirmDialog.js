@@ -1,0 +1,59 @@
+import { colors, radii, sizes, space } from '@battigia/theme';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from './Button';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+/** Asks before what cannot be undone. While `loading`, it cannot be closed. */
+export function ConfirmDialog({
+  visible,
+  title,
+  body,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  loading,
+  onConfirm,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation();
+  const close = () => loading || onClose();
+  return (
+    <Overlay visible={visible} label={title} onClose={close} style={styles.stage}>
+      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+        <Text role="heading" variant="large">
+          {title}
+        </Text>
+        {body && <Text color="mute">{body}</Text>}
+        {children}
+        <Button
+          loading={loading}
+          onPress={() => onConfirm()}
+          style={[styles.confirm, destructive && styles.destructive]}
+        >
+          {confirmLabel}
+        </Button>
+        <Button kind="text" disabled={loading} onPress={close}>
+          {cancelLabel ?? t('common.cancel')}
+        </Button>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { justifyContent: 'center', paddingHorizontal: space.xl },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: sizes.column - 2 * space.xxl,
+    marginBottom: space.xxl,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.white,
+  },
+  content: { gap: space.sm, padding: space.xl, paddingBottom: space.md },
+  confirm: { marginTop: space.md },
+  destructive: { backgroundColor: colors.danger },
+});

@@ -1,0 +1,44 @@
+import { illustrationSvg, space } from '@battigia/theme';
+import { StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { Button } from './Button';
+import { Text } from './Text';
+
+/** `action` is the way on: `{ label, onPress, icon?, loading? }`. */
+export function EmptyState({ illustration, title, body, action, children }) {
+  const { label, ...button } = action ?? {};
+  return (
+    <View style={styles.state}>
+      <View aria-hidden>
+        <SvgXml xml={illustrationSvg(illustration)} width={200} height={150} />
+      </View>
+      <Text role="heading" aria-level={2} variant="heading" align="center">
+        {title}
+      </Text>
+      {body && (
+        <Text color="mute" align="center" style={styles.body}>
+          {body}
+        </Text>
+      )}
+      {action && (
+        <Button {...button} style={styles.action}>
+          {label}
+        </Button>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xl,
+  },
+  body: { width: '100%', maxWidth: 300 },
+  action: { maxWidth: '100%', marginTop: space.md, paddingHorizontal: space.xl },
+});

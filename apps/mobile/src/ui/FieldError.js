@@ -1,0 +1,9 @@
+import { Text } from './Text';
+
+export function FieldError({ children }) {
+  return (
+    <Text role="alert" aria-live="polite" variant="label" color="danger">
+      {children}
+    </Text>
+  );
+}

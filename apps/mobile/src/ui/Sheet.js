@@ -1,0 +1,62 @@
+import { colors, radii, sizes, space } from '@battigia/theme';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+/** `aside` sits beside the title, and `footer` stays in view while the content scrolls. */
+export function Sheet({ visible, onClose, title, aside, footer, children }) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Overlay visible={visible} label={title} onClose={onClose} style={styles.stage}>
+      <View style={[styles.sheet, { paddingBottom: bottom }]}>
+        <View style={styles.header}>
+          <View style={styles.heading}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            {aside}
+          </View>
+          <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.content}>{footer}</View>}
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.white,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  title: { flexShrink: 1 },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

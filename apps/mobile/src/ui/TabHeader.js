@@ -1,0 +1,35 @@
+import { space } from '@battigia/theme';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export function TabHeader({ title }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="title" style={styles.title}>
+        {title}
+      </Text>
+      <IconButton
+        kind="soft"
+        icon="account-outline"
+        label={t('profile.title')}
+        onPress={() => navigation.navigate('Profile')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.lg,
+    paddingBottom: space.md,
+  },
+  title: { flex: 1 },
+});

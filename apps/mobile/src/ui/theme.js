@@ -1,0 +1,64 @@
+import { colors, typeScale } from '@battigia/theme';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { MD3LightTheme, configureFonts } from 'react-native-paper';
+
+export const fontFiles = {
+  Inter400: Inter_400Regular,
+  Inter600: Inter_600SemiBold,
+  Inter700: Inter_700Bold,
+  Inter800: Inter_800ExtraBold,
+  ...MaterialCommunityIcons.font,
+};
+
+// Inter is drawn for small sizes and wants to be set tighter as it grows.
+const tracking = (size) => (size >= typeScale.large.size ? -0.02 * size : 0);
+
+export const textStyles = Object.fromEntries(
+  Object.entries(typeScale).map(([variant, { size, lineHeight, weight }]) => [
+    variant,
+    { fontFamily: `Inter${weight}`, fontSize: size, lineHeight, letterSpacing: tracking(size) },
+  ]),
+);
+
+/** The pale ground and the readable ink of each tone, as keys of `colors`. */
+export const tones = {
+  ok: { ground: 'okSoft', ink: 'ok' },
+  sun: { ground: 'sunSoft', ink: 'sunInk' },
+  sea: { ground: 'seaSoft', ink: 'sea' },
+  danger: { ground: 'dangerSoft', ink: 'danger' },
+  mute: { ground: 'muteSoft', ink: 'mute' },
+};
+
+export const paperTheme = {
+  ...MD3LightTheme,
+  fonts: configureFonts({ config: { fontFamily: textStyles.body.fontFamily, fontWeight: '400' } }),
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.sea,
+    primaryContainer: colors.seaSoft,
+    onPrimaryContainer: colors.deep,
+    secondary: colors.sun,
+    onSecondary: colors.deep,
+    secondaryContainer: colors.seaSoft,
+    onSecondaryContainer: colors.sea,
+    error: colors.danger,
+    errorContainer: colors.dangerSoft,
+    background: colors.bg,
+    onBackground: colors.ink,
+    surface: colors.white,
+    onSurface: colors.ink,
+    surfaceVariant: colors.muteSoft,
+    onSurfaceVariant: colors.mute,
+    inverseSurface: colors.ink,
+    inverseOnSurface: colors.white,
+    inversePrimary: colors.sunOnDark,
+    outline: colors.outline,
+    outlineVariant: colors.line,
+    backdrop: colors.scrim,
+    elevation: { ...MD3LightTheme.colors.elevation, level2: colors.white, level3: colors.white },
+  },
+};
