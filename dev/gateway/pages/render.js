@@ -1,0 +1,55 @@
+import { readFileSync } from 'node:fs';
+import { formatMoney, pickLanguage } from '@battigia/rules';
+import { colors, fontStack, radii, shadows, sizes, space, typeScale } from '@battigia/theme';
+import Mustache from 'mustache';
+import { TEXTS } from './texts.js';
+
+const read = (name) => readFileSync(new URL(`${name}.html`, import.meta.url), 'utf8');
+
+const LAYOUT = read('layout');
+const PAGES = { card: read('card'), challenge: read('challenge'), status: read('status') };
+
+const variables = (prefix, tokens, toCss = String) =>
+  Object.entries(tokens).map(([name, value]) => `--${prefix}-${name}: ${toCss(value)}`);
+const pixels = (value) => `${value}px`;
+const font = ({ weight, size, lineHeight }) => `${weight} ${size}px/${lineHeight}px ${fontStack}`;
+
+const THEME = [
+  ...variables('color', colors),
+  ...variables('shadow', shadows),
+  ...variables('space', space, pixels),
+  ...variables('radius', radii, pixels),
+  ...variables('size', sizes, pixels),
+  ...variables('font', typeScale, font),
+].join('; ');
+
+// A page that shows no form to an unpaid payment does so because its link has expired.
+const OUTCOMES = {
+  requires_payment_method: 'expired',
+  requires_confirmation: 'expired',
+  expired: 'expired',
+  requires_capture: 'accepted',
+  succeeded: 'accepted',
+  failed: 'failed',
+  cancelled: 'cancelled',
+  cancelled_post_capture: 'cancelled',
+};
+
+const languageOf = ({ locale }) => pickLanguage([locale]);
+
+function render(name, view) {
+  return Mustache.render(LAYOUT, { ...view, name, theme: THEME }, { page: PAGES[name] });
+}
+
+export function renderPage(name, payment) {
+  const { sellerName, description, amountCents } = payment;
+  const language = languageOf(payment);
+  const amount = formatMoney(amountCents, language);
+  return render(name, { language, text: TEXTS[language][name], sellerName, description, amount });
+}
+
+export function renderStatus(payment) {
+  const language = languageOf(payment);
+  const outcome = OUTCOMES[payment.status] ?? 'waiting';
+  return render('status', { language, text: TEXTS[language].status[outcome], outcome });
+}
