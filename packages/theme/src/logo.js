@@ -1,11 +1,13 @@
-import { finial, stripedCanopy } from './parts/canopy.js';
-import { circle, drawing, path, place, wash } from './svg.js';
+import { finial, stripedCanopy, valance } from './parts/canopy.js';
+import { drawing, mix, path, place, wash } from './svg.js';
 import { colors } from './tokens.js';
 
+const RADIUS = 30;
+
 function mark() {
-  // The hem keeps the mark round on a white ground.
-  const hem = circle(0, 0, 32, colors.sun);
-  return [hem, stripedCanopy(30, colors.sun), circle(0, 0, 6.5, colors.white), finial(4)];
+  // The tinted flaps keep the mark round on a white ground.
+  const flaps = [mix(colors.sunSoft, colors.sun, 0.2), mix(colors.sun, colors.danger, 0.2)];
+  return [valance(RADIUS, flaps), stripedCanopy(RADIUS, colors.white, colors.sun), finial(3.4)];
 }
 
 export function logoSvg() {
@@ -16,11 +18,10 @@ export function logoSvg() {
 export function appIconSvg() {
   const below = (y) => `M0 ${y}q22-9 50-2t50-6V100H0Z`;
   return drawing(100, 100, [
-    wash(0, 0, 100, 70, [colors.deep, colors.sea]),
-    path(below(60), colors.shallows),
-    path(below(68), colors.white),
-    path(below(71.5), colors.sand),
-    circle(52, 54, 32, colors.deep, { opacity: 0.22 }),
-    place({ x: 50, y: 50 }, mark()),
+    wash(100, 82, [colors.deep, colors.sea]),
+    path(below(76), colors.shallows),
+    path(below(89), colors.white),
+    path(below(92), mix(colors.sand, colors.sunOnDark, 0.25)),
+    place({ x: 50, y: 47, scale: 1.04 }, mark()),
   ]);
 }

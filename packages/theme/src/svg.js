@@ -1,4 +1,5 @@
 // Only what react-native-svg, browsers and librsvg all draw: no filters, CSS or text.
+// No ids either: a browser finds the first of a name, and paints nothing if its screen is hidden.
 
 function element(name, attributes, children = []) {
   const pairs = Object.entries(attributes).map(([key, value]) => ` ${key}="${value}"`);
@@ -46,19 +47,20 @@ export function place({ x = 0, y = 0, scale = 1, turn = 0, mirror = false }, sha
   return element('g', { transform: `translate(${x} ${y}) rotate(${turn}) scale(${size})` }, shapes);
 }
 
-/**
- * A rectangle that fades through `colours` from top to bottom. The gradient is named after them,
- * so two drawings on one page share an id only when they mean the same gradient.
- */
-export function wash(x, y, width, height, colours) {
-  const id = `wash${colours.join('').replace(/#/g, '-')}`;
-  const stops = colours.map((colour, index) =>
-    element('stop', { offset: index / (colours.length - 1), 'stop-color': colour }),
-  );
-  return [
-    element('defs', {}, element('linearGradient', { id, x1: 0, y1: 0, x2: 0, y2: 1 }, stops)),
-    rect(x, y, width, height, `url(#${id})`),
-  ];
+/** A rectangle that fades through `colours` from top to bottom, in bands too fine to see. */
+export function wash(width, height, colours) {
+  const bands = 56;
+  return times(bands, (band) => {
+    const top = (band / bands) * height;
+    return rect(0, top, width, height - top, blend(colours, band / bands));
+  });
+}
+
+/** The colour that lies `share` (under 1) of the way along a list of hex colours. */
+export function blend(colours, share) {
+  const position = share * (colours.length - 1);
+  const index = Math.floor(position);
+  return mix(colours[index], colours[index + 1], position - index);
 }
 
 /** The colour that lies `share` of the way from one hex colour to another. */

@@ -1,7 +1,6 @@
-import { sailingBoat } from '../parts/boats.js';
 import { cabin, lifebuoy, starfish } from '../parts/furniture.js';
 import { furledParasol } from '../parts/parasols.js';
-import { cloud, gull } from '../parts/weather.js';
+import { gull } from '../parts/weather.js';
 import { circle, drawing, line, outlined, path, place } from '../svg.js';
 import { colors } from '../tokens.js';
 import { backdrop, groundShadow, smallSun } from './backdrop.js';
@@ -29,23 +28,16 @@ const ILLUSTRATIONS = {
   bookings: () => onTheBeach(place({ x: 100, y: 78, turn: -9 }, ticket())),
   favourites: () =>
     onTheBeach(
-      place({ x: 98, y: 78, turn: -8, scale: 1.1 }, [
+      place({ x: 98, y: 78, turn: -8 }, [
         heart(colors.sun),
-        line('M-28-8q-1-13 11-13', colors.sunSoft, 4),
+        line('M-29-10q-1-13 11-13', colors.sunSoft, 4),
       ]),
       place({ x: 144, y: 104, turn: 14, scale: 0.34 }, heart(colors.sea)),
     ),
   subscriptions: () => onTheBeach(place({ x: 100, y: 76, turn: -5 }, calendar())),
   inbox: () => onTheBeach(place({ x: 100, y: 78, turn: -5 }, envelope())),
   camera: () => onTheBeach(place({ x: 100, y: 80, turn: -6 }, camera())),
-  offline: () => [
-    backdrop(),
-    smallSun(146, 30),
-    place({ x: 100, y: 74, scale: 1.5 }, cloud(colors.sea)),
-    place({ x: 102, y: 50 }, lostSignal()),
-    place({ x: 56, y: 96, scale: 0.4 }, sailingBoat(colors.sun)),
-    place({ x: 118, y: 126, turn: 15 }, starfish(colors.sun)),
-  ],
+  offline: () => onTheBeach(place({ x: 100, y: 78, scale: 0.95 }, lostSignal())),
   failed: () =>
     onTheBeach(
       place({ x: 100, y: 76, turn: 18, scale: 2.1 }, [

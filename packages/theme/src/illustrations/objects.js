@@ -33,7 +33,7 @@ export function ticket() {
 }
 
 export function heart(colour) {
-  return path('M0 36C-58 0-36-50 0-22C36-50 58 0 0 36Z', colour);
+  return path('M0 38C-64-2-38-54 0-25C38-54 64-2 0 38Z', colour, edge);
 }
 
 export function calendar() {
@@ -73,9 +73,11 @@ export function camera() {
 }
 
 export function lostSignal() {
+  const slash = 'M-16-15L16 19';
   return [
-    line('M-17-5a24 24 0 0 1 34 0M-9.5 3a13.5 13.5 0 0 1 19 0M0 11h.1', colors.white, 4.5),
-    line('M-14-15L15 14', colors.sea, 10),
-    line('M-14-15L15 14', colors.sunOnDark, 4.5),
+    path('M-34 30a21 21 0 0 1-3-42a31 31 0 0 1 60-7a25 25 0 1 1 9 49Z', colors.white, edge),
+    line('M-21-3a30 30 0 0 1 42 0M-12 7a17 17 0 0 1 24 0M0 17h.1', colors.sea, 5.5),
+    line(slash, colors.white, 10),
+    line(slash, colors.sun, 5),
   ];
 }

@@ -20,13 +20,14 @@ export function deckchair(cloth) {
 }
 
 export function cabin(paint) {
+  const trim = mix(paint, paints.shadow, 0.35);
   return [
     path('M-25 0v-62l25-19l25 19V0Z', paints.canvas),
     times(4, (plank) => rect(-25 + plank * 14.3, -60, 7.1, 60, paint)),
-    rect(-11, -46, 22, 46, mix(paint, colors.deep, 0.45), { rx: 2 }),
+    rect(-11, -46, 22, 46, trim, { rx: 2 }),
     circle(6, -22, 1.6, paints.canvas),
     circle(0, -68, 3.5, paint),
-    line('M-30-59L0-82L30-59', mix(paint, colors.deep, 0.45), 5),
+    line('M-30-59L0-82L30-59', trim, 5),
   ];
 }
 

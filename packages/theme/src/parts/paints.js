@@ -11,6 +11,7 @@ export const paints = {
   rock: '#A9957F',
   scrub: '#5E9C62',
   pine: '#276A4E',
+  shadow: '#3A1236',
   shutter: '#35525E',
 };
 

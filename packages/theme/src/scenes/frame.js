@@ -4,3 +4,8 @@ export const WIDTH = 720;
 export const HEIGHT = 400;
 export const HORIZON = 172;
 export const WATERLINE = 258;
+
+/** The outline of all that lies below a wavy line, which begins left of the frame at `start`. */
+export function belowWave({ start, y, height }) {
+  return `M${start} ${y}q90 ${-height} 180 0${'t180 0'.repeat(5)}V${HEIGHT}H${start}Z`;
+}

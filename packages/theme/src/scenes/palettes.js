@@ -68,6 +68,7 @@ export const WATERS = [
 
 export const CLOTHS = [
   colors.sea,
+  colors.sea,
   colors.deep,
   '#F5791A',
   '#E04A3A',

@@ -1,9 +1,11 @@
 import { fishingBoat, regatta, sailingBoat } from '../parts/boats.js';
 import { paints } from '../parts/paints.js';
-import { line, place, times, wash } from '../svg.js';
+import { blend, line, path, place, times } from '../svg.js';
 import { colors } from '../tokens.js';
-import { HORIZON, WATERLINE, WIDTH } from './frame.js';
+import { HORIZON, WATERLINE, belowWave } from './frame.js';
 import { WATERS } from './palettes.js';
+
+const SWELLS = 10;
 
 function ripples({ chance }) {
   const strokes = times(18, (n) => {
@@ -22,9 +24,18 @@ function glitter({ light, sunX, chance }) {
   return line(strokes.join(''), light.sun, 2.6, { opacity: (light.sunY / HORIZON) ** 3 });
 }
 
+/** Bands of water, each wider, wavier and paler than the one behind it. */
+function swell({ chance, lit }) {
+  const water = chance.pick(WATERS).map(lit);
+  return times(SWELLS, (n) => {
+    const y = HORIZON + (WATERLINE - HORIZON - 10) * (n / SWELLS) ** 1.25;
+    const wave = { start: chance.between(-240, 0), y, height: n * 0.9 };
+    return path(belowWave(wave), blend(water, n / SWELLS));
+  });
+}
+
 export function sea(scene) {
-  const water = scene.chance.pick(WATERS).map(scene.lit);
-  return [wash(0, HORIZON, WIDTH, WATERLINE + 12 - HORIZON, water), ripples(scene), glitter(scene)];
+  return [swell(scene), ripples(scene), glitter(scene)];
 }
 
 export function boat({ chance, sunX }) {

@@ -3,7 +3,7 @@ import { paints } from '../parts/paints.js';
 import { ringedParasol, strawParasol, stripedParasol, trimmedParasol } from '../parts/parasols.js';
 import { ellipse, line, mix, path, place, times } from '../svg.js';
 import { colors } from '../tokens.js';
-import { HEIGHT, WATERLINE, WIDTH } from './frame.js';
+import { HEIGHT, WATERLINE, WIDTH, belowWave } from './frame.js';
 import { CLOTHS } from './palettes.js';
 
 const PARASOLS = [
@@ -22,7 +22,7 @@ const frontRow = (spot, xs) => xs.map((x) => place({ x, y: 334 }, spot));
 
 function sand({ light, chance }) {
   const start = chance.between(-280, 0);
-  const below = (y) => `M${start} ${y}q90-13 180 0${'t180 0'.repeat(5)}V${HEIGHT}H${start}Z`;
+  const below = (y) => belowWave({ start, y, height: 13 });
   const grains = times(26, () => `M${chance.between(0, WIDTH)} ${chance.between(296, HEIGHT)}h2`);
   return [
     path(below(WATERLINE - 12), colors.white, { opacity: 0.28 }),

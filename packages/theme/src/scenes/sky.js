@@ -17,12 +17,12 @@ function streaks(colour, more) {
 
 function clouds({ light, chance }) {
   const shape = chance.pick([cloud, cloud, streaks]);
-  return [90, 370, 640].map((x) =>
+  return [345, 645].map((x) =>
     place(
       {
-        x: x + chance.between(-30, 30),
-        y: chance.between(78, 122),
-        scale: chance.between(0.6, 1.05),
+        x: x + chance.between(-20, 20),
+        y: chance.between(94, 116),
+        scale: chance.between(0.55, 0.9),
         mirror: chance.pick([true, false]),
       },
       shape(light.cloud, { opacity: 0.8 }),
@@ -31,15 +31,15 @@ function clouds({ light, chance }) {
 }
 
 function gulls({ light, chance }) {
-  const x = chance.pick([360, 560, 600]);
+  const x = chance.pick([566, 600, 630]);
   return times(chance.pick([0, 2, 3]), (n) =>
     place(
-      { x: x + n * 23, y: chance.between(104, 142), scale: 1 - n * 0.16 },
+      { x: x + n * 23, y: chance.between(124, 130) + (n % 2) * 14, scale: 1 - n * 0.16 },
       gull(mix(light.tint, colors.deep, 0.5)),
     ),
   );
 }
 
 export function sky(scene) {
-  return [wash(0, 0, WIDTH, HORIZON + 1, scene.light.sky), sun(scene), clouds(scene), gulls(scene)];
+  return [wash(WIDTH, HORIZON + 1, scene.light.sky), sun(scene), clouds(scene), gulls(scene)];
 }
