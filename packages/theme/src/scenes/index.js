@@ -1,6 +1,6 @@
 import { drawing, mix, place } from '../svg.js';
 import { chanceFrom } from './chance.js';
-import { COASTS } from './coasts.js';
+import { COASTS } from './coasts/index.js';
 import { HEIGHT, HORIZON, WIDTH } from './frame.js';
 import { LIGHTS } from './palettes.js';
 import { boat, sea } from './sea.js';
