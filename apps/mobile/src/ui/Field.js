@@ -1,23 +1,19 @@
-import { colors, radii, sizes, space } from '@battigia/theme';
+import { colors, sizes, space } from '@battigia/theme';
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { FieldError } from './FieldError';
+import { StyleSheet, TextInput } from 'react-native';
+import { FieldBox, FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
-import { Text } from './Text';
 import { textStyles } from './theme';
 
-/** A text input with its label above and its error or hint below. */
+/** A line of text, with an optional `icon` before it and a `trailing` control after it. */
 export function Field({ label, icon, trailing, hint, error, style, onBlur, ...input }) {
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.field, style]}>
-      {label && (
-        <Text variant="label" color="mute">
-          {label}
-        </Text>
-      )}
-      <View style={[styles.box, focused && styles.focused, error && styles.wrong]}>
-        {icon && <Icon name={icon} color={focused ? 'sea' : 'mute'} style={styles.icon} />}
+    <FieldFrame label={label} hint={hint} error={error} style={style}>
+      <FieldBox focused={focused} error={error}>
+        {icon && (
+          <Icon name={icon} color={focused && !error ? 'sea' : 'mute'} style={styles.icon} />
+        )}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -32,31 +28,12 @@ export function Field({ label, icon, trailing, hint, error, style, onBlur, ...in
           }}
         />
         {trailing}
-      </View>
-      {error && <FieldError>{error}</FieldError>}
-      {hint && !error && (
-        <Text variant="note" color="mute">
-          {hint}
-        </Text>
-      )}
-    </View>
+      </FieldBox>
+    </FieldFrame>
   );
 }
 
-const ring = (color) => ({ borderColor: color, boxShadow: `inset 0 0 0 1px ${color}` });
-
 const styles = StyleSheet.create({
-  field: { gap: space.xs },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radii.field,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.white,
-  },
-  focused: ring(colors.sea),
-  wrong: ring(colors.danger),
   icon: { marginLeft: space.md },
   input: {
     flex: 1,
@@ -67,6 +44,7 @@ const styles = StyleSheet.create({
     // Below 16, Safari zooms the page when the field is focused.
     fontSize: 16,
     color: colors.ink,
+    // The box draws the focus ring in place of the browser's.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
