@@ -64,7 +64,7 @@ input[aria-invalid='true'] {
 
 /* An error's line is kept free, so that the button never moves under a finger. */
 .error {
-  min-height: 18px;
+  min-height: 20px;
   color: var(--color-danger);
   font: var(--font-note);
 }
