@@ -1,0 +1,49 @@
+import { Icon, IconButton, Text } from '@battigia/mobile/src/ui';
+import { colors, radii, shadows, sizes, space } from '@battigia/theme';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useArrivingMail } from './useArrivingMail';
+
+export function MailBanner({ deskUrl }) {
+  const { top } = useSafeAreaInsets();
+  const { mail, dismiss } = useArrivingMail(deskUrl);
+  if (!mail) return null;
+
+  return (
+    <View style={[styles.place, { top }]}>
+      <View role="status" style={styles.banner}>
+        <Icon name="email-outline" color="sunOnDark" />
+        <View style={styles.words}>
+          <Text variant="note" color="sunOnDark" numberOfLines={1}>
+            Dev inbox · {mail.to}
+          </Text>
+          <Text selectable variant="strong" color="white">
+            {mail.subject}
+          </Text>
+        </View>
+        <IconButton kind="onDark" icon="close" label="Dismiss mail" onPress={dismiss} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    padding: space.sm,
+  },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    paddingLeft: space.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.ink,
+    boxShadow: shadows.raised,
+  },
+  words: { flex: 1 },
+});
