@@ -11,7 +11,7 @@ import { startStandIns } from './stand-ins.js';
 
 async function startParts(options, onStop) {
   const { databaseUrl, host = '127.0.0.1', port = 0, deskPort = 0, sweep = true } = options;
-  const { clock = createSettableClock(), settings, logStream } = options;
+  const { clock = createSettableClock(), settings, logStream, prepare } = options;
 
   const reservation = await reservePort(port, host);
   onStop(reservation.release);
@@ -38,16 +38,20 @@ async function startParts(options, onStop) {
   const app = await buildApp({ config, db, clock, ...adapters, logStream });
   onStop(() => app.close());
   await app.ready();
-  await reservation.handTo(app.server);
+  await prepare?.({ ...app.services, gateway });
 
   const desk = await startDesk({ port: deskPort, config, db, clock, gateway, inbox });
   onStop(desk.stop);
+  await reservation.handTo(app.server);
   if (sweep) app.jobs.start();
 
   return { apiUrl, deskUrl: desk.url, app, db, config, clock, gateway, inbox };
 }
 
-/** The real server on its real adapters, with the stand-ins and the dev desk, in this process. */
+/**
+ * The real server on its real adapters, with the stand-ins and the dev desk, in this process.
+ * `prepare` gets the server's services and the gateway before the first request is answered.
+ */
 export async function startStack(options) {
   const stops = [];
   async function stop() {
