@@ -2,6 +2,7 @@ import { disputeBody } from './bodies.js';
 import { answerChallenge, submitCard } from './cards.js';
 import { findPayment } from './payments.js';
 import { findRefund, moveRefund, refundedCents } from './refunds.js';
+import { restore } from './restore.js';
 import { move } from './statuses.js';
 
 /** What tests and the dev desk can see of the stand-in and do to it, past its API. */
@@ -43,6 +44,7 @@ export function createControls(gateway) {
     },
 
     sendWebhooksTo: webhooks.sendTo,
+    restore: (records) => restore(gateway, records),
 
     async idle() {
       timeline.catchUp();

@@ -1,0 +1,38 @@
+import { LOGINS } from '../logins.js';
+import { BEACHES, HOME_BEACH } from './beaches.js';
+import { demoId } from './chance.js';
+
+const FIRST_NAMES = `Alessia Andrea Anna Beatrice Chiara Elena Enrico Federica Francesco Giorgio
+  Ilaria Lorenzo Luca Martina Matteo Paolo Roberta Sara Stefano Tommaso`.split(/\s+/);
+
+const SURNAMES = `Amato Barbieri Bellini Caruso Conti D’Angelo Esposito Fontana Galli Greco Keller
+  Marchetti Moretti Pellegrini Rinaldi Sanna Serra Vitale`.split(/\s+/);
+
+const person = ({ name, email }) => ({ id: demoId(email), name, email });
+
+function guest(firstName, surname) {
+  const mailbox = `${firstName}.${surname}`.toLowerCase().replace('’', '');
+  return person({ name: `${firstName} ${surname}`, email: `${mailbox}@guests.battigia.test` });
+}
+
+export const TRAVELLER = person(LOGINS.traveller);
+export const SUBSCRIBER = person(LOGINS.subscriber);
+export const GUESTS = FIRST_NAMES.flatMap((name) =>
+  SURNAMES.map((surname) => guest(name, surname)),
+);
+
+export function ownerOf({ key }) {
+  if (key === HOME_BEACH) return person(LOGINS.manager);
+  const index = BEACHES.findIndex((beach) => beach.key === key);
+  return person({
+    name: `${FIRST_NAMES[index]} ${SURNAMES.at(-index)}`,
+    email: `${key}@battigia.test`,
+  });
+}
+
+export function profileRows(createdAt) {
+  const otherOwners = BEACHES.filter(({ key }) => key !== HOME_BEACH).map(ownerOf);
+  return [...Object.values(LOGINS).map(person), ...otherOwners, ...GUESTS].map(
+    ({ id, name, email }) => ({ id, email, displayName: name, createdAt }),
+  );
+}
