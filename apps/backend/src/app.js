@@ -11,12 +11,13 @@ import { schemas } from './plugins/schemas.js';
 import { SERVER_TIME_HEADER, serverTime } from './plugins/server-time.js';
 import { webApp } from './plugins/web-app.js';
 import { ROUTES } from './routes.js';
+import { createTurns } from './take-turns.js';
 
 /** The whole server, from the parts that an entry point hands in. */
 export async function buildApp({ logStream, ...parts }) {
   const { config } = parts;
   const app = Fastify({ ...loggerOptions(config, logStream), bodyLimit: LIMITS.jsonBodyBytes });
-  const services = { ...parts, log: app.log };
+  const services = { ...parts, log: app.log, takeTurns: createTurns() };
   app.decorate('services', services);
 
   await app.register(cors, {

@@ -1,6 +1,7 @@
 export * from './codes.js';
 export * from './dates.js';
 export * from './deadlines.js';
+export * from './establishment-fields.js';
 export * from './fields.js';
 export * from './formats.js';
 export * from './labels.js';

@@ -80,13 +80,14 @@ export const jobs = fp(async (app, options) => {
   const idle = () => Promise.all([detached.onIdle(), ...workers.map((worker) => worker.idle())]);
   let timer;
 
+  /** Runs work that may outlive its request. Shutdown waits for it, and it never rejects. */
+  app.services.detach = (work) =>
+    detached.add(work).catch((err) => app.log.error({ err }, 'detached work failed'));
+
   app.decorate('jobs', {
     start() {
       timer = setInterval(sweep, SWEEP_INTERVAL);
     },
-
-    /** Runs work that may outlive its request. Shutdown waits for it, and it never rejects. */
-    detach: (work) => detached.add(work).catch((err) => app.log.error({ err }, 'work failed')),
 
     /** Runs all that is due, and all that this makes due. */
     async drain() {

@@ -1,8 +1,9 @@
+import { LogController } from 'fastify';
 import fp from 'fastify-plugin';
 
 export function loggerOptions(config, stream) {
   return {
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     logger: {
       level: config.logLevel,
       stream,

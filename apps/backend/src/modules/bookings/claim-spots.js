@@ -1,0 +1,88 @@
+import { LIMITS, sumCents } from '@battigia/rules';
+import { sql } from 'kysely';
+import { Refusal, brokenRule } from '../../refusal.js';
+import { lockSpots } from '../establishments/lock-spots.js';
+import { offers } from '../establishments/offers.js';
+import { expireIfOverdue } from './end-holds.js';
+
+const NOT_BOOKABLE = {
+  unknown_spot: 'There is no such spot',
+  several_establishments: 'One order covers one establishment',
+  past: 'That date has passed',
+  out_of_season: 'That date is outside the season',
+  closed: 'The beach is closed on that date',
+  unavailable: 'That spot is not on sale on that date',
+  not_online: 'That spot is not sold online',
+};
+
+const notBookable = (reason, details) =>
+  brokenRule('not_bookable', NOT_BOOKABLE[reason], { reason, ...details });
+
+const naming = (offer) => ({ spotId: offer.spotId, spotLabel: offer.label, date: offer.date });
+
+const distinct = (items, field) => [...new Set(items.map((item) => item[field]))];
+
+async function lockWantedSpots(tx, items) {
+  const spotIds = distinct(items, 'spotId');
+  const { spotsPerOrder, datesPerOrder } = LIMITS;
+  if (spotIds.length > spotsPerOrder || distinct(items, 'date').length > datesPerOrder) {
+    const message = `An order has at most ${spotsPerOrder} spots and ${datesPerOrder} dates`;
+    throw brokenRule('order_too_large', message);
+  }
+
+  const spots = await lockSpots(tx, spotIds);
+  if (spots.length < spotIds.length) throw notBookable('unknown_spot');
+  if (distinct(spots, 'establishmentId').length > 1) throw notBookable('several_establishments');
+  return spots[0].establishmentId;
+}
+
+async function readOffers({ db, clock }, establishmentId, items) {
+  const { rows } = await sql`
+    select item.spot_id, item.date, o.label, o.price_cents, o.day_state, o.obstacle, o.state,
+      e.time_zone, e.credit_percent, earlier.order_id as earlier_order_id,
+      earlier.user_id as earlier_user_id
+    from establishments e
+    cross join unnest(
+      ${items.map((item) => item.spotId)}::uuid[], ${items.map((item) => item.date)}::date[]
+    ) as item(spot_id, date)
+    join lateral ${offers(sql`item.date`, clock.now())} o on o.id = item.spot_id
+    left join bookings earlier on earlier.spot_id = item.spot_id and earlier.date = item.date
+      and earlier.status in ('held', 'confirmed', 'checked_in')
+    where e.id = ${establishmentId}
+    order by item.date, o.row, o.col
+  `.execute(db);
+  return rows;
+}
+
+function refuseUnlessOnSale(offer, { buyerId, atDesk }) {
+  if (offer.dayState !== 'open') throw notBookable(offer.dayState, naming(offer));
+  if (offer.obstacle === 'booked') {
+    const ownOrderId = offer.earlierUserId === buyerId ? offer.earlierOrderId : null;
+    const message = ownOrderId ? 'You already have this spot' : 'This spot was just booked';
+    throw new Refusal(409, 'spot_taken', message, { ...naming(offer), ownOrderId });
+  }
+  if (offer.obstacle) throw notBookable('unavailable', naming(offer));
+  if (offer.state !== 'free' && !atDesk) throw notBookable('not_online', naming(offer));
+}
+
+/**
+ * Locks the spots, and checks that each is on sale and that together they cost the total shown.
+ * Returns the claim that `insertOrder` turns into bookings in the same transaction.
+ */
+export async function claimSpots(tx, { items, totalCents }, buyer) {
+  const establishmentId = await lockWantedSpots(tx, items);
+  const wanted = await readOffers(tx, establishmentId, items);
+  for (const offer of wanted) refuseUnlessOnSale(offer, buyer);
+
+  const trueTotal = sumCents(wanted.map((offer) => offer.priceCents));
+  if (trueTotal !== totalCents) {
+    throw brokenRule('price_changed', 'The price has changed', { totalCents: trueTotal });
+  }
+
+  // What is left on these spots are overdue holds, which the unique index still counts.
+  const overdueOrderIds = distinct(wanted, 'earlierOrderId').filter(Boolean);
+  if (overdueOrderIds.length > 0) await expireIfOverdue(tx, overdueOrderIds);
+
+  const [{ timeZone, creditPercent }] = wanted;
+  return { establishmentId, timeZone, creditPercent, totalCents, offers: wanted };
+}

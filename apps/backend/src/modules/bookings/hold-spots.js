@@ -1,0 +1,44 @@
+import { DAY, LIMITS, before } from '@battigia/rules';
+import { sql } from 'kysely';
+import { brokenRule } from '../../refusal.js';
+import { claimSpots } from './claim-spots.js';
+import { beingPaid } from './end-holds.js';
+import { insertOrder } from './insert-order.js';
+import { readBookingsOfOrders } from './read-bookings.js';
+
+async function refuseIfHoldingTooMuch({ db, clock }, userId) {
+  const now = clock.now();
+  const { rows } = await sql`
+    select count(*) filter (where ${beingPaid(now)}) as live,
+      count(*) filter (where not ${beingPaid(now)}) as lapsed
+    from orders
+    where user_id = ${userId} and status <> 'confirmed' and created_at > ${before(now, DAY)}
+  `.execute(db);
+
+  const [{ live, lapsed }] = rows;
+  if (live >= LIMITS.liveHolds) {
+    const message = `An account has at most ${LIMITS.liveHolds} holds at a time`;
+    throw brokenRule('too_many_holds', message, { reason: 'live' });
+  }
+  if (lapsed >= LIMITS.lapsedHoldsPerDay) {
+    const message = `An account may leave at most ${LIMITS.lapsedHoldsPerDay} holds unpaid in a day`;
+    throw brokenRule('too_many_holds', message, { reason: 'lapsed' });
+  }
+}
+
+/** Holds all the wanted spots and dates for ten minutes, or none of them. */
+export async function holdSpots(tx, userId, wanted) {
+  // One account's holds take turns, or several at once could pass the limits together.
+  await sql`select from profiles where id = ${userId} for no key update`.execute(tx.db);
+
+  const claim = await claimSpots(tx, wanted, { buyerId: userId });
+  await refuseIfHoldingTooMuch(tx, userId);
+  const order = await insertOrder(tx, claim, { userId });
+
+  return {
+    orderId: order.id,
+    totalCents: claim.totalCents,
+    expiresAt: order.expiresAt,
+    bookings: await readBookingsOfOrders(tx, [order.id]),
+  };
+}

@@ -1,0 +1,69 @@
+import {
+  HOLD_DURATION,
+  SHORT_CODE_ALPHABET,
+  SHORT_CODE_LENGTH,
+  after,
+  cancellationDeadline,
+} from '@battigia/rules';
+import { sql } from 'kysely';
+import { customAlphabet } from 'nanoid';
+
+const QR_TOKEN_LENGTH = 26;
+
+const randomCode = customAlphabet(SHORT_CODE_ALPHABET);
+
+async function insertBookings(tx, order, bookings) {
+  const withCodes = bookings.map((booking) => ({
+    ...booking,
+    qr_token: randomCode(QR_TOKEN_LENGTH),
+    short_code: randomCode(SHORT_CODE_LENGTH),
+  }));
+  const { rows } = await sql`
+    insert into bookings (
+      order_id, establishment_id, user_id, status, held_until, created_at, source,
+      spot_id, date, amount_cents, cancellable_until, qr_token, short_code
+    )
+    select o.id, o.establishment_id, o.user_id, 'held', o.expires_at, o.created_at, 'direct', item.*
+    from orders o, json_to_recordset(${JSON.stringify(withCodes)}) as item(
+      spot_id uuid, date date, amount_cents int, cancellable_until timestamptz,
+      qr_token text, short_code text
+    )
+    where o.id = ${order.id}
+    on conflict (establishment_id, short_code) do nothing
+    returning qr_token
+  `.execute(tx.db);
+
+  // Six characters do clash now and then over a beach's seasons. Those bookings draw again.
+  const inserted = new Set(rows.map((row) => row.qrToken));
+  const clashed = withCodes.filter((booking) => !inserted.has(booking.qr_token));
+  if (clashed.length > 0) await insertBookings(tx, order, clashed);
+}
+
+/** Writes a claim as a held order. It keeps today's prices and credit percentage for good. */
+export async function insertOrder(tx, claim, buyerColumns) {
+  const { establishmentId, totalCents, creditPercent, timeZone } = claim;
+  const now = tx.clock.now();
+  const order = await tx.db
+    .insertInto('orders')
+    .values({
+      ...buyerColumns,
+      establishmentId,
+      totalCents,
+      creditPercent,
+      status: 'held',
+      statusChangedAt: now,
+      expiresAt: after(now, HOLD_DURATION),
+      createdAt: now,
+    })
+    .returning(['id', 'expiresAt'])
+    .executeTakeFirstOrThrow();
+
+  const bookings = claim.offers.map((offer) => ({
+    spot_id: offer.spotId,
+    date: offer.date,
+    amount_cents: offer.priceCents,
+    cancellable_until: cancellationDeadline(offer.date, timeZone),
+  }));
+  await insertBookings(tx, order, bookings);
+  return order;
+}

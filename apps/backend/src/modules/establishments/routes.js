@@ -1,0 +1,84 @@
+import { LIMITS, dateField, daysBetween } from '@battigia/rules';
+import { z } from 'zod';
+import { cents, commaListField, date, id, idField, idParams, instant } from '../../http/shapes.js';
+import { readPhoto } from './photos.js';
+import { readAvailability } from './read-availability.js';
+import { readEstablishment } from './read-establishment.js';
+import { readPlan, readStayPlan } from './read-plan.js';
+import { dayState, establishmentSummary, offeredSpot, spot, spotState } from './shapes.js';
+
+const availabilityQuery = z
+  .object({
+    spotIds: commaListField(idField, LIMITS.spotsPerOrder, 'spots'),
+    from: dateField,
+    to: dateField,
+  })
+  .refine(({ from, to }) => from <= to && daysBetween(from, to) < LIMITS.calendarDays, {
+    path: ['to'],
+    error: `must end a range of 1 to ${LIMITS.calendarDays} days`,
+  });
+
+const availableDay = z.object({
+  date,
+  dayState,
+  cancellableUntil: instant,
+  offers: z.array(z.object({ spotId: id, priceCents: cents, state: spotState })),
+});
+
+export async function establishmentRoutes(app, { services }) {
+  app.get('/establishments/:establishmentId', {
+    config: { audience: 'user' },
+    schema: {
+      summary: 'Read an establishment',
+      params: idParams('establishmentId'),
+      response: {
+        200: establishmentSummary.extend({ seasonStart: date, seasonEnd: date, today: date }),
+      },
+    },
+    handler: ({ user, params }) => readEstablishment(services, user.id, params.establishmentId),
+  });
+
+  app.get('/establishments/:establishmentId/spots', {
+    config: { audience: 'user' },
+    schema: {
+      summary: 'Read the beach plan on a date, by default today',
+      params: idParams('establishmentId'),
+      querystring: z.object({ date: dateField.optional() }),
+      response: { 200: z.object({ date, dayState, spots: z.array(offeredSpot) }) },
+    },
+    handler: ({ user, params, query }) => readPlan(services, user.id, { ...params, ...query }),
+  });
+
+  app.get('/establishments/:establishmentId/stay-spots', {
+    config: { audience: 'user' },
+    schema: {
+      summary: 'Read the beach plan over several dates, with each spot’s total',
+      params: idParams('establishmentId'),
+      querystring: z.object({ dates: commaListField(dateField, LIMITS.datesPerOrder, 'dates') }),
+      response: { 200: z.object({ spots: z.array(offeredSpot) }) },
+    },
+    handler: ({ user, params, query }) => readStayPlan(services, user.id, { ...params, ...query }),
+  });
+
+  app.get('/establishments/:establishmentId/availability', {
+    config: { audience: 'user' },
+    schema: {
+      summary: 'Read the state and price of some spots, day by day',
+      params: idParams('establishmentId'),
+      querystring: availabilityQuery,
+      response: { 200: z.object({ spots: z.array(spot), days: z.array(availableDay) }) },
+    },
+    handler: ({ user, params, query }) =>
+      readAvailability(services, user.id, { ...params, ...query }),
+  });
+
+  app.get('/photos/:id', {
+    config: { audience: 'open' },
+    schema: { summary: 'Fetch a photo', params: idParams('id') },
+    async handler({ params }, reply) {
+      const { contentType, bytes } = await readPhoto(services, params.id);
+      reply.type(contentType).header('cache-control', 'public, max-age=31536000, immutable');
+      return bytes;
+    },
+  });
+}

@@ -1,0 +1,40 @@
+import { hasPassed } from '@battigia/rules';
+import { inTransaction } from '../../db/database.js';
+import { brokenRule, found } from '../../refusal.js';
+import { lockOrder } from '../bookings/lock-order.js';
+import { readBookingsOfOrders } from '../bookings/read-bookings.js';
+import { undoBookings } from '../bookings/undo-bookings.js';
+import { oweRefund } from './owe-refund.js';
+import { findPaymentOfOrder } from './payment-rows.js';
+
+/** Frees the spots and owes their price back, together. The caller has locked the order. */
+export async function cancelAndRefund(tx, order, bookings, { reason } = {}) {
+  const payment = await findPaymentOfOrder(tx, order.id);
+  const refundId = payment && (await oweRefund(tx, payment, bookings));
+  const bookingIds = bookings.map((booking) => booking.id);
+  await undoBookings(tx, order, bookingIds, { reason, refundId });
+}
+
+/**
+ * A traveller cancels bookings of a confirmed order: those named, all or nothing, or else all
+ * that still can be. Those cancelled already are passed over, so a repeat is harmless.
+ */
+export function cancelInTime(services, orderId, bookingIds) {
+  return inTransaction(services, async (tx) => {
+    const order = await lockOrder(tx, orderId);
+    const all = await readBookingsOfOrders(tx, [orderId]);
+    const withId = (id) => all.find((booking) => booking.id === id);
+    const named = bookingIds && [...new Set(bookingIds)].map((id) => found(withId(id), 'booking'));
+
+    const now = tx.clock.now();
+    const wanted = (named ?? all).filter((booking) => booking.status !== 'cancelled');
+    const inTime = wanted.filter(
+      (booking) => booking.status === 'confirmed' && !hasPassed(booking.cancellableUntil, now),
+    );
+    if (wanted.length === 0) return;
+    if (inTime.length < (named ? wanted.length : 1)) {
+      throw brokenRule('too_late', 'A booking can be cancelled until 18:00 on the day before');
+    }
+    await cancelAndRefund(tx, order, inTime);
+  });
+}

@@ -1,0 +1,53 @@
+import { CardProcessorError } from './card-processor.js';
+import { findPaymentOfOrder, readPayment, updatePayment } from './payment-rows.js';
+import { MOVES } from './settlement-moves.js';
+import { RESTS } from './settlement-rests.js';
+import { nextStep } from './settlement-steps.js';
+
+// The longest way has three moves. The spare ones repeat a gateway call that changed nothing.
+const MAX_MOVES = 4;
+
+async function followSteps(services, paymentId) {
+  let charge = await services.cardProcessor.findCharge(paymentId);
+  if (charge?.state === 'authorised')
+    await updatePayment(services, paymentId, { authorised: true });
+
+  for (let moves = 0; ; moves += 1) {
+    const payment = await readPayment(services, paymentId);
+    const step = nextStep(payment, charge, services.clock.now());
+    if (step in RESTS) return { rest: step, payment, charge };
+    if (moves === MAX_MOVES) return { rest: 'wait', payment, charge };
+    charge = (await MOVES[step](services, payment, charge)) ?? charge;
+  }
+}
+
+async function settle(services, paymentId) {
+  const { rest, payment, charge } = await followSteps(services, paymentId).catch(async (err) => {
+    // Silence from the gateway is no refusal: the server asks until it knows.
+    if (!(err instanceof CardProcessorError)) throw err;
+    services.log.warn({ err }, 'the gateway could not be asked about a payment');
+    return { rest: 'wait', payment: await readPayment(services, paymentId) };
+  });
+
+  const nextTryAt = await RESTS[rest](services, payment, charge);
+  await updatePayment(services, paymentId, { nextTryAt });
+  return charge?.state;
+}
+
+/**
+ * Brings a payment and its order into line with what the gateway reports, and resolves to the
+ * charge's state. The pay call, the return from the card page, the webhook and the sweep all
+ * call this, and none of them tells it anything but which payment to look at.
+ */
+export function settlePayment(services, paymentId) {
+  return services.takeTurns(paymentId, () => settle(services, paymentId));
+}
+
+/** Settles the order's payment apart from the request, so it need not be awaited. Never rejects. */
+export function settleOrder(services, orderId) {
+  return services.detach(async () => {
+    const payment = await findPaymentOfOrder(services, orderId);
+    if (!payment) return 'awaiting_card';
+    return payment.orderStatus === 'confirmed' ? 'captured' : settlePayment(services, payment.id);
+  });
+}
