@@ -28,7 +28,7 @@ beforeEach(async () => {
   [beach, anna] = await Promise.all([openBeach(server), signIn(server)]);
 });
 
-const loseWebhooks = () => gateway.addFault({ operation: 'webhook', fault: 'error', times: 1000 });
+const loseWebhooks = () => gateway.addFault({ operation: 'webhook', fault: 'lost', times: 1000 });
 
 test('exactly the day price reaches the beach’s payout account', async () => {
   const order = await book(server, anna, beach.spot('C4'), DATE);

@@ -26,3 +26,7 @@ export async function onPlan(beach, label, date) {
   const { spots } = await ok(beach.owner.get(`/establishments/${beach.id}/spots?date=${date}`));
   return spots.find((spot) => spot.label === label);
 }
+
+/** Makes `count` calls at once. */
+export const times = (count, call) =>
+  Promise.all(Array.from({ length: count }, (_, index) => call(index)));
