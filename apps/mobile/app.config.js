@@ -14,6 +14,8 @@ module.exports = {
   ios: { bundleIdentifier: IDENTIFIER },
   android: {
     package: IDENTIFIER,
+    // The system's add-event dialog needs neither.
+    blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: colors.deep },
   },
   web: {
@@ -27,6 +29,13 @@ module.exports = {
   experiments: { baseUrl: '/app' },
   plugins: [
     '@react-native-community/datetimepicker',
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Battigia adds your beach days to your calendar.',
+        remindersPermission: false,
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'it'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -12,4 +12,7 @@ export const queryKeys = {
   orders: ['orders'],
   orderList: (when) => ['orders', 'list', when],
   order: (id) => ['orders', id],
+
+  cardPage: (orderId) => ['payments', orderId, 'card-page'],
+  paymentProgress: (orderId) => ['payments', orderId, 'progress'],
 };

@@ -1,3 +1,4 @@
+export * from './addresses.js';
 export * from './codes.js';
 export * from './dates.js';
 export * from './deadlines.js';

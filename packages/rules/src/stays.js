@@ -1,5 +1,7 @@
 import { addDays, clampDate, datesFrom, daysBetween } from './dates.js';
 import { hasPassed } from './deadlines.js';
+import { formatDate } from './formats.js';
+import { LIMITS } from './limits.js';
 import { sumCents } from './money.js';
 
 // A stay is some spots on some dates: every one of the spots on every one of the dates.
@@ -58,4 +60,24 @@ export function dateRuns(dates) {
     else runs.push({ first: date, last: date });
   }
   return runs;
+}
+
+/** `14–16 Jul, 31 Jul – 2 Aug, 9 Aug`. */
+export function formatDates(dates, language) {
+  const dayMonth = (date) => formatDate(date, language, 'dayMonth');
+  const formatRun = ({ first, last }) => {
+    if (first === last) return dayMonth(first);
+    if (first.slice(0, 7) !== last.slice(0, 7)) return `${dayMonth(first)} – ${dayMonth(last)}`;
+    return `${formatDate(first, language, 'day')}–${dayMonth(last)}`;
+  };
+  return dateRuns(dates).map(formatRun).join(', ');
+}
+
+/** The part of the season to offer around a stay's dates: as much as one calendar may hold. */
+export function calendarRange(dates, { seasonStart, seasonEnd, today }) {
+  const span = LIMITS.calendarDays - 1;
+  const spare = span - daysBetween(dates[0], dates.at(-1));
+  const earliest = addDays(dates[0], -Math.floor(spare / 2));
+  const from = clampDate(clampDate(today, seasonStart, seasonEnd), earliest, dates[0]);
+  return { from, to: clampDate(seasonEnd, dates.at(-1), addDays(from, span)) };
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  cancellationChoices,
   coversExactly,
   hasLiveCode,
   leadingBooking,
@@ -50,4 +51,17 @@ test('an order matches a stay in any order, but not in part', () => {
 test('a refund is deferred only while it is pending', () => {
   assert.equal(refundState({ refundStatus: 'pending', refundDeferred: true }), 'deferred');
   assert.equal(refundState({ refundStatus: 'done', refundDeferred: true }), 'done');
+});
+
+test('a pass offers to cancel its booking, its day, its spot or everything, each once', () => {
+  const stay = ['c4', 'c5'].flatMap((spotId) =>
+    [14, 15].map((day) => ({ ...booking(day, 'confirmed'), spotId, id: `${spotId} ${day}` })),
+  );
+  const offered = (among, now) =>
+    cancellationChoices(among, stay[0], now).map((each) => `${each.scope} ${each.bookings.length}`);
+
+  assert.deepEqual(offered(stay, '2027-07-01'), ['booking 1', 'day 2', 'spot 2', 'all 4']);
+  assert.deepEqual(offered(stay.slice(0, 1), '2027-07-01'), ['booking 1']);
+  assert.deepEqual(offered(stay, '2027-07-14'), ['spot 1', 'all 2']);
+  assert.deepEqual(offered(stay, '2027-07-15'), []);
 });

@@ -4,10 +4,13 @@ import fc from 'fast-check';
 import {
   addDays,
   bookableRange,
+  calendarRange,
   datePageAround,
   dateRuns,
   datesFrom,
   dayOffer,
+  daysBetween,
+  formatDates,
   quoteStay,
   splitByRefund,
   sumCents,
@@ -76,6 +79,24 @@ test('runs of dates cover just those dates, with a gap between any two', () => {
     const covered = runs.flatMap(({ first, last }) => datesFrom(first, last));
     assert.deepEqual(covered, [...new Set(dates)].sort());
     assert.ok(runs.every(({ last }) => !dates.includes(addDays(last, 1))));
+  });
+  fc.assert(property, seeded);
+});
+
+test('dates are written as runs', () => {
+  const dates = [14, 15, 16, 31, 32, 40].map(july);
+
+  assert.equal(formatDates(dates, 'en'), '14–16 Jul, 31 Jul – 1 Aug, 9 Aug');
+  assert.equal(formatDates(dates, 'it'), '14–16 lug, 31 lug – 1 ago, 9 ago');
+});
+
+test("a stay's calendar holds its dates, past ones too, and at most 366 days", () => {
+  const property = fc.property(fc.nat(900), fc.nat(365), fc.nat(900), (start, length, today) => {
+    const dates = [july(start), july(start + length)];
+    const beach = { seasonStart: july(10), seasonEnd: july(800), today: july(today) };
+    const { from, to } = calendarRange(dates, beach);
+    assert.ok(from <= dates[0] && to >= dates[1]);
+    assert.ok(daysBetween(from, to) < 366);
   });
   fc.assert(property, seeded);
 });

@@ -11,9 +11,15 @@ export const linking = {
       Tabs: {
         screens: {
           Explore: '',
+          Bookings: 'bookings',
         },
       },
       Profile: 'profile',
+      Establishment: 'beach/:establishmentId',
+      BookingSummary: 'beach/:establishmentId/book',
+      AddSpot: 'beach/:establishmentId/book/spots',
+      PaymentReturn: 'pay/:orderId',
+      BookingDetail: 'bookings/:orderId',
     },
   },
 };

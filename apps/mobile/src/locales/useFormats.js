@@ -1,4 +1,4 @@
-import { formatDate, formatMoney, formatPrice } from '@battigia/rules';
+import { formatDate, formatDates, formatMoney, formatPrice } from '@battigia/rules';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,7 @@ export function useFormats() {
       money: (cents) => formatMoney(cents, language),
       price: (cents) => formatPrice(cents, language),
       date: (date, style) => formatDate(date, language, style),
+      dates: (dates) => formatDates(dates, language),
     }),
     [language],
   );

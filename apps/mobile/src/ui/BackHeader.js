@@ -5,12 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export function BackHeader({ title }) {
+export function BackHeader({ title, onBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
+      <IconButton
+        icon="arrow-left"
+        label={t('common.back')}
+        onPress={() => (onBack ?? navigation.goBack)()}
+      />
       {title && (
         <Text role="heading" variant="heading" style={styles.title}>
           {title}

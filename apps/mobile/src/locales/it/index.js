@@ -1,5 +1,11 @@
+export { default as booking } from './booking.json';
+export { default as bookings } from './bookings.json';
 export { default as common } from './common.json';
 export { default as errors } from './errors.json';
+export { default as establishment } from './establishment.json';
 export { default as explore } from './explore.json';
+export { default as pass } from './pass.json';
+export { default as payment } from './payment.json';
+export { default as plan } from './plan.json';
 export { default as profile } from './profile.json';
 export { default as signIn } from './signIn.json';

@@ -1,0 +1,61 @@
+import { sumCents, tallyPrices } from '@battigia/rules';
+import { space } from '@battigia/theme';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormats } from '../../locales';
+import { Card, Divider, Text } from '../../ui';
+
+/** The summary before paying and the receipt after are this one card, so they cannot differ. */
+export function PriceCard({ title, prices, totalLabel, children }) {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+
+  return (
+    <Card style={styles.card}>
+      {title && (
+        <Text role="heading" aria-level={2} variant="heading">
+          {title}
+        </Text>
+      )}
+      {tallyPrices(prices).map(({ priceCents, count, totalCents }) => (
+        <PriceLine
+          key={priceCents}
+          label={t(prices.length > 1 ? 'booking.dayPrices' : 'booking.dayPrice', {
+            times: count,
+            price: money(priceCents),
+          })}
+          value={money(totalCents)}
+        />
+      ))}
+      <PriceLine label={t('booking.fees')} value={t('booking.noFees')} color="ok" />
+      <Divider style={styles.rule} />
+      <View style={styles.line}>
+        <Text variant="heading" style={styles.label}>
+          {totalLabel}
+        </Text>
+        <Text variant="title">{money(sumCents(prices))}</Text>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+export function PriceLine({ label, value, color }) {
+  return (
+    <View style={styles.line}>
+      <Text color="mute" style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="strong" color={color}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.lg },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  label: { flex: 1 },
+  rule: { marginVertical: space.xs },
+});

@@ -1,0 +1,73 @@
+import {
+  capitalise,
+  keptBookings,
+  leadingBooking,
+  passState,
+  refundsOf,
+  stayOf,
+} from '@battigia/rules';
+import { radii, space } from '@battigia/theme';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormats } from '../../locales';
+import { BeachPhoto, Card, Divider, Icon, Tag, Text } from '../../ui';
+import { REFUND_LOOKS } from './refundLooks';
+import { StateTag } from './StateTag';
+
+export const OrderCard = memo(function OrderCard({ order }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const navigation = useNavigation();
+
+  const { establishment, bookings, today } = order;
+  const kept = keptBookings(bookings);
+  const { spotLabels, dates, totalCents } = stayOf(kept.length > 0 ? kept : bookings);
+  const state = passState(leadingBooking(order), today);
+
+  return (
+    <Card onPress={() => navigation.navigate('BookingDetail', { orderId: order.id })}>
+      <View style={styles.stay}>
+        <BeachPhoto establishment={establishment} style={styles.photo} />
+        <View style={styles.words}>
+          <Text variant="heading">{establishment.name}</Text>
+          <Text variant="strong" color="sea">
+            {dates.length > 1 ? formats.dates(dates) : capitalise(formats.date(dates[0], 'long'))}
+          </Text>
+          <Text variant="note" color="mute">
+            {t('bookings.spots', {
+              count: spotLabels.length,
+              labels: spotLabels.join(', '),
+              town: establishment.town,
+            })}
+          </Text>
+        </View>
+        <Icon name="chevron-right" color="mute" />
+      </View>
+      <Divider />
+      <View style={styles.status}>
+        <View style={styles.tags}>
+          {kept.some((booking) => booking.date === today) && (
+            <Tag tone="sun">{t('common.today')}</Tag>
+          )}
+          <StateTag state={state} />
+          {refundsOf(bookings).map((refund) => (
+            <Tag key={refund.state} tone={REFUND_LOOKS[refund.state].tone}>
+              {t(`bookings.refund.${refund.state}`, { total: formats.money(refund.totalCents) })}
+            </Tag>
+          ))}
+        </View>
+        {kept.length > 0 && <Text variant="strong">{formats.money(totalCents)}</Text>}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  stay: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  photo: { width: 72, height: 72, borderRadius: radii.field },
+  words: { flex: 1, gap: space.xs / 2 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+});

@@ -1,0 +1,69 @@
+import { fullAddress } from '@battigia/rules';
+import { space } from '@battigia/theme';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFormats } from '../../locales';
+import { Icon, IconButton, Text } from '../../ui';
+import { PhotoPager } from './PhotoPager';
+
+export const PHOTO_HEIGHT = 168;
+
+const yearOf = (date) => date.slice(0, 4);
+
+export function EstablishmentHead({ establishment, showsBack }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+
+  const { name, seasonStart, seasonEnd, today } = establishment;
+  const isThisYear = [seasonStart, seasonEnd].every((date) => yearOf(date) === yearOf(today));
+  const [first, last] = [seasonStart, seasonEnd].map((date) =>
+    formats.date(date, isThisYear ? 'dayMonth' : 'dayMonthYear'),
+  );
+
+  return (
+    <View>
+      <PhotoPager establishment={establishment} height={PHOTO_HEIGHT + top} />
+      {showsBack && (
+        <IconButton
+          kind="floating"
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+          style={[styles.back, { top: top + space.md }]}
+        />
+      )}
+      <View style={styles.words}>
+        <Text role="heading" variant="title">
+          {name}
+        </Text>
+        <View style={styles.facts}>
+          <Fact icon="map-marker-outline">{fullAddress(establishment)}</Fact>
+          <Fact icon="white-balance-sunny">{t('establishment.season', { first, last })}</Fact>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function Fact({ icon, children }) {
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} size={15} color="mute" />
+      <Text variant="note" color="mute" style={styles.factWords}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  back: { position: 'absolute', left: space.lg },
+  words: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.md },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs / 2 },
+  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  factWords: { flexShrink: 1 },
+});

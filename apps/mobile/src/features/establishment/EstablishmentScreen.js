@@ -1,0 +1,126 @@
+import { bookableRange, capitalise, clampDate, dateField } from '@battigia/rules';
+import { colors, shadows, space } from '@battigia/theme';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFormats } from '../../locales';
+import { BackHeader, EmptyState, Icon, QueryView, Screen, Text } from '../../ui';
+import { PlanPage } from '../plan/PlanPage';
+import { DateStrip } from './DateStrip';
+import { DayNotice } from './DayNotice';
+import { DayPlan } from './DayPlan';
+import { EstablishmentHead, PHOTO_HEIGHT } from './EstablishmentHead';
+import { useDayPlan, useEstablishment } from './useEstablishment';
+
+export function EstablishmentScreen({ navigation, route }) {
+  const { establishmentId, date, marked } = route.params;
+  const query = useEstablishment(establishmentId);
+  const establishment = query.data;
+
+  useEffect(() => {
+    navigation.setOptions({ title: establishment?.name });
+  }, [navigation, establishment?.name]);
+
+  if (!establishment) {
+    return (
+      <Screen scroll header={<BackHeader />}>
+        <QueryView query={query} />
+      </Screen>
+    );
+  }
+
+  const range = bookableRange(establishment);
+  if (!range) return <SeasonOver establishment={establishment} />;
+
+  const wanted = dateField.safeParse(date).data ?? range.first;
+  return (
+    <OpenBeach
+      establishment={establishment}
+      range={range}
+      date={clampDate(wanted, range.first, range.last)}
+      markedIds={marked?.split(',') ?? []}
+    />
+  );
+}
+
+function OpenBeach({ establishment, range, date, markedIds }) {
+  const navigation = useNavigation();
+  const plan = useDayPlan(establishment.id, date);
+  const [isPastPhoto, setPastPhoto] = useState(false);
+  const pickDate = (picked) => navigation.setParams({ date: picked, marked: undefined });
+
+  const header = (
+    <>
+      <EstablishmentHead establishment={establishment} showsBack={!isPastPhoto} />
+      <View style={styles.day}>
+        <DateStrip date={date} range={range} today={establishment.today} onPick={pickDate} />
+        {plan.data && <DayNotice plan={plan.data} />}
+      </View>
+    </>
+  );
+
+  return (
+    <Screen edgeToEdge footer={<Hint />}>
+      <PlanPage header={header} onScroll={(offset) => setPastPhoto(offset > PHOTO_HEIGHT / 2)}>
+        <DayPlan establishmentId={establishment.id} query={plan} markedIds={markedIds} />
+      </PlanPage>
+      {isPastPhoto && <PinnedHeader name={establishment.name} date={date} />}
+    </Screen>
+  );
+}
+
+function PinnedHeader({ name, date }) {
+  const { top } = useSafeAreaInsets();
+  const formats = useFormats();
+  return (
+    <View style={[styles.pinned, { paddingTop: top }]}>
+      <BackHeader title={`${name} · ${capitalise(formats.date(date, 'short'))}`} />
+    </View>
+  );
+}
+
+function Hint() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.hint}>
+      <Icon name="gesture-tap" color="sea" />
+      <Text variant="note" color="mute" style={styles.hintWords}>
+        {t('establishment.hint')}
+      </Text>
+    </View>
+  );
+}
+
+function SeasonOver({ establishment }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const date = useFormats().date(establishment.seasonEnd, 'long');
+  const explore = () => navigation.popTo('Tabs', { screen: 'Explore' });
+  return (
+    <Screen edgeToEdge scroll contentStyle={styles.toTheEdges}>
+      <EstablishmentHead establishment={establishment} showsBack />
+      <EmptyState
+        illustration="closed"
+        title={t('establishment.seasonOver.title')}
+        body={t('establishment.seasonOver.body', { date })}
+        action={{ label: t('establishment.seasonOver.action'), onPress: explore }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  pinned: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    backgroundColor: colors.white,
+    boxShadow: shadows.card,
+  },
+  hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  hintWords: { flexShrink: 1 },
+  toTheEdges: { paddingTop: 0, paddingHorizontal: 0 },
+});

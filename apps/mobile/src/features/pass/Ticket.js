@@ -1,0 +1,117 @@
+import { capitalise, formatShortCode, fullAddress, hasLiveCode, passState } from '@battigia/rules';
+import { colors, radii, space } from '@battigia/theme';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { Line, Svg } from 'react-native-svg';
+import { useFormats } from '../../locales';
+import { Card, Icon, Text } from '../../ui';
+import { StateTag } from '../bookings/StateTag';
+
+const QR_SIZE = 208;
+
+const NO_CODE_ICONS = {
+  held: 'timer-sand',
+  over: 'weather-sunset',
+  cancelled: 'umbrella-closed-outline',
+  expired: 'timer-sand-complete',
+};
+
+export function Ticket({ establishment, booking, today, children }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const state = passState(booking, today);
+  const wasPaid = state !== 'held' && state !== 'expired';
+
+  return (
+    <Card>
+      <View style={styles.stub}>
+        <View style={styles.spread}>
+          <View style={styles.place}>
+            <Text variant="heading">{establishment.name}</Text>
+            <Text variant="note" color="mute">
+              {fullAddress(establishment)}
+            </Text>
+          </View>
+          <StateTag state={state} />
+        </View>
+        <View style={styles.spread}>
+          <Fact label={t('pass.spot')}>{booking.spotLabel}</Fact>
+          <Fact label={t('pass.date')}>{capitalise(formats.date(booking.date, 'short'))}</Fact>
+          <Fact label={t(wasPaid ? 'pass.paid' : 'pass.price')}>
+            {formats.money(booking.amountCents)}
+          </Fact>
+        </View>
+      </View>
+      <Svg aria-hidden width="100%" height={2}>
+        <Line x2="100%" y1={1} y2={1} stroke={colors.line} strokeWidth={2} strokeDasharray="6 4" />
+      </Svg>
+      {hasLiveCode(booking, today) ? <Code booking={booking} /> : <NoCode state={state} />}
+      {children}
+    </Card>
+  );
+}
+
+function Fact({ label, children }) {
+  return (
+    <View accessible>
+      <Text variant="note" color="mute">
+        {label}
+      </Text>
+      <Text variant="large">{children}</Text>
+    </View>
+  );
+}
+
+function Code({ booking }) {
+  const { t } = useTranslation();
+  const date = useFormats().date(booking.date, 'long');
+  return (
+    <View style={styles.code}>
+      <View accessible role="img" aria-label={t('pass.qr', { label: booking.spotLabel, date })}>
+        <QRCode value={booking.qr} size={QR_SIZE} color={colors.deep} />
+      </View>
+      <Text selectable variant="large" style={styles.shortCode}>
+        {formatShortCode(booking.shortCode)}
+      </Text>
+      <Text variant="note" color="mute" align="center">
+        {t('booking.row', { row: booking.row })} ·{' '}
+        {t('booking.included', { count: booking.loungers })}
+      </Text>
+    </View>
+  );
+}
+
+function NoCode({ state }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.code}>
+      <View style={styles.mark}>
+        <Icon name={NO_CODE_ICONS[state]} size={36} color="mute" />
+      </View>
+      <Text color="mute" align="center">
+        {t(`pass.noCode.${state}`)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stub: { gap: space.md, padding: space.lg },
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  place: { flex: 1, minWidth: '50%' },
+  code: { alignItems: 'center', padding: space.lg, paddingTop: space.xl },
+  shortCode: { marginTop: space.lg, letterSpacing: 3 },
+  mark: {
+    marginBottom: space.md,
+    padding: space.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.muteSoft,
+  },
+});
