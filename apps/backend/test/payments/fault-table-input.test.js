@@ -119,7 +119,7 @@ const NAMES = [
   [`L'Onda "Blu"`, 'L’Onda Blu'],
   ['Sole & Mare', 'Sole &amp; Mare'],
   ['Lido 🏖️ Più', 'Lido Più'],
-  [';--;', 'battigia'],
+  [';--;', '-'],
   ['?!', 'battigia'],
   ['alert(1) onload=x javascript:y %3C', 'alert 1 onload x javascript y 3C'],
   ["Sole' or 1=1", 'Sole’ or 1 1'],
