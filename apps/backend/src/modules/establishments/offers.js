@@ -5,10 +5,12 @@ import { sql } from 'kysely';
 
 export const today = (now) => sql`(${now}::timestamptz at time zone e.time_zone)::date`;
 
+export const inSeason = (date) => sql`(${date}::date between e.season_start and e.season_end)`;
+
 export const dayState = (date, now) => sql`
   case
     when ${date}::date < ${today(now)} then 'past'
-    when ${date}::date not between e.season_start and e.season_end then 'out_of_season'
+    when not ${inSeason(date)} then 'out_of_season'
     when exists (
       select from closures c where c.establishment_id = e.id and c.date = ${date}::date
     ) then 'closed'
@@ -53,6 +55,31 @@ const obstacle = (date, now) => sql`
         )
     ) then 'season'
   end`;
+
+/**
+ * A subquery of the only dates from `first` to `last` that can be the first with a free spot:
+ * `first` itself, and each on which a closure or one of the obstacles above has just ended.
+ */
+export const openings = (first, last) => sql`(
+  select distinct date
+  from (
+    select ${first} as date
+    union all
+    select c.date + 1 from closures c where c.establishment_id = e.id
+    union all
+    select b.date + 1 from bookings b where b.establishment_id = e.id and b.date >= ${first}
+    union all
+    select k.ends_on + 1 from spot_blocks k where k.establishment_id = e.id
+    union all
+    select unnest(u.season_end + 1 || array(
+      select r.date from released_days r where r.subscription_id = u.id and r.status = 'released'
+    ))
+    from subscriptions u
+    where u.establishment_id = e.id and u.status = 'confirmed'
+  ) ended
+  where date between ${first} and ${last}
+  order by date
+)`;
 
 /**
  * A lateral subquery with a row for each of the establishment's spots. The desk may sell a spot

@@ -2,6 +2,7 @@ import { LIMITS, dateField, lineField } from '@battigia/rules';
 import { z } from 'zod';
 import { cents, date, pageOf, pageQuery } from '../../http/shapes.js';
 import { establishmentSummary } from '../establishments/shapes.js';
+import { cursorField } from './cursor.js';
 import { searchEstablishments } from './search-establishments.js';
 
 const listing = establishmentSummary.omit({ address: true, timeZone: true }).extend({
@@ -19,6 +20,7 @@ export async function searchRoutes(app, { services }) {
       querystring: pageQuery.extend({
         q: lineField(LIMITS.textLength, { minLength: 0 }).default(''),
         date: dateField.optional(),
+        cursor: cursorField.optional(),
       }),
       response: { 200: pageOf(listing).extend({ nextFreeDate: date.nullable() }) },
     },

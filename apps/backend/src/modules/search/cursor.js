@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+// A cursor holds the last item's place in the order, so it outlives a change to that item.
+
+const place = z.tuple([z.int32(), z.string().regex(/^\P{Cc}*$/u), z.guid()]);
+
+export const cursorAfter = ({ rank, sortName, id }) =>
+  Buffer.from(JSON.stringify([rank, sortName, id])).toString('base64url');
+
+export const cursorField = z.string().transform((cursor, context) => {
+  try {
+    const [lastRank, lastName, lastId] = place.parse(JSON.parse(Buffer.from(cursor, 'base64url')));
+    return { lastRank, lastName, lastId };
+  } catch {
+    context.addIssue('must be the nextCursor of an earlier page');
+    return z.NEVER;
+  }
+});
