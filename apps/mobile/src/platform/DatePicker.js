@@ -35,7 +35,9 @@ export function DatePicker({ visible, value, min, max, onPick, onClose }) {
 }
 
 function AndroidPicker({ onPick, onClose, ...dates }) {
-  return <DateTimePicker {...dates} onValueChange={(_, day) => onPick(day)} onDismiss={onClose} />;
+  // Given new handlers, the open dialog would jump back to the date that it started on.
+  const [handlers] = useState({ onValueChange: (_, day) => onPick(day), onDismiss: onClose });
+  return <DateTimePicker {...dates} {...handlers} />;
 }
 
 // Not a native modal, since iOS cannot present one while a sheet is still closing.

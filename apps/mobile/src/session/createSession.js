@@ -5,6 +5,11 @@ import { createQueryClient } from './queryClient';
 
 const ignore = () => null;
 
+// Browser tabs share the store, and another one may have signed in afresh meanwhile.
+async function forgetToken(token) {
+  if ((await tokenStore.read()) === token) await tokenStore.clear();
+}
+
 /**
  * Who is signed in on this device, with the API and the cache that belong to them. Its status is
  * `restoring`, `signedIn`, `signedOut`, or `expired` when the server ended the sign-in.
@@ -30,8 +35,9 @@ export function createSession({ apiUrl, httpAdapter, getLanguage }) {
   }
 
   async function end(nextStatus) {
+    const ended = token;
     become(nextStatus, null);
-    await tokenStore.clear().catch(ignore);
+    await forgetToken(ended).catch(ignore);
     queryClient.clear();
   }
 

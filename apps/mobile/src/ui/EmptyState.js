@@ -1,16 +1,20 @@
 import { illustrationSvg, space } from '@battigia/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { Button } from './Button';
 import { Text } from './Text';
 
+const SHORT_SCREEN = 660;
+
 /** `action` is the way on: `{ label, onPress, icon?, loading? }`. */
 export function EmptyState({ illustration, title, body, action, children }) {
   const { label, ...button } = action ?? {};
+  // On a short screen the picture gives way, so that the button stays in view.
+  const pictureHeight = useWindowDimensions().height < SHORT_SCREEN ? 84 : 150;
   return (
     <View style={styles.state}>
       <View aria-hidden>
-        <SvgXml xml={illustrationSvg(illustration)} width={200} height={150} />
+        <SvgXml xml={illustrationSvg(illustration)} width={200} height={pictureHeight} />
       </View>
       <Text role="heading" aria-level={2} variant="heading" align="center">
         {title}
@@ -36,8 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xl,
+    padding: space.sm,
   },
   body: { width: '100%', maxWidth: 300 },
   action: { maxWidth: '100%', marginTop: space.md, paddingHorizontal: space.xl },

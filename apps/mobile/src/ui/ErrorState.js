@@ -13,13 +13,15 @@ const LOOKS = {
 export function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const { illustration, title, canRetry } = LOOKS[error.code] ?? FAILED;
+  // When a screen's own request is malformed, the link that opened it was.
+  const cause = error.code === 'bad_request' ? { code: 'not_found' } : error;
+  const { illustration, title, canRetry } = LOOKS[cause.code] ?? FAILED;
   const retry = { label: t('common.retry'), icon: 'refresh', onPress: () => onRetry() };
   return (
     <EmptyState
       illustration={illustration}
       title={t(title)}
-      body={errorText(error)}
+      body={errorText(cause)}
       action={canRetry && onRetry ? retry : undefined}
     />
   );

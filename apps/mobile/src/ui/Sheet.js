@@ -1,10 +1,14 @@
 import { colors, radii, sizes, space } from '@battigia/theme';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Easing, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+
+const RISE = 96;
+const RISE_MS = 250;
 
 /** `aside` sits beside the title, and `footer` stays in view while the content scrolls. */
 export function Sheet({ visible, onClose, title, aside, footer, children }) {
@@ -12,7 +16,7 @@ export function Sheet({ visible, onClose, title, aside, footer, children }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <Overlay visible={visible} label={title} onClose={onClose} style={styles.stage}>
-      <View style={[styles.sheet, { paddingBottom: bottom }]}>
+      <Rising style={[styles.sheet, { paddingBottom: bottom }]}>
         <View style={styles.header}>
           <View style={styles.heading}>
             <Text role="heading" variant="heading" style={styles.title}>
@@ -26,9 +30,20 @@ export function Sheet({ visible, onClose, title, aside, footer, children }) {
           {children}
         </ScrollView>
         {footer && <View style={styles.content}>{footer}</View>}
-      </View>
+      </Rising>
     </Overlay>
   );
+}
+
+function Rising({ style, children }) {
+  const [translateY] = useState(() => new Animated.Value(RISE));
+
+  useEffect(() => {
+    const motion = { toValue: 0, duration: RISE_MS, easing: Easing.out(Easing.cubic) };
+    Animated.timing(translateY, { ...motion, useNativeDriver: Platform.OS !== 'web' }).start();
+  }, [translateY]);
+
+  return <Animated.View style={[style, { transform: [{ translateY }] }]}>{children}</Animated.View>;
 }
 
 const styles = StyleSheet.create({

@@ -7,7 +7,8 @@ import { SvgXml } from 'react-native-svg';
 import { describePage } from '../../platform/page';
 import { BeachScene, Screen, Text } from '../../ui';
 
-const SCENE = 'battigia';
+// This seed draws a beach in the logo's blue and orange.
+const SCENE = 'summer';
 
 /** The beach takes whatever room the form leaves, so it gives way when the keyboard opens. */
 export function WelcomeFrame({ children }) {
