@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { appIconSvg, logoSvg } from '@battigia/theme';
 import sharp from 'sharp';
 
-const ASSETS = new URL('../apps/mobile/assets/', import.meta.url);
+const APPS = new URL('../apps/', import.meta.url);
 
 function render(svg, size, margin = 0) {
   return sharp(Buffer.from(svg))
@@ -18,14 +18,16 @@ function render(svg, size, margin = 0) {
 
 const pictures = {
   // The App Store refuses an icon with an alpha channel.
-  'icon.png': render(appIconSvg(), 1024).removeAlpha(),
+  'mobile/assets/icon.png': render(appIconSvg(), 1024).removeAlpha(),
   // Android's masks may cut all but the middle 61%.
-  'adaptive-icon.png': render(logoSvg(), 1024, 262),
+  'mobile/assets/adaptive-icon.png': render(logoSvg(), 1024, 262),
   // Android shows a splash mark through a circle two thirds of its width.
-  'splash-icon.png': render(logoSvg(), 1024, 192),
-  'favicon.png': render(logoSvg(), 96),
+  'mobile/assets/splash-icon.png': render(logoSvg(), 1024, 192),
+  'mobile/assets/favicon.png': render(logoSvg(), 96),
+  // Mail programs draw no SVG.
+  'backend/src/mail/logo.png': render(logoSvg(), 64),
 };
 
 for (const [name, picture] of Object.entries(pictures)) {
-  await picture.png({ compressionLevel: 9 }).toFile(fileURLToPath(new URL(name, ASSETS)));
+  await picture.png({ compressionLevel: 9 }).toFile(fileURLToPath(new URL(name, APPS)));
 }

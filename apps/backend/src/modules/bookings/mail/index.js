@@ -1,13 +1,7 @@
-import { translator } from '../../../locales/index.js';
-import { readOrder } from '../read-orders.js';
-
-const about = (kind) => async (services, details, language) => {
-  const { establishment } = await readOrder(services, details.orderId);
-  const subject = translator(language)(`mail.${kind}.subject`, { name: establishment.name });
-  return { subject, text: subject };
-};
+import { cancellationMail } from './cancellation.js';
+import { confirmationMail } from './confirmation.js';
 
 export const bookingMails = {
-  order_confirmed: about('confirmed'),
-  bookings_cancelled: about('cancelled'),
+  order_confirmed: confirmationMail,
+  bookings_cancelled: cancellationMail,
 };
