@@ -47,9 +47,9 @@ async function photoRow(establishmentId, scene, createdAt) {
 
 /** An approved establishment with its photos, owner, plan and subscribers, by table. */
 export async function establishmentRows(beach, { today, createdAt }) {
-  const { key, name, place, plan } = beach;
+  const { key, name, place, plan, scenes } = beach;
   const id = demoId(key);
-  const photos = await Promise.all([1, 2, 3].map((n) => photoRow(id, `${key} ${n}`, createdAt)));
+  const photos = await Promise.all(scenes.map((scene) => photoRow(id, String(scene), createdAt)));
   const spots = spotRows(id, plan);
   const establishment = {
     id,

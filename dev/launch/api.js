@@ -13,7 +13,7 @@ export async function checkPort(setting, port, host = '127.0.0.1') {
   await reservation.release();
 }
 
-async function prepare(parts) {
+export async function prepareDemo(parts) {
   await seedDemo(parts);
   await restoreGateway(parts);
 }
@@ -26,5 +26,13 @@ export async function startDevApi({ databaseUrl, host, port, deskPort }, setting
     throw databaseProblem(error, databaseUrl);
   });
   const logStream = createLogStream();
-  return startStack({ databaseUrl, host, port, deskPort, settings, logStream, prepare });
+  return startStack({
+    databaseUrl,
+    host,
+    port,
+    deskPort,
+    settings,
+    logStream,
+    prepare: prepareDemo,
+  });
 }
