@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { book, ok, openBeach, signIn } from '@battigia/dev/scenario.js';
 import { HOUR, MINUTE, datesFrom } from '@battigia/rules';
+import { inTransaction } from '../../src/db/database.js';
+import { lockOrder } from '../../src/modules/bookings/lock-order.js';
 import { cancelAndRefund } from '../../src/modules/payments/cancel-bookings.js';
 import { startTestServer } from '../support/server.js';
 import {
@@ -64,9 +66,9 @@ test('a part cancellation says what still stands, with a code that still works',
 
 test('when the beach cancels, its reason is given as text', async () => {
   const reason = 'Storm <b>warning</b> & high waves';
-  await cancelAndRefund(server.app.services, { ...order, userId: anna.id }, order.bookings, {
-    reason,
-  });
+  await inTransaction(server.app.services, async (tx) =>
+    cancelAndRefund(tx, await lockOrder(tx, order.id), order.bookings, { reason }),
+  );
   const mail = await newestMail(server, anna);
 
   assertSays(mail, 'the beach had to cancel', reason, '€75.00 goes back');
