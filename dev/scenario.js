@@ -126,3 +126,43 @@ export function moneyOf({ gateway }, { payoutAccount }) {
   const total = (field) => [field, sumCents(payments.map((payment) => payment[field]))];
   return Object.fromEntries(['capturedCents', 'refundedCents', 'authorisedCents'].map(total));
 }
+
+/** A signed-in account with a role at the beach. */
+export async function hire(stack, beach, role, details) {
+  const colleague = await signIn(stack, { name: 'Sara Conti', ...details });
+  const grant = { userId: colleague.id, establishmentId: beach.id, role };
+  await stack.db.insertInto('managerRoles').values(grant).execute();
+  return colleague;
+}
+
+/** The body that registers a spot for the beach's whole season. */
+export function seasonOf({ id, seasonStart, seasonEnd }, spotLabel) {
+  return { establishmentId: id, spotLabel, seasonStart, seasonEnd };
+}
+
+/** A confirmed subscription, with the calls `release(dates)`, `takeBack(dates)`, `credit()` and `newCode()`. */
+export async function subscribe(subscriber, beach, spotLabel) {
+  const { id } = await ok(subscriber.post('/subscriptions', seasonOf(beach, spotLabel)));
+  const confirmed = await ok(
+    beach.owner.post(`/subscriptions/${id}/decision`, { decision: 'confirm' }),
+  );
+  const setDays = (released) => (dates) =>
+    subscriber.put('/released-days', { subscriptionId: id, dates: [dates].flat(), released });
+  return {
+    ...confirmed,
+    release: setDays(true),
+    takeBack: setDays(false),
+    credit: () => ok(subscriber.get(`/credit/${id}?limit=100`)),
+    newCode: () => ok(subscriber.post('/redeem-tokens', { subscriptionId: id })),
+  };
+}
+
+export function sellAtDesk(beach, spots, dates, { by = beach.owner, ...details } = {}) {
+  const sale = {
+    ...wanting(spots, dates),
+    customerName: 'Luca Neri',
+    paidWith: 'cash',
+    ...details,
+  };
+  return by.post(`/establishments/${beach.id}/desk-sales`, sale);
+}

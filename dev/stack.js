@@ -11,7 +11,7 @@ import { startStandIns } from './stand-ins.js';
 
 async function startParts(options, onStop) {
   const { databaseUrl, host = '127.0.0.1', port = 0, deskPort = 0, sweep = true } = options;
-  const { clock = createSettableClock(), settings, logStream, prepare } = options;
+  const { clock = createSettableClock(), logStream, prepare } = options;
 
   const reservation = await reservePort(port, host);
   onStop(reservation.release);
@@ -21,15 +21,16 @@ async function startParts(options, onStop) {
   onStop(standIns.stop);
   gateway.sendWebhooksTo(`${apiUrl}/gateway/webhook`);
 
-  const config = readConfig({
+  const settings = {
     ...standIns.settings,
     DATABASE_URL: databaseUrl,
     HOST: host,
     PORT: String(reservation.port),
     PUBLIC_URL: apiUrl,
     LOG_LEVEL: logStream ? 'info' : 'silent',
-    ...settings,
-  });
+    ...options.settings,
+  };
+  const config = readConfig(settings);
   await migrate(databaseUrl);
   const db = openDatabase(config);
   onStop(() => db.destroy());
@@ -45,7 +46,7 @@ async function startParts(options, onStop) {
   await reservation.handTo(app.server);
   if (sweep) app.jobs.start();
 
-  return { apiUrl, deskUrl: desk.url, app, db, config, clock, gateway, inbox };
+  return { apiUrl, deskUrl: desk.url, app, db, settings, config, clock, gateway, inbox };
 }
 
 /**

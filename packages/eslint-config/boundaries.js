@@ -4,8 +4,11 @@ const APPS = ['backend', 'mobile'];
 
 // From the top down. A server module may import only those listed after it.
 const SERVER_MODULES = [
+  'desk',
   'payments',
   'bookings',
+  'subscriptions',
+  'credit',
   'search',
   'establishments',
   'accounts',

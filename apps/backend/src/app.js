@@ -5,6 +5,7 @@ import { JOBS } from './jobs.js';
 import { errors } from './plugins/errors.js';
 import { guards } from './plugins/guards.js';
 import { jobs } from './plugins/jobs.js';
+import { liveFeed } from './plugins/live-feed.js';
 import { loggerOptions, requestLog } from './plugins/logging.js';
 import { openApi } from './plugins/open-api.js';
 import { schemas } from './plugins/schemas.js';
@@ -30,6 +31,7 @@ export async function buildApp({ logStream, ...parts }) {
     await app.register(plugin);
   }
   await app.register(jobs, { jobs: JOBS });
+  await app.register(liveFeed);
   for (const routes of ROUTES) await app.register(routes, { services });
 
   return app;

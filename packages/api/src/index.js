@@ -1,6 +1,10 @@
 import { accountCalls } from './calls/accounts.js';
 import { bookingCalls } from './calls/bookings.js';
+import { creditCalls } from './calls/credit.js';
+import { deskCalls } from './calls/desk.js';
 import { establishmentCalls } from './calls/establishments.js';
+import { notificationCalls } from './calls/notifications.js';
+import { subscriptionCalls } from './calls/subscriptions.js';
 import { createClient } from './client.js';
 
 export { ApiError } from './errors.js';
@@ -13,6 +17,10 @@ export function createApi(options) {
     serverNow,
     accounts: accountCalls(http),
     bookings: bookingCalls(http),
+    credit: creditCalls(http),
+    desk: deskCalls(http),
     establishments: establishmentCalls(http),
+    notifications: notificationCalls(http),
+    subscriptions: subscriptionCalls(http),
   };
 }

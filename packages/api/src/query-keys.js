@@ -15,4 +15,27 @@ export const queryKeys = {
 
   cardPage: (orderId) => ['payments', orderId, 'card-page'],
   paymentProgress: (orderId) => ['payments', orderId, 'progress'],
+
+  notifications: ['notifications'],
+
+  subscriptions: ['subscriptions'],
+  subscriptionList: ['subscriptions', 'list'],
+  subscription: (id) => ['subscriptions', id],
+  calendars: ['subscriptions', 'calendar'],
+  calendar: (id) => ['subscriptions', 'calendar', id],
+  ledger: (id) => ['subscriptions', id, 'ledger'],
+  redeemToken: (id, tokenId) => ['subscriptions', id, 'token', tokenId],
+
+  // All that an establishment's staff see of its bookings.
+  desk: (id) => ['desk', id],
+  deskDate: (id, date) => ['desk', id, 'date', date],
+  day: (id, date) => ['desk', id, 'date', date, 'list'],
+  dayPlan: (id, date) => ['desk', id, 'date', date, 'plan'],
+  dayClose: (id, date) => ['desk', id, 'any-date', 'close', date],
+  deskAnyDate: (id) => ['desk', id, 'any-date'],
+  week: (id, from) => ['desk', id, 'any-date', 'week', from],
+  deskStayPlan: (id, dates) => ['desk', id, 'any-date', 'stay-plan', dates],
+  deskAvailability: (id, range) => ['desk', id, 'any-date', 'availability', range],
+  deskOrder: (id, orderId) => ['desk', id, 'any-date', 'order', orderId],
+  subscribers: (id, filter) => ['desk', id, 'any-date', 'subscribers', filter],
 };

@@ -16,6 +16,10 @@ export function lineField(maxLength = LIMITS.textLength, { minLength = 1 } = {})
 
 export const displayNameField = lineField();
 
+export const reasonField = lineField(LIMITS.noteLength);
+
+export const noteField = lineField(LIMITS.noteLength, { minLength: 0 });
+
 export const emailField = z
   .string()
   .trim()
@@ -37,3 +41,12 @@ export const dayPriceField = z
   .int('must be a whole number of cents')
   .min(LIMITS.minDayPriceCents, 'must be at least €1')
   .max(LIMITS.maxDayPriceCents, 'must be at most €10,000');
+
+const blankAsNull = (field) => field.nullish().transform((text) => text || null);
+
+export const deskCustomerField = z.object({
+  customerName: displayNameField,
+  customerPhone: blankAsNull(lineField(LIMITS.phoneLength, { minLength: 0 })),
+  note: blankAsNull(noteField),
+  paidWith: z.enum(['cash', 'card', 'later']),
+});

@@ -1,5 +1,6 @@
 export * from './addresses.js';
 export * from './codes.js';
+export * from './credit.js';
 export * from './dates.js';
 export * from './deadlines.js';
 export * from './establishment-fields.js';
@@ -11,4 +12,6 @@ export * from './limits.js';
 export * from './money.js';
 export * from './passes.js';
 export * from './plan.js';
+export * from './roles.js';
 export * from './stays.js';
+export * from './subscription-fields.js';

@@ -27,7 +27,7 @@ class PreparingClient extends pg.Client {
   }
 }
 
-export function openDatabase({ databaseUrl, databasePoolSize, lockTimeoutMs = LOCK_TIMEOUT_MS }) {
+export function openPool({ databaseUrl, databasePoolSize, lockTimeoutMs = LOCK_TIMEOUT_MS }) {
   const pool = new pg.Pool({
     Client: PreparingClient,
     connectionString: databaseUrl,
@@ -42,14 +42,23 @@ export function openDatabase({ databaseUrl, databasePoolSize, lockTimeoutMs = LO
   // A broken connection fails its own query and is replaced. Unheard, its event ends the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
+}
 
+export function openDatabase(settings, pool = openPool(settings)) {
   return new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
 
-/** Runs `work` with the same services, except that `db` is one transaction. */
-export function inTransaction(services, work) {
-  return services.db.transaction().execute((db) => work({ ...services, db }));
+/** Runs `work` with the same services, but `db` is one transaction and cues wait for its commit. */
+export async function inTransaction(services, work) {
+  const cues = [];
+  const announce = (cue) => cues.push(cue);
+  const result = await services.db
+    .transaction()
+    .execute((db) => work({ ...services, db, announce }));
+  for (const cue of cues) services.announce(cue);
+  return result;
 }

@@ -41,3 +41,11 @@ export const pageQuery = z.object({
 
 export const pageOf = (item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+// As much as any QR code can hold, so that a stranger's is "not valid here" and not malformed.
+const MAX_QR_LENGTH = 7089;
+
+export const scanBody = z.object({
+  establishmentId: idField,
+  code: z.string().max(MAX_QR_LENGTH).describe('The text of a QR code, or a short code'),
+});

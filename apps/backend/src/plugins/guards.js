@@ -1,8 +1,9 @@
+import { ROLES } from '@battigia/rules';
 import fp from 'fastify-plugin';
 import { idField } from '../http/shapes.js';
 import { isOperator } from '../modules/accounts/profile.js';
 import { findSignedInUser } from '../modules/accounts/sessions.js';
-import { ROLES, requireRole } from '../modules/establishments/roles.js';
+import { requireRole } from '../modules/establishments/roles.js';
 import { Refusal } from '../refusal.js';
 
 function namedEstablishment(_services, { params, body }) {

@@ -30,3 +30,7 @@ export async function onPlan(beach, label, date) {
 /** Makes `count` calls at once. */
 export const times = (count, call) =>
   Promise.all(Array.from({ length: count }, (_, index) => call(index)));
+
+export async function latestNotification(account) {
+  return (await ok(account.get('/notifications'))).items[0];
+}

@@ -38,3 +38,9 @@ create table idempotency_keys (
   created_at timestamptz not null,
   primary key (user_id, key)
 );
+
+create table wrong_scans (
+  user_id uuid not null references profiles on delete cascade,
+  created_at timestamptz not null
+);
+create index on wrong_scans (user_id, created_at);

@@ -13,6 +13,8 @@ create table subscriptions (
   season_end date not null,
   status text not null check (status in ('pending', 'confirmed', 'rejected', 'ended')),
   rejection_reason text,
+  -- Earned minus spent, kept by a trigger on credit_entries. Below zero, credit is owed.
+  ledger_cents integer not null default 0,
   decided_by uuid references profiles on delete set null,
   decided_at timestamptz,
   created_at timestamptz not null,
@@ -35,3 +37,4 @@ create table released_days (
   released_at timestamptz not null,
   unique (subscription_id, date) include (status)
 );
+create index on released_days (establishment_id, date) include (subscription_id, status);

@@ -23,6 +23,7 @@ create table orders (
 create index on orders (user_id, seq);
 create index orders_unpaid on orders (user_id, created_at) where status <> 'confirmed';
 create index orders_held on orders (expires_at) where status = 'held';
+create index orders_at_desk on orders (establishment_id) where paid_with <> 'online';
 create index on orders (sold_by) where sold_by is not null;
 
 create table bookings (
@@ -44,12 +45,16 @@ create table bookings (
   subscription_day_id uuid references released_days,
   -- How often it was moved to another spot. Each stop may earn a subscriber credit once.
   moves smallint not null default 0,
+  -- Once moved, the spot that was booked. It ties the days of a stay together.
+  first_spot_id uuid references spots,
   qr_token text not null,
   short_code text not null,
   checked_in_at timestamptz,
   cancelled_at timestamptz,
   -- Given when the beach cancels; a traveller needs none.
   cancel_reason text,
+  -- True for a pay-later sale that was cancelled before it was paid: nothing is to be given back.
+  cancelled_unpaid boolean not null default false,
   created_at timestamptz not null,
   unique (establishment_id, short_code),
   check (held_until is null or status = 'held'),

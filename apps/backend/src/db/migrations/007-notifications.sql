@@ -9,3 +9,16 @@ create table outgoing_mail (
 );
 create index on outgoing_mail (next_try_at);
 create index on outgoing_mail (user_id);
+
+create table notifications (
+  id uuid primary key default gen_random_uuid(),
+  seq bigint generated always as identity,
+  user_id uuid not null references profiles on delete cascade,
+  establishment_id uuid not null references establishments,
+  type text not null,
+  details jsonb not null,
+  is_read boolean not null default false,
+  created_at timestamptz not null
+);
+create index on notifications (user_id, seq);
+create index notifications_unread on notifications (user_id) where is_read is false;

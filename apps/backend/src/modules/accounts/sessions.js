@@ -1,6 +1,8 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY, MINUTE, before } from '@battigia/rules';
 import { sql } from 'kysely';
+import { cueAccess } from '../../live/cues.js';
+import { compiledOnce } from '../../db/compiled-once.js';
 
 const IDLE_LIMIT = 90 * DAY;
 
@@ -20,16 +22,17 @@ export async function startSession({ db, clock }, userId) {
   return token;
 }
 
+const selectUser = compiledOnce(
+  ({ tokenHash }) => sql`
+    select p.id, p.email, p.language, s.last_used_at
+    from sessions s join profiles p on p.id = s.user_id
+    where s.token_hash = ${tokenHash}`,
+);
+
 export async function findSignedInUser({ db, clock }, token) {
   const now = clock.now();
   const tokenHash = hashToken(token);
-  const { rows } = await sql`
-    select p.id, p.email, p.language, s.last_used_at
-    from sessions s join profiles p on p.id = s.user_id
-    where s.token_hash = ${tokenHash}
-  `.execute(db);
-
-  const [user] = rows;
+  const [user] = await selectUser(db, { tokenHash });
   if (!user || user.lastUsedAt <= before(now, IDLE_LIMIT)) return null;
   if (user.lastUsedAt <= before(now, NOTE_USE_EVERY)) {
     await db
@@ -41,7 +44,9 @@ export async function findSignedInUser({ db, clock }, token) {
   return { id: user.id, email: user.email, language: user.language, tokenHash };
 }
 
-export async function endSession({ db }, user) {
+export async function endSession(services, user) {
+  const { db } = services;
   await db.deleteFrom('sessions').where('tokenHash', '=', user.tokenHash).execute();
   await db.updateTable('profiles').set({ pushToken: null }).where('id', '=', user.id).execute();
+  cueAccess(services, user.id);
 }

@@ -13,6 +13,7 @@ const NOT_BOOKABLE = {
   closed: 'The beach is closed on that date',
   unavailable: 'That spot is not on sale on that date',
   not_online: 'That spot is not sold online',
+  own_day: 'You released this day yourself. Take it back instead.',
 };
 
 const notBookable = (reason, details) =>
@@ -22,7 +23,7 @@ const naming = (offer) => ({ spotId: offer.spotId, spotLabel: offer.label, date:
 
 const distinct = (items, field) => [...new Set(items.map((item) => item[field]))];
 
-async function lockWantedSpots(tx, items) {
+async function lockWantedSpots(tx, items, { deskOf }) {
   const spotIds = distinct(items, 'spotId');
   const { spotsPerOrder, datesPerOrder } = LIMITS;
   if (spotIds.length > spotsPerOrder || distinct(items, 'date').length > datesPerOrder) {
@@ -31,7 +32,8 @@ async function lockWantedSpots(tx, items) {
   }
 
   const spots = await lockSpots(tx, spotIds);
-  if (spots.length < spotIds.length) throw notBookable('unknown_spot');
+  const isForeign = (spot) => deskOf && spot.establishmentId !== deskOf;
+  if (spots.length < spotIds.length || spots.some(isForeign)) throw notBookable('unknown_spot');
   if (distinct(spots, 'establishmentId').length > 1) throw notBookable('several_establishments');
   return spots[0].establishmentId;
 }
@@ -40,7 +42,8 @@ async function readOffers({ db, clock }, establishmentId, items) {
   const { rows } = await sql`
     select item.spot_id, item.date, o.label, o.price_cents, o.day_state, o.obstacle, o.state,
       e.time_zone, e.credit_percent, earlier.order_id as earlier_order_id,
-      earlier.user_id as earlier_user_id
+      earlier.user_id as earlier_user_id, r.id as released_day_id, r.subscription_id,
+      u.user_id as subscriber_id, case when r.id is null then 'direct' else 'resale' end as source
     from establishments e
     cross join unnest(
       ${items.map((item) => item.spotId)}::uuid[], ${items.map((item) => item.date)}::date[]
@@ -48,41 +51,50 @@ async function readOffers({ db, clock }, establishmentId, items) {
     join lateral ${offers(sql`item.date`, clock.now())} o on o.id = item.spot_id
     left join bookings earlier on earlier.spot_id = item.spot_id and earlier.date = item.date
       and earlier.status in ('held', 'confirmed', 'checked_in')
+    left join subscriptions u
+      on u.establishment_id = e.id and u.status = 'confirmed' and u.spot_id = item.spot_id
+      and item.date between u.season_start and u.season_end
+    left join released_days r on r.subscription_id = u.id and r.date = item.date
     where e.id = ${establishmentId}
     order by item.date, o.row, o.col
   `.execute(db);
   return rows;
 }
 
-function refuseUnlessOnSale(offer, { buyerId, atDesk }) {
+function refuseUnlessOnSale(offer, { buyerId, deskOf }) {
+  const isBuyer = (userId) => userId !== null && userId === buyerId;
   if (offer.dayState !== 'open') throw notBookable(offer.dayState, naming(offer));
   if (offer.obstacle === 'booked') {
-    const ownOrderId = offer.earlierUserId === buyerId ? offer.earlierOrderId : null;
+    const ownOrderId = !deskOf && isBuyer(offer.earlierUserId) ? offer.earlierOrderId : null;
     const message = ownOrderId ? 'You already have this spot' : 'This spot was just booked';
     throw new Refusal(409, 'spot_taken', message, { ...naming(offer), ownOrderId });
   }
   if (offer.obstacle) throw notBookable('unavailable', naming(offer));
-  if (offer.state !== 'free' && !atDesk) throw notBookable('not_online', naming(offer));
+  if (isBuyer(offer.subscriberId)) {
+    throw notBookable('own_day', { ...naming(offer), subscriptionId: offer.subscriptionId });
+  }
+  if (offer.state !== 'free' && !deskOf) throw notBookable('not_online', naming(offer));
 }
 
 /**
- * Locks the spots, and checks that each is on sale and that together they cost the total shown.
- * Returns the claim that `insertOrder` turns into bookings in the same transaction.
+ * Locks the spots, and checks that each is on sale to the account `buyerId`, or at the desk of the
+ * establishment `deskOf`. Returns the claim, for an order or a move in the same transaction.
  */
-export async function claimSpots(tx, { items, totalCents }, buyer) {
-  const establishmentId = await lockWantedSpots(tx, items);
+export async function claimSpots(tx, items, buyer) {
+  const establishmentId = await lockWantedSpots(tx, items, buyer);
   const wanted = await readOffers(tx, establishmentId, items);
   for (const offer of wanted) refuseUnlessOnSale(offer, buyer);
-
-  const trueTotal = sumCents(wanted.map((offer) => offer.priceCents));
-  if (trueTotal !== totalCents) {
-    throw brokenRule('price_changed', 'The price has changed', { totalCents: trueTotal });
-  }
 
   // What is left on these spots are overdue holds, which the unique index still counts.
   const overdueOrderIds = distinct(wanted, 'earlierOrderId').filter(Boolean);
   if (overdueOrderIds.length > 0) await expireIfOverdue(tx, overdueOrderIds);
 
   const [{ timeZone, creditPercent }] = wanted;
+  const totalCents = sumCents(wanted.map((offer) => offer.priceCents));
   return { establishmentId, timeZone, creditPercent, totalCents, offers: wanted };
+}
+
+export function refuseIfPriceChanged({ totalCents }, shownCents) {
+  if (totalCents === shownCents) return;
+  throw brokenRule('price_changed', 'The price has changed', { totalCents });
 }

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
+import { cueBookings } from '../../live/cues.js';
 
 // A hold that was never paid ends as `expired`, whether it ran out, was refused or was abandoned.
 
-async function expireOrders({ db, clock }, { which, endReason, refusalReason = null, lock }) {
-  const now = clock.now();
-  await sql`
+async function expireOrders(services, { which, endReason, refusalReason = null, lock }) {
+  const now = services.clock.now();
+  const { rows: freed } = await sql`
     with chosen as (
       select id from orders where ${which} order by id for no key update ${lock ?? sql``}
     ), ended as (
@@ -16,7 +17,9 @@ async function expireOrders({ db, clock }, { which, endReason, refusalReason = n
     )
     update bookings set status = 'expired', held_until = null
     where order_id in (select id from ended)
-  `.execute(db);
+    returning order_id, user_id, establishment_id, date
+  `.execute(services.db);
+  cueBookings(services, freed);
 }
 
 /** Whether a row of `orders` is a hold whose time is up. It counts as expired, marked or not. */

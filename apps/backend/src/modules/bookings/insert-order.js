@@ -1,32 +1,19 @@
-import {
-  HOLD_DURATION,
-  SHORT_CODE_ALPHABET,
-  SHORT_CODE_LENGTH,
-  after,
-  cancellationDeadline,
-} from '@battigia/rules';
+import { HOLD_DURATION, after, cancellationDeadline } from '@battigia/rules';
 import { sql } from 'kysely';
-import { customAlphabet } from 'nanoid';
-
-const QR_TOKEN_LENGTH = 26;
-
-const randomCode = customAlphabet(SHORT_CODE_ALPHABET);
+import { drawCode } from '../../draw-code.js';
 
 async function insertBookings(tx, order, bookings) {
-  const withCodes = bookings.map((booking) => ({
-    ...booking,
-    qr_token: randomCode(QR_TOKEN_LENGTH),
-    short_code: randomCode(SHORT_CODE_LENGTH),
-  }));
+  const withCodes = bookings.map((booking) => ({ ...booking, ...drawCode() }));
   const { rows } = await sql`
     insert into bookings (
-      order_id, establishment_id, user_id, status, held_until, created_at, source,
-      spot_id, date, amount_cents, cancellable_until, qr_token, short_code
+      order_id, establishment_id, user_id, status, held_until, created_at,
+      spot_id, date, amount_cents, cancellable_until, source, subscription_day_id,
+      qr_token, short_code
     )
-    select o.id, o.establishment_id, o.user_id, 'held', o.expires_at, o.created_at, 'direct', item.*
+    select o.id, o.establishment_id, o.user_id, 'held', o.expires_at, o.created_at, item.*
     from orders o, json_to_recordset(${JSON.stringify(withCodes)}) as item(
-      spot_id uuid, date date, amount_cents int, cancellable_until timestamptz,
-      qr_token text, short_code text
+      "spotId" uuid, date date, "priceCents" int, "cancellableUntil" timestamptz, source text,
+      "releasedDayId" uuid, "qrToken" text, "shortCode" text
     )
     where o.id = ${order.id}
     on conflict (establishment_id, short_code) do nothing
@@ -35,7 +22,7 @@ async function insertBookings(tx, order, bookings) {
 
   // Six characters do clash now and then over a beach's seasons. Those bookings draw again.
   const inserted = new Set(rows.map((row) => row.qrToken));
-  const clashed = withCodes.filter((booking) => !inserted.has(booking.qr_token));
+  const clashed = withCodes.filter((booking) => !inserted.has(booking.qrToken));
   if (clashed.length > 0) await insertBookings(tx, order, clashed);
 }
 
@@ -59,10 +46,8 @@ export async function insertOrder(tx, claim, buyerColumns) {
     .executeTakeFirstOrThrow();
 
   const bookings = claim.offers.map((offer) => ({
-    spot_id: offer.spotId,
-    date: offer.date,
-    amount_cents: offer.priceCents,
-    cancellable_until: cancellationDeadline(offer.date, timeZone),
+    ...offer,
+    cancellableUntil: cancellationDeadline(offer.date, timeZone),
   }));
   await insertBookings(tx, order, bookings);
   return order;

@@ -1,4 +1,4 @@
-import { bookingQr } from '@battigia/rules';
+import { qrText } from '@battigia/rules';
 import { sql } from 'kysely';
 import { newestFirst } from '../../db/pages.js';
 import { found } from '../../refusal.js';
@@ -6,10 +6,11 @@ import { found } from '../../refusal.js';
 /** History shows a hold that ran out, and leaves out refused and abandoned ones. */
 export const belongsInHistory = sql`coalesce(orders.end_reason, 'ran_out') = 'ran_out'`;
 
+export const refundStatus = sql`
+  case when refunds.status not in ('done', 'failed') then 'pending' else refunds.status end`;
+
 function selectBookings({ db, clock }) {
   const status = sql`case when held_until <= ${clock.now()} then 'expired' else bookings.status end`;
-  const refundStatus = sql`
-    case when refunds.status not in ('done', 'failed') then 'pending' else refunds.status end`;
 
   return db
     .selectFrom('bookings')
@@ -19,6 +20,7 @@ function selectBookings({ db, clock }) {
     .select([
       'bookings.id',
       'orderId',
+      'bookings.userId',
       'bookings.establishmentId',
       'name as establishmentName',
       'spotId',
@@ -28,18 +30,21 @@ function selectBookings({ db, clock }) {
       'date',
       'bookings.amountCents',
       'source',
+      'subscriptionDayId',
+      'moves',
       'qrToken',
       'shortCode',
       'cancellableUntil',
       'checkedInAt',
       'cancelReason',
+      sql`coalesce(first_spot_id, spot_id)`.as('firstSpotId'),
       status.as('status'),
       refundStatus.as('refundStatus'),
       sql`refunds.deferred is true`.as('refundDeferred'),
     ]);
 }
 
-const withQr = (booking) => ({ ...booking, qr: bookingQr(booking.qrToken) });
+const withQr = (booking) => ({ ...booking, qr: qrText('booking', booking) });
 
 export async function readBookingsOfOrders(services, orderIds) {
   const bookings = await selectBookings(services)

@@ -3,6 +3,7 @@ import { newestFirst } from '../../db/pages.js';
 import { found } from '../../refusal.js';
 import { today } from '../establishments/offers.js';
 import { withPhotoUrls } from '../establishments/photos.js';
+import { summaryJson } from '../establishments/read-establishment.js';
 import { beingPaid, overdue } from './end-holds.js';
 import { belongsInHistory, readBookingsOfOrders } from './read-bookings.js';
 
@@ -19,10 +20,6 @@ export const ORDER_FILTERS = {
 
 function selectOrders({ db, clock }) {
   const now = clock.now();
-  const establishment = sql`json_build_object(
-    'id', e.id, 'name', e.name, 'town', e.town, 'address', e.address,
-    'lat', e.lat, 'lng', e.lng, 'timeZone', e.time_zone, 'photos', e.photos
-  )`;
   return db
     .selectFrom('orders')
     .innerJoin('establishments as e', 'e.id', 'orders.establishmentId')
@@ -36,7 +33,7 @@ function selectOrders({ db, clock }) {
       sql`case when ${overdue(now)} then 'expired' else status end`.as('status'),
       sql`case when ${overdue(now)} then 'ran_out' else end_reason end`.as('endReason'),
       today(now).as('today'),
-      establishment.as('establishment'),
+      summaryJson.as('establishment'),
     ]);
 }
 

@@ -17,6 +17,12 @@ export const wantedSpotsBody = z.object({
   totalCents: z.int().min(0).describe('The total that the buyer was shown'),
 });
 
+export const bookingIdsField = listField(
+  idField,
+  LIMITS.spotsPerOrder * LIMITS.datesPerOrder,
+  'bookings',
+);
+
 export const booking = z.object({
   id,
   orderId: id,

@@ -1,16 +1,23 @@
 import { sql } from 'kysely';
+import { cueBookings } from '../../live/cues.js';
+import { notify } from '../notifications/notify.js';
 import { oweMail } from '../notifications/outgoing-mail.js';
+import { reverseResales } from '../subscriptions/resale.js';
+import { aboutOrder } from './lock-order.js';
 
-/** The one place where sold bookings of an order are undone, whoever cancels. Lock the order first. */
-export async function undoBookings(tx, order, bookingIds, { reason = null, refundId = null }) {
+/** The one place where sold bookings are undone, whoever cancels. Only the beach gives a reason. */
+export async function undoBookings(tx, order, bookings, { reason = null, refundId = null }) {
+  const bookingIds = bookings.map((booking) => booking.id);
   await sql`
     update bookings
     set status = 'cancelled', cancelled_at = ${tx.clock.now()}, cancel_reason = ${reason},
-      refund_id = ${refundId}
+      cancelled_unpaid = ${order.paidWith === 'later'}, refund_id = ${refundId}
     where id = any(${bookingIds}::uuid[])
   `.execute(tx.db);
+  await reverseResales(tx, bookings);
 
-  if (order.userId) {
-    await oweMail(tx, order.userId, 'bookings_cancelled', { orderId: order.id, bookingIds });
-  }
+  await oweMail(tx, order.userId, 'bookings_cancelled', { orderId: order.id, bookingIds });
+  if (reason)
+    await notify(tx, order.userId, 'booking_cancelled', { ...aboutOrder(order, bookings), reason });
+  cueBookings(tx, bookings);
 }

@@ -33,6 +33,10 @@ const periodPrices = (date) => sql`(
   limit 1
 )`;
 
+const blocks = (date) => sql`
+  select from spot_blocks k
+  where k.establishment_id = e.id and ${date}::date between k.starts_on and k.ends_on`;
+
 const obstacle = (date, now) => sql`
   case
     when exists (
@@ -40,18 +44,14 @@ const obstacle = (date, now) => sql`
       where b.establishment_id = e.id and b.date = ${date}::date and b.spot_id = s.id
         and ${hasItsSpot(now)}
     ) then 'booked'
-    when exists (
-      select from spot_blocks k
-      where k.establishment_id = e.id and k.spot_id = s.id
-        and ${date}::date between k.starts_on and k.ends_on
-    ) then 'blocked'
+    when day.has_blocks and exists (${blocks(date)} and k.spot_id = s.id) then 'blocked'
     when exists (
       select from subscriptions u
       where u.establishment_id = e.id and u.status = 'confirmed' and u.spot_id = s.id
         and ${date}::date between u.season_start and u.season_end
-        and not exists (
-          select from released_days r
-          where r.subscription_id = u.id and r.date = ${date}::date and r.status = 'released'
+        and u.id not in (
+          select r.subscription_id from released_days r
+          where r.establishment_id = e.id and r.date = ${date}::date and r.status = 'released'
         )
     ) then 'season'
   end`;
@@ -98,7 +98,18 @@ export const offers = (date, now) => sql`(
       coalesce(day.prices[s.row], s.day_price_cents) as price_cents,
       ${obstacle(date, now)} as obstacle
     -- "offset 0" has the day worked out once, and not again for every spot.
-    from (select ${dayState(date, now)} as state, ${periodPrices(date)} as prices offset 0) day
+    from (
+      select ${dayState(date, now)} as state, ${periodPrices(date)} as prices,
+        exists (${blocks(date)}) as has_blocks
+      offset 0
+    ) day
     join spots s on s.establishment_id = e.id and s.retired_at is null
   ) spot
 )`;
+
+/** Whether the desk may sell offer `o`. */
+export const freeAtDesk = sql`(o.day_state = 'open' and o.obstacle is null)`;
+
+/** The state of offer `o` for a traveller, or for the desk. */
+export const stateFor = ({ atDesk }) =>
+  atDesk ? sql`case when ${freeAtDesk} then 'free' else 'taken' end` : sql`o.state`;

@@ -1,11 +1,12 @@
 import { cancellationDeadline, datesFrom } from '@battigia/rules';
 import { sql } from 'kysely';
 import { notFound } from '../../refusal.js';
-import { offers } from './offers.js';
+import { offers, stateFor } from './offers.js';
 import { readEstablishment } from './read-establishment.js';
 
 /** A few spots day by day, for choosing the days of a stay. */
-export async function readAvailability(services, userId, { establishmentId, spotIds, from, to }) {
+export async function readAvailability(services, userId, wanted) {
+  const { establishmentId, spotIds, from, to, ...seller } = wanted;
   const { db, clock } = services;
   const { timeZone } = await readEstablishment(services, userId, establishmentId);
 
@@ -20,7 +21,7 @@ export async function readAvailability(services, userId, { establishmentId, spot
   const { rows: days } = await sql`
     select wanted.date, o.day_state,
       json_agg(
-        json_build_object('spotId', o.id, 'priceCents', o.price_cents, 'state', o.state)
+        json_build_object('spotId', o.id, 'priceCents', o.price_cents, 'state', ${stateFor(seller)})
         order by o.row, o.col
       ) as offers
     from establishments e

@@ -9,6 +9,12 @@ export const visibleTo = (userId) => sql`(
   or exists (select from manager_roles m where m.user_id = ${userId} and m.establishment_id = e.id)
 )`;
 
+/** Establishment `e` as orders and subscriptions carry it. */
+export const summaryJson = sql`json_build_object(
+  'id', e.id, 'name', e.name, 'town', e.town, 'address', e.address,
+  'lat', e.lat, 'lng', e.lng, 'timeZone', e.time_zone, 'photos', e.photos
+)`;
+
 export async function readEstablishment(services, userId, establishmentId) {
   const { rows } = await sql`
     select e.id, e.name, e.town, e.address, e.lat, e.lng, e.time_zone, e.photos,

@@ -1,36 +1,42 @@
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once.js';
 import { found } from '../../refusal.js';
-import { dayState, offers, today } from './offers.js';
+import { dayState, offers, stateFor, today } from './offers.js';
 import { readEstablishment, visibleTo } from './read-establishment.js';
 
-/** Every spot on one date, by default today. */
-export async function readPlan({ db, clock }, userId, { establishmentId, date }) {
-  const now = clock.now();
-  const day = date ?? today(now);
-  const { rows } = await sql`
-    select ${day}::date as date, ${dayState(day, now)} as day_state, (
+const selectPlan = compiledOnce(
+  ({ userId, establishmentId, now, date = today(now) }) => sql`
+    select json_build_object('date', ${date}::date, 'dayState', ${dayState(date, now)}, 'spots', (
       select coalesce(json_agg(spot), '[]')
       from (
         select id, label, row, col, loungers, price_cents as "priceCents", state
-        from ${offers(day, now)} offer
+        from ${offers(date, now)} offer
         order by row, col
       ) spot
-    ) as spots
+    ))::text as json
     from establishments e
-    where e.id = ${establishmentId} and ${visibleTo(userId)}
-  `.execute(db);
-  return found(rows[0], 'establishment');
+    where e.id = ${establishmentId} and ${visibleTo(userId)}`,
+);
+
+/** Every spot on one date, by default today, as JSON text: parsing it would only cost time. */
+export async function readPlanJson({ db, clock }, userId, { establishmentId, date }) {
+  const [plan] = await selectPlan(db, { userId, establishmentId, date, now: clock.now() });
+  return found(plan, 'establishment').json;
 }
 
 /** Every spot over several dates: free only if free on all, at the sum of its day prices. */
-export async function readStayPlan(services, userId, { establishmentId, dates }) {
+export async function readStayPlan(services, userId, { establishmentId, dates, ...seller }) {
+  const state = stateFor(seller);
   await readEstablishment(services, userId, establishmentId);
   const { rows } = await sql`
     select o.id, o.label, o.row, o.col, o.loungers, sum(o.price_cents) as price_cents,
-      case when bool_or(o.state = 'taken') then 'taken' else min(o.state) end as state
+      case when bool_or(${state} = 'taken') then 'taken' else min(${state}) end as state
     from establishments e
     cross join unnest(${dates}::date[]) as wanted(date)
-    cross join lateral ${offers(sql`wanted.date`, services.clock.now())} o
+    -- "offset 0" has each day's bookings read together, and not spot by spot.
+    cross join lateral (
+      select * from ${offers(sql`wanted.date`, services.clock.now())} offer offset 0
+    ) o
     where e.id = ${establishmentId}
     group by o.id, o.label, o.row, o.col, o.loungers
     order by o.row, o.col

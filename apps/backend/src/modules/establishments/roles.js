@@ -1,19 +1,23 @@
+import { hasRole } from '@battigia/rules';
 import { Refusal, found } from '../../refusal.js';
 
-// From the least to the most trusted. Each may do all that the one before it may.
-export const ROLES = ['staff', 'manager', 'owner'];
-
 /** Who is acting for the establishment: `{ userId, establishmentId, role }`. */
-export async function requireRole({ db }, userId, establishmentId, lowestRole) {
-  const staff = await db
+export function findRole({ db }, userId, establishmentId) {
+  return db
     .selectFrom('managerRoles')
     .select(['userId', 'establishmentId', 'role'])
     .where('userId', '=', userId)
     .where('establishmentId', '=', establishmentId)
     .executeTakeFirst();
+}
 
-  if (ROLES.indexOf(found(staff, 'establishment').role) < ROLES.indexOf(lowestRole)) {
-    throw new Refusal(403, 'forbidden', `This needs the role ${lowestRole}`);
-  }
+export function refuseBelow(lowestRole, staff) {
+  if (hasRole(staff.role, lowestRole)) return;
+  throw new Refusal(403, 'forbidden', `This needs the role ${lowestRole}`);
+}
+
+export async function requireRole(services, userId, establishmentId, lowestRole) {
+  const staff = found(await findRole(services, userId, establishmentId), 'establishment');
+  refuseBelow(lowestRole, staff);
   return staff;
 }

@@ -1,29 +1,19 @@
-import { LIMITS, dateField, daysBetween } from '@battigia/rules';
+import { dateField } from '@battigia/rules';
 import { z } from 'zod';
-import { cents, commaListField, date, id, idField, idParams, instant } from '../../http/shapes.js';
+import { date, idParams } from '../../http/shapes.js';
 import { readPhoto } from './photos.js';
 import { readAvailability } from './read-availability.js';
 import { readEstablishment } from './read-establishment.js';
-import { readPlan, readStayPlan } from './read-plan.js';
-import { dayState, establishmentSummary, offeredSpot, spot, spotState } from './shapes.js';
-
-const availabilityQuery = z
-  .object({
-    spotIds: commaListField(idField, LIMITS.spotsPerOrder, 'spots'),
-    from: dateField,
-    to: dateField,
-  })
-  .refine(({ from, to }) => from <= to && daysBetween(from, to) < LIMITS.calendarDays, {
-    path: ['to'],
-    error: `must end a range of 1 to ${LIMITS.calendarDays} days`,
-  });
-
-const availableDay = z.object({
-  date,
+import { readPlanJson, readStayPlan } from './read-plan.js';
+import {
+  availability,
+  availabilityQuery,
   dayState,
-  cancellableUntil: instant,
-  offers: z.array(z.object({ spotId: id, priceCents: cents, state: spotState })),
-});
+  establishmentSummary,
+  offeredSpot,
+  stayPlan,
+  stayPlanQuery,
+} from './shapes.js';
 
 export async function establishmentRoutes(app, { services }) {
   app.get('/establishments/:establishmentId', {
@@ -46,7 +36,10 @@ export async function establishmentRoutes(app, { services }) {
       querystring: z.object({ date: dateField.optional() }),
       response: { 200: z.object({ date, dayState, spots: z.array(offeredSpot) }) },
     },
-    handler: ({ user, params, query }) => readPlan(services, user.id, { ...params, ...query }),
+    handler({ user, params, query }, reply) {
+      reply.type('application/json; charset=utf-8');
+      return readPlanJson(services, user.id, { ...params, ...query });
+    },
   });
 
   app.get('/establishments/:establishmentId/stay-spots', {
@@ -54,8 +47,8 @@ export async function establishmentRoutes(app, { services }) {
     schema: {
       summary: 'Read the beach plan over several dates, with each spot’s total',
       params: idParams('establishmentId'),
-      querystring: z.object({ dates: commaListField(dateField, LIMITS.datesPerOrder, 'dates') }),
-      response: { 200: z.object({ spots: z.array(offeredSpot) }) },
+      querystring: stayPlanQuery,
+      response: { 200: stayPlan },
     },
     handler: ({ user, params, query }) => readStayPlan(services, user.id, { ...params, ...query }),
   });
@@ -66,7 +59,7 @@ export async function establishmentRoutes(app, { services }) {
       summary: 'Read the state and price of some spots, day by day',
       params: idParams('establishmentId'),
       querystring: availabilityQuery,
-      response: { 200: z.object({ spots: z.array(spot), days: z.array(availableDay) }) },
+      response: { 200: availability },
     },
     handler: ({ user, params, query }) =>
       readAvailability(services, user.id, { ...params, ...query }),

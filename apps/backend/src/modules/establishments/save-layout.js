@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { labelKey } from '@battigia/rules';
 import { sql } from 'kysely';
 import { inTransaction } from '../../db/database.js';
+import { cuePlan } from '../../live/cues.js';
 import { brokenRule } from '../../refusal.js';
 import { logChange } from './change-log.js';
 import { lockAllSpots } from './lock-spots.js';
@@ -95,6 +96,7 @@ export function saveLayout(services, staff, layout) {
     await writeSpots(tx, establishmentId, spots);
 
     await logChange(tx, staff, 'layout_saved', { spots: spots.length, removed: removed.length });
+    cuePlan(tx, staff);
     return { version, spots };
   });
 }

@@ -5,6 +5,7 @@ const LONGEST_PAUSE = 5 * MINUTE;
 
 /** Call it in the transaction that causes the e-mail, so that neither exists without the other. */
 export async function oweMail({ db, clock }, userId, kind, details) {
+  if (!userId) return;
   const now = clock.now();
   await db
     .insertInto('outgoingMail')

@@ -1,8 +1,7 @@
 import { hasPassed } from '@battigia/rules';
 import { inTransaction } from '../../db/database.js';
-import { brokenRule, found } from '../../refusal.js';
-import { lockOrder } from '../bookings/lock-order.js';
-import { readBookingsOfOrders } from '../bookings/read-bookings.js';
+import { brokenRule } from '../../refusal.js';
+import { lockOrder, pickBookings } from '../bookings/lock-order.js';
 import { undoBookings } from '../bookings/undo-bookings.js';
 import { oweRefund } from './owe-refund.js';
 import { findPaymentOfOrder } from './payment-rows.js';
@@ -11,8 +10,7 @@ import { findPaymentOfOrder } from './payment-rows.js';
 export async function cancelAndRefund(tx, order, bookings, { reason } = {}) {
   const payment = await findPaymentOfOrder(tx, order.id);
   const refundId = payment && (await oweRefund(tx, payment, bookings));
-  const bookingIds = bookings.map((booking) => booking.id);
-  await undoBookings(tx, order, bookingIds, { reason, refundId });
+  await undoBookings(tx, order, bookings, { reason, refundId });
 }
 
 /**
@@ -22,12 +20,10 @@ export async function cancelAndRefund(tx, order, bookings, { reason } = {}) {
 export function cancelInTime(services, orderId, bookingIds) {
   return inTransaction(services, async (tx) => {
     const order = await lockOrder(tx, orderId);
-    const all = await readBookingsOfOrders(tx, [orderId]);
-    const withId = (id) => all.find((booking) => booking.id === id);
-    const named = bookingIds && [...new Set(bookingIds)].map((id) => found(withId(id), 'booking'));
+    const named = bookingIds && pickBookings(order, bookingIds);
 
     const now = tx.clock.now();
-    const wanted = (named ?? all).filter((booking) => booking.status !== 'cancelled');
+    const wanted = (named ?? order.bookings).filter((booking) => booking.status !== 'cancelled');
     const inTime = wanted.filter(
       (booking) => booking.status === 'confirmed' && !hasPassed(booking.cancellableUntil, now),
     );

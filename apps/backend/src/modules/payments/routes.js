@@ -1,15 +1,12 @@
-import { LIMITS } from '@battigia/rules';
 import { z } from 'zod';
 import { languageOf } from '../../http/request-language.js';
-import { idField, idParams, listField } from '../../http/shapes.js';
+import { idParams } from '../../http/shapes.js';
 import { readBooking } from '../bookings/read-bookings.js';
 import { readOrder, readOwnOrder } from '../bookings/read-orders.js';
-import { booking, order } from '../bookings/shapes.js';
+import { booking, bookingIdsField, order } from '../bookings/shapes.js';
 import { checkOut } from './check-out.js';
 import { abandonOrder, cancelOrder } from './give-up-order.js';
 import { PAYING_STAGES, payOrder } from './pay-order.js';
-
-const bookingIdsField = listField(idField, LIMITS.spotsPerOrder * LIMITS.datesPerOrder, 'bookings');
 
 export async function paymentRoutes(app, { services }) {
   app.post('/bookings/:id/checkout', {

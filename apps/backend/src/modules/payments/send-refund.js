@@ -1,6 +1,8 @@
 import { DAY, HOUR, MINUTE, after, hasPassed } from '@battigia/rules';
 import { inTransaction } from '../../db/database.js';
+import { cueDesk, cueOrder } from '../../live/cues.js';
 import { nextTry } from '../../retry-pace.js';
+import { notifyOwners } from '../notifications/notify.js';
 import { beginRefund } from './begin-refund.js';
 import { CardProcessorError } from './card-processor.js';
 import { clearProblems, raiseProblem } from './problems.js';
@@ -13,8 +15,9 @@ function readRefund({ db }, id) {
   return db
     .selectFrom('refunds')
     .innerJoin('payments', 'payments.id', 'refunds.paymentId')
+    .innerJoin('orders', 'orders.id', 'payments.orderId')
     .selectAll('refunds')
-    .select('orderId')
+    .select(['orderId', 'userId'])
     .where('refunds.id', '=', id)
     .executeTakeFirstOrThrow();
 }
@@ -50,6 +53,15 @@ function outcomeOf(refund, answer, now) {
   };
 }
 
+async function tellOutcome(tx, refund, status) {
+  cueOrder(tx, refund);
+  cueDesk(tx, refund);
+  if (status === 'failed' && refund.attempts === 1) {
+    const { establishmentId, orderId, amountCents } = refund;
+    await notifyOwners(tx, 'refund_failed', { establishmentId, orderId, amountCents });
+  }
+}
+
 async function recordAnswer(tx, refund, answer) {
   const { problem, ...columns } = outcomeOf(refund, answer, tx.clock.now());
   const recorded = await tx.db
@@ -68,6 +80,7 @@ async function recordAnswer(tx, refund, answer) {
   if (recorded.status === 'done') {
     await clearProblems(tx, refund.paymentId, ['refund_failed', 'refund_unsettled'], about);
   }
+  if (['done', 'failed'].includes(recorded.status)) await tellOutcome(tx, refund, recorded.status);
 }
 
 /** Takes a refund one step towards done. A pending one is only asked about, never sent again. */

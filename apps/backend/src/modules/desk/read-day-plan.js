@@ -1,0 +1,44 @@
+import { sql } from 'kysely';
+import { hasItsSpot, offers } from '../establishments/offers.js';
+
+export const DESK_STATES = [
+  'vacant',
+  'paying',
+  'to_arrive',
+  'arrived',
+  'season',
+  'released',
+  'blocked',
+];
+
+/** The plan as staff see it. It names subscribers; the day's list names the other guests. */
+export async function readDayPlan({ db, clock }, establishmentId, date) {
+  const now = clock.now();
+  const { rows } = await sql`
+    select o.id, o.label, o.row, o.col, o.loungers, o.price_cents, o.sold_online,
+      b.id as booking_id, u.id as subscription_id,
+      coalesce(p.display_name, u.holder_name) as subscriber_name,
+      case
+        when b.status = 'held' then 'paying'
+        when b.status = 'confirmed' then 'to_arrive'
+        when b.status = 'checked_in' then 'arrived'
+        else coalesce(o.obstacle, case when u.id is null then 'vacant' else 'released' end)
+      end as state,
+      case when o.obstacle = 'blocked' then (
+        select min(k.reason) from spot_blocks k
+        where k.establishment_id = e.id and k.spot_id = o.id
+          and ${date}::date between k.starts_on and k.ends_on
+      ) end as block_reason
+    from establishments e
+    cross join lateral ${offers(date, now)} o
+    left join bookings b
+      on b.establishment_id = e.id and b.date = ${date} and b.spot_id = o.id and ${hasItsSpot(now)}
+    left join subscriptions u
+      on u.establishment_id = e.id and u.status = 'confirmed' and u.spot_id = o.id
+      and ${date}::date between u.season_start and u.season_end
+    left join profiles p on p.id = u.user_id
+    where e.id = ${establishmentId}
+    order by o.row, o.col
+  `.execute(db);
+  return { spots: rows };
+}

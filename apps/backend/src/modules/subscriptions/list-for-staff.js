@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+import { hasItsSpot, today } from '../establishments/offers.js';
+import { pageOfSubscriptions, presentStatus, selectSubscriptions } from './read-subscriptions.js';
+
+const rivals = sql`(
+  select coalesce(json_agg(rival order by rival."seasonStart"), '[]')
+  from (
+    select u.id, coalesce(p.display_name, u.holder_name) as "customerName",
+      u.season_start as "seasonStart", u.season_end as "seasonEnd"
+    from subscriptions u left join profiles p on p.id = u.user_id
+    where subscriptions.status = 'pending'
+      and u.establishment_id = e.id and u.status = 'confirmed' and u.spot_id = subscriptions.spot_id
+      and u.season_start <= subscriptions.season_end and u.season_end >= subscriptions.season_start
+  ) rival
+)`;
+
+const bookedDates = (now) => sql`(
+  select coalesce(json_agg(b.date order by b.date), '[]')
+  from bookings b
+  where subscriptions.status = 'pending' and b.spot_id = subscriptions.spot_id and ${hasItsSpot(now)}
+    and b.date between greatest(subscriptions.season_start, ${today(now)}) and subscriptions.season_end
+)`;
+
+/** An establishment's subscriptions. Each pending one comes with what it would clash with. */
+export function listForStaff(services, establishmentId, { status, ...page }) {
+  const now = services.clock.now();
+  const query = selectSubscriptions(services)
+    .select([rivals.as('rivals'), bookedDates(now).as('bookedDates')])
+    .where('subscriptions.establishmentId', '=', establishmentId)
+    .$if(Boolean(status), (all) => all.where(presentStatus(now), '=', status));
+  return pageOfSubscriptions(services, query, page);
+}
