@@ -1,0 +1,35 @@
+// What a phone would provide: its keychain, language, links, safe areas and native views.
+
+const mockKeychain = new Map();
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: jest.fn(async (key) => mockKeychain.get(key) ?? null),
+  setItemAsync: jest.fn(async (key, value) => mockKeychain.set(key, value)),
+  deleteItemAsync: jest.fn(async (key) => mockKeychain.delete(key)),
+}));
+
+jest.mock('expo-localization', () => {
+  const getLocales = jest.fn(() => [{ languageTag: 'en-GB' }]);
+  return { getLocales, useLocales: getLocales };
+});
+
+jest.mock('expo-linking', () => ({
+  createURL: () => 'battigia://',
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+}));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@react-native-community/datetimepicker', () => 'SystemDatePicker');
+
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+beforeEach(() => {
+  mockKeychain.clear();
+  jest.clearAllMocks();
+  jest.useFakeTimers();
+});

@@ -1,0 +1,65 @@
+import { render, userEvent } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import { App } from '../../src/app/App';
+import { tokenStore } from '../../src/platform/tokenStore';
+
+export const NOW = '2027-07-13T08:00:00Z';
+
+export const PROFILE = {
+  id: 'user-1',
+  email: 'giulia@example.com',
+  displayName: 'Giulia Ferri',
+  needsName: false,
+  language: 'en',
+};
+
+export const pageOf = (items, more) => ({ items, nextCursor: null, nextFreeDate: null, ...more });
+
+/** A route that answers with this error. */
+export const refuse = (status, code, details) => () => {
+  throw { response: { status, headers: {}, data: { code, ...details } } };
+};
+
+/** A route that cannot be reached. */
+export function unreachable() {
+  throw { code: 'ERR_NETWORK' };
+}
+
+const USUAL_ROUTES = {
+  'GET /me': () => PROFILE,
+  'PATCH /me': ({ body }) => ({ ...PROFILE, ...body }),
+  'GET /establishments': () => pageOf([]),
+  'GET /orders': () => pageOf([]),
+};
+
+/**
+ * Opens the whole app on a server made of `routes`, such as `{ 'GET /me': (request) => body }`.
+ * Returns the user, and `requests(route)` for what that route received.
+ */
+export async function openApp({ routes, token = 'token-1', language = 'en-GB', link } = {}) {
+  jest.setSystemTime(new Date(NOW));
+  getLocales.mockReturnValue([{ languageTag: language }]);
+  getLinkingURL.mockReturnValue(link ? `battigia://${link}` : null);
+  if (token) await tokenStore.write(token);
+
+  const received = [];
+  async function httpAdapter(config) {
+    const { method, url, params, headers, data } = config;
+    const route = `${method.toUpperCase()} ${url}`;
+    const request = { route, params, headers, body: data && JSON.parse(data) };
+    received.push(request);
+    const answer = routes?.[route] ?? USUAL_ROUTES[route] ?? refuse(404, 'not_found');
+    try {
+      return { status: 200, headers: {}, data: await answer(request), config };
+    } catch (failure) {
+      throw Object.assign(failure, { config });
+    }
+  }
+
+  render(<App apiUrl="https://api.battigia.test" httpAdapter={httpAdapter} />);
+  return {
+    user: userEvent.setup(),
+    requests: (route) => received.filter((request) => request.route === route),
+  };
+}
