@@ -1,8 +1,9 @@
+import { tokenStore } from '@battigia/mobile/src/platform/tokenStore';
 import { SECOND } from '@battigia/rules';
 import { QueryClient, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-const SHOWN_FOR = 20 * SECOND;
+const GLANCE = 4 * SECOND;
 const EMPTY_INBOX = { id: 'none' };
 
 const deskCache = new QueryClient();
@@ -31,9 +32,13 @@ export function useArrivingMail(deskUrl) {
   if (newest && !seenId) setSeenId(newest.id);
   const mail = newest?.subject && newest.id !== seenId ? newest : null;
 
+  // A sign-in code stays up until it is used. Once someone is in, a glance is enough.
   useEffect(() => {
-    const timer = mail && setTimeout(() => setSeenId(mail.id), SHOWN_FOR);
-    return () => clearTimeout(timer);
+    if (!mail) return;
+    const timer = setInterval(async () => {
+      if (await tokenStore.read()) setSeenId(mail.id);
+    }, GLANCE);
+    return () => clearInterval(timer);
   }, [mail]);
 
   return { mail, dismiss: () => setSeenId(mail.id) };
