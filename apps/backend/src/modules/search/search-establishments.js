@@ -9,7 +9,7 @@ import { findNextFreeDate } from './next-free-date.js';
 import { textRank } from './text-match.js';
 
 /** A whole number that orders the matches before their names do, if the search has one. */
-const rankOf = ({ text }) => text && textRank(text);
+const rankOf = ({ text }) => text && textRank;
 
 const afterCursor = (rank, { lastRank, lastName, lastId }) =>
   rank
@@ -33,7 +33,7 @@ const selectListings = compiledOnce((search) => {
     limit (select ${search.count}::int)`;
 });
 
-export async function searchEstablishments(services, { q, date, cursor, limit }) {
+async function readPage(services, { q, date, cursor, limit }) {
   const { db, clock } = services;
   const search = { text: q || undefined, date, now: clock.now() };
   const rows = await selectListings(db, { ...search, ...cursor, count: limit + 1 });
@@ -44,4 +44,12 @@ export async function searchEstablishments(services, { q, date, cursor, limit })
     nextCursor: rows.length > limit ? cursorAfter(rows[limit - 1]) : null,
     nextFreeDate: hasNothingFree ? await findNextFreeDate(db, search) : null,
   };
+}
+
+/**
+ * On a day that is nearly sold out, a page means counting at many beaches, and everyone asks for
+ * the same one. Equal searches share their turns, so together they hold one connection.
+ */
+export function searchEstablishments(services, query) {
+  return services.takeTurns(`search ${JSON.stringify(query)}`, () => readPage(services, query));
 }

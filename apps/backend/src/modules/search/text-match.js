@@ -27,7 +27,7 @@ const corrections = sql`(
  */
 export const withTypedWords = (text) => sql`
   with typed as materialized (
-    select whole::tsquery, begun::tsquery,
+    select word, whole::tsquery, begun::tsquery,
       concat_ws('|', begun, typo.whole_word)::tsquery as mistyped,
       concat_ws('|', begun, typo.any_word) as widest
     from (
@@ -54,8 +54,8 @@ export const matchesTypedWords = sql`
  * Lower is better. The very name comes first. Then each word costs more the less exactly it
  * matches, and of equal matches the shorter name wins, since more of it was typed.
  */
-export const textRank = (text) => sql`
-  case when e.sort_name = (select search_text(${text})) then 0 else (
+export const textRank = sql`
+  case when e.sort_name = (select string_agg(word, ' ') from typed) then 0 else (
     select 1000 * sum(
       case
         when e.name_keys @@ whole then 0
