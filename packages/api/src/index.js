@@ -8,13 +8,15 @@ import { subscriptionCalls } from './calls/subscriptions.js';
 import { createClient } from './client.js';
 
 export { ApiError } from './errors.js';
+export { createConnection } from './live/connection.js';
+export { createObservable } from './live/observable.js';
 export { queryKeys } from './query-keys.js';
 
 /** Battigia's calls by subject. See `createClient` for the options. */
 export function createApi(options) {
-  const { http, serverNow } = createClient(options);
+  const { http, ...server } = createClient(options);
   return {
-    serverNow,
+    ...server,
     accounts: accountCalls(http),
     bookings: bookingCalls(http),
     credit: creditCalls(http),

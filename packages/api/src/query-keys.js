@@ -6,10 +6,13 @@ export const queryKeys = {
   search: (filter) => ['establishments', 'search', filter],
   establishment: (id) => ['establishments', id],
   plan: (id, date) => ['establishments', id, 'plan', date],
+  stayPlans: (id) => ['establishments', id, 'stay-plan'],
   stayPlan: (id, dates) => ['establishments', id, 'stay-plan', dates],
+  availabilities: (id) => ['establishments', id, 'availability'],
   availability: (id, range) => ['establishments', id, 'availability', range],
 
   orders: ['orders'],
+  orderLists: ['orders', 'list'],
   orderList: (when) => ['orders', 'list', when],
   order: (id) => ['orders', id],
 

@@ -8,12 +8,15 @@ import { SessionProvider } from '../session';
 import { ToastProvider, paperTheme } from '../ui';
 import { Entrance } from './Entrance';
 
-/** An entry point hands in the outside world: the API's address and, if it likes, an axios adapter. */
-export function App({ apiUrl, httpAdapter }) {
+/**
+ * An entry point hands in the outside world: the API's address and, if it likes, an axios adapter
+ * and a way to open a WebSocket.
+ */
+export function App({ apiUrl, httpAdapter, openSocket }) {
   useDeviceLanguage();
   return (
     <SafeAreaProvider style={styles.window}>
-      <SessionProvider apiUrl={apiUrl} httpAdapter={httpAdapter}>
+      <SessionProvider apiUrl={apiUrl} httpAdapter={httpAdapter} openSocket={openSocket}>
         <PaperProvider theme={paperTheme}>
           <StatusBar style="dark" />
           <View style={styles.column}>

@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { useLiveFeed, useNetworkWatch } from '../connection';
 import { FirstNameScreen } from '../features/sign-in/FirstNameScreen';
 import { SignInScreen } from '../features/sign-in/SignInScreen';
 import { useProfile, useSession } from '../session';
@@ -16,6 +17,7 @@ export function Entrance() {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const ready = status !== 'restoring' && (fontsLoaded || Boolean(fontError));
 
+  useNetworkWatch();
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
@@ -27,5 +29,6 @@ export function Entrance() {
 function SignedIn() {
   const { data: profile } = useProfile();
   useMailLanguage(profile);
+  useLiveFeed();
   return profile?.needsName ? <FirstNameScreen /> : <Navigation />;
 }

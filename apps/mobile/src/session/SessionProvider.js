@@ -5,9 +5,9 @@ import { createSession } from './createSession';
 
 const SessionContext = createContext(null);
 
-export function SessionProvider({ apiUrl, httpAdapter, children }) {
+export function SessionProvider({ apiUrl, httpAdapter, openSocket, children }) {
   const [session] = useState(() =>
-    createSession({ apiUrl, httpAdapter, getLanguage: () => i18n.language }),
+    createSession({ apiUrl, httpAdapter, openSocket, getLanguage: () => i18n.language }),
   );
 
   useEffect(() => {
@@ -22,6 +22,8 @@ export function SessionProvider({ apiUrl, httpAdapter, children }) {
 }
 
 export const useApi = () => use(SessionContext).api;
+
+export const useConnection = () => use(SessionContext).connection;
 
 export function useSession() {
   const { subscribe, getStatus, signIn, signOut } = use(SessionContext);

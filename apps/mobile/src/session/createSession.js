@@ -1,4 +1,4 @@
-import { createApi, queryKeys } from '@battigia/api';
+import { createApi, createConnection, queryKeys } from '@battigia/api';
 import { links } from '../platform/links';
 import { tokenStore } from '../platform/tokenStore';
 import { createQueryClient } from './queryClient';
@@ -14,19 +14,15 @@ async function forgetToken(token) {
  * Who is signed in on this device, with the API and the cache that belong to them. Its status is
  * `restoring`, `signedIn`, `signedOut`, or `expired` when the server ended the sign-in.
  */
-export function createSession({ apiUrl, httpAdapter, getLanguage }) {
+export function createSession({ apiUrl, httpAdapter, openSocket, getLanguage }) {
   const listeners = new Set();
   let status = 'restoring';
   let token = null;
 
   const queryClient = createQueryClient();
-  const api = createApi({
-    baseUrl: apiUrl,
-    adapter: httpAdapter,
-    getLanguage,
-    getToken: () => token,
-    onSignedOut: () => end('expired'),
-  });
+  const account = { baseUrl: apiUrl, getToken: () => token, onSignedOut: () => end('expired') };
+  const api = createApi({ ...account, adapter: httpAdapter, getLanguage });
+  const connection = createConnection({ ...account, api, queryClient, openSocket });
 
   function become(nextStatus, nextToken) {
     status = nextStatus;
@@ -43,6 +39,7 @@ export function createSession({ apiUrl, httpAdapter, getLanguage }) {
 
   return {
     api,
+    connection,
     queryClient,
     getStatus: () => status,
 

@@ -1,4 +1,4 @@
-export { SessionProvider, useApi, useSession } from './SessionProvider';
+export { SessionProvider, useApi, useConnection, useSession } from './SessionProvider';
 export { useProfile, useUpdateProfile } from './useProfile';
 export { useServerNow } from './useServerNow';
 export { useToday } from './useToday';

@@ -26,6 +26,10 @@ jest.mock(
 
 jest.mock('@react-native-community/datetimepicker', () => 'SystemDatePicker');
 
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 beforeEach(() => {

@@ -3,6 +3,7 @@ import { getLinkingURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { App } from '../../src/app/App';
 import { tokenStore } from '../../src/platform/tokenStore';
+import { createFeedServer } from './liveFeed';
 
 export const NOW = '2027-07-13T08:00:00Z';
 
@@ -35,7 +36,7 @@ const USUAL_ROUTES = {
 
 /**
  * Opens the whole app on a server made of `routes`, such as `{ 'GET /me': (request) => body }`.
- * Returns the user, and `requests(route)` for what that route received.
+ * Returns the user, `cue(message)` for the live feed, and `requests(route)` for what a route got.
  */
 export async function openApp({ routes, token = 'token-1', language = 'en-GB', link } = {}) {
   jest.setSystemTime(new Date(NOW));
@@ -57,9 +58,13 @@ export async function openApp({ routes, token = 'token-1', language = 'en-GB', l
     }
   }
 
-  render(<App apiUrl="https://api.battigia.test" httpAdapter={httpAdapter} />);
+  const { openSocket, cue } = createFeedServer();
+  render(
+    <App apiUrl="https://api.battigia.test" httpAdapter={httpAdapter} openSocket={openSocket} />,
+  );
   return {
     user: userEvent.setup(),
+    cue,
     requests: (route) => received.filter((request) => request.route === route),
   };
 }

@@ -1,6 +1,7 @@
 export { default as booking } from './booking.json';
 export { default as bookings } from './bookings.json';
 export { default as common } from './common.json';
+export { default as connection } from './connection.json';
 export { default as errors } from './errors.json';
 export { default as establishment } from './establishment.json';
 export { default as explore } from './explore.json';

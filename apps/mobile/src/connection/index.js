@@ -1,0 +1,5 @@
+export { OfflineBanner } from './OfflineBanner';
+export { OfflineHint } from './OfflineHint';
+export { useIsOnline } from './useIsOnline';
+export { useLiveFeed, useLiveStatus, useWatchBeach } from './useLiveFeed';
+export { useNetworkWatch } from './useNetworkWatch';
