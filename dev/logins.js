@@ -3,7 +3,7 @@ export const LOGINS = {
   traveller: {
     email: 'traveller@battigia.test',
     name: 'Giulia Ferri',
-    about: 'Has a past booking and a stay coming up',
+    about: 'Has a past booking, and a stay at Bagno Maestrale coming up',
   },
   subscriber: {
     email: 'subscriber@battigia.test',

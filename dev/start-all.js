@@ -1,19 +1,19 @@
-import { checkPort, startDevApi } from './launch/api.js';
+import { startDevApi } from './launch/api.js';
 import { startExpo } from './launch/expo.js';
 import { announceReady, runUntilStopped } from './launch/run.js';
-import { readDevSettings } from './launch/settings.js';
+import { readDevOptions } from './launch/settings.js';
 
 await runUntilStopped(async (onStop) => {
-  const settings = readDevSettings();
-  const { host, appPort } = settings;
+  const options = readDevOptions();
+  const { host, appPort } = options;
   const appUrl = `http://${host ?? 'localhost'}:${appPort}`;
-  await checkPort('APP_PORT', appPort, host);
 
-  const { apiUrl, deskUrl, stop } = await startDevApi(settings, {
-    ...settings.serverSettings,
+  const settings = {
+    ...options.settings,
     APP_URL: appUrl,
     CORS_ORIGINS: `http://localhost:${appPort},http://127.0.0.1:${appPort}`,
-  });
+  };
+  const { apiUrl, deskUrl, stop } = await startDevApi({ ...options, settings });
   onStop(stop);
 
   console.log('Building the app. The first time takes a minute or so.');

@@ -1,10 +1,10 @@
 import { startDevApi } from './launch/api.js';
 import { announceReady, runUntilStopped } from './launch/run.js';
-import { readDevSettings } from './launch/settings.js';
+import { readDevOptions } from './launch/settings.js';
 
 await runUntilStopped(async (onStop) => {
-  const settings = readDevSettings();
-  const { apiUrl, deskUrl, stop } = await startDevApi(settings, settings.serverSettings);
+  const { appPort, ...options } = readDevOptions();
+  const { apiUrl, deskUrl, stop } = await startDevApi(options);
   onStop(stop);
   announceReady({ 'Dev desk': deskUrl, API: apiUrl });
 });

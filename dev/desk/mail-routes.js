@@ -19,8 +19,9 @@ const listQuery = z.object({
 const attachmentParams = z.object({ id: z.string(), index: z.coerce.number().int() });
 
 function summarise({ id, to, subject, text, receivedAt, attachments }) {
-  const links = attachments.map(({ filename }, index) => ({
+  const links = attachments.map(({ filename, cid }, index) => ({
     filename,
+    isInline: Boolean(cid),
     url: `/mail/${id}/attachments/${index}`,
   }));
   return { id, to, subject, text, receivedAt, attachments: links };

@@ -9,21 +9,30 @@ async function readEstablishmentNames(db) {
   return new Map(rows.map(({ payoutAccount, name }) => [payoutAccount, name]));
 }
 
-function totalOf(payoutAccount, payments) {
+function totalsOf(payoutAccount, payments) {
   const own = payments.filter((payment) => payment.payoutAccount === payoutAccount);
+  const capturedCents = sumCents(own.map((payment) => payment.capturedCents));
+  const refundedCents = sumCents(own.map((payment) => payment.refundedCents));
   return {
     payoutAccount,
-    capturedCents: sumCents(own.map((payment) => payment.capturedCents)),
-    refundedCents: sumCents(own.map((payment) => payment.refundedCents)),
+    capturedCents,
+    refundedCents,
+    balanceCents: capturedCents - refundedCents,
   };
 }
 
+function payoutsOf(payments, paymentsAtStart) {
+  return [...new Set(payments.map((payment) => payment.payoutAccount))].map((account) => {
+    const [totals, atStart] = [totalsOf(account, payments), totalsOf(account, paymentsAtStart)];
+    return { ...totals, sinceStartCents: totals.balanceCents - atStart.balanceCents };
+  });
+}
+
 /** All that the desk's page shows, but for the mail. */
-export async function readOverview({ config, db, clock, gateway }) {
+export async function readOverview({ config, db, clock, gateway }, paymentsAtStart) {
   const names = await readEstablishmentNames(db);
   const named = (row) => ({ ...row, establishmentName: names.get(row.payoutAccount) });
   const payments = gateway.payments().reverse();
-  const payoutAccounts = new Set(payments.map((payment) => payment.payoutAccount));
 
   return {
     appUrl: config.appUrl,
@@ -34,6 +43,6 @@ export async function readOverview({ config, db, clock, gateway }) {
     knownFaults: FAULTS,
     armedFaults: gateway.faults(),
     latestPayments: payments.slice(0, PAYMENTS_SHOWN).map(named),
-    payouts: [...payoutAccounts].map((account) => named(totalOf(account, payments))),
+    payouts: payoutsOf(payments, paymentsAtStart).map(named),
   };
 }

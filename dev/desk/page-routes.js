@@ -22,5 +22,7 @@ export async function pageRoutes(desk, parts) {
   for (const [path, [type, content]] of Object.entries(FROM_THE_THEME)) {
     desk.get(path, (_request, reply) => reply.type(type).send(content));
   }
-  desk.get('/overview', () => readOverview(parts));
+
+  const paymentsAtStart = parts.gateway.payments();
+  desk.get('/overview', () => readOverview(parts, paymentsAtStart));
 }

@@ -3,14 +3,25 @@ import { seedDemo } from '../demo/index.js';
 import { reservePort } from '../ports.js';
 import { restoreGateway } from '../restore-gateway.js';
 import { startStack } from '../stack.js';
-import { createLogStream } from './logs.js';
-import { databaseProblem, portProblem } from './problems.js';
+import { terminalLog } from './logs.js';
+import { NOT_ALLOWED, databaseProblem, portProblem } from './problems.js';
 
-export async function checkPort(setting, port, host = '127.0.0.1') {
-  const reservation = await reservePort(port, host).catch((error) => {
-    throw portProblem(error, setting);
-  });
-  await reservation.release();
+/** Takes them all at once, so that two settings with the same port are found too. */
+async function checkPorts({ host, port, deskPort, appPort }) {
+  const wanted = [
+    ['PORT', port, host],
+    ['DESK_PORT', deskPort],
+    ['APP_PORT', appPort, host],
+  ];
+  const reservations = [];
+  for (const [setting, number, address = '127.0.0.1'] of wanted) {
+    try {
+      if (number) reservations.push(await reservePort(number, address));
+    } catch (error) {
+      throw portProblem(error, setting);
+    }
+  }
+  await Promise.all(reservations.map((reservation) => reservation.release()));
 }
 
 export async function prepareDemo(parts) {
@@ -19,20 +30,12 @@ export async function prepareDemo(parts) {
 }
 
 /** The API, the stand-ins and the desk, on a database that holds the demo data. */
-export async function startDevApi({ databaseUrl, host, port, deskPort }, settings) {
-  await checkPort('PORT', port, host);
-  await checkPort('DESK_PORT', deskPort);
-  await ensureDatabase(databaseUrl).catch((error) => {
-    throw databaseProblem(error, databaseUrl);
+export async function startDevApi(options) {
+  await checkPorts(options);
+  await ensureDatabase(options.databaseUrl).catch((error) => {
+    throw databaseProblem(error, options.databaseUrl);
   });
-  const logStream = createLogStream();
-  return startStack({
-    databaseUrl,
-    host,
-    port,
-    deskPort,
-    settings,
-    logStream,
-    prepare: prepareDemo,
+  return startStack({ ...options, logStream: terminalLog, prepare: prepareDemo }).catch((error) => {
+    throw error.code === NOT_ALLOWED ? databaseProblem(error, options.databaseUrl) : error;
   });
 }

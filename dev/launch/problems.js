@@ -7,6 +7,8 @@ export class StartProblem extends Error {
   }
 }
 
+export const NOT_ALLOWED = '42501';
+
 const IS_MAC = process.platform === 'darwin';
 const START_POSTGRESQL = IS_MAC
   ? 'brew services start postgresql'
@@ -39,10 +41,16 @@ export function databaseProblem(error, databaseUrl) {
       `Create it (${AS_ADMINISTRATOR}createuser -p ${port} --createdb ${user}), or put ${setUrl(server)}.`,
     );
   }
-  if (error.routine === 'createdb' && error.code === '42501') {
+  if (error.routine === 'createdb' && error.code === NOT_ALLOWED) {
     return new StartProblem(
       `The role "${user}" may not create the database ${database}.`,
       `Allow it: ${AS_ADMINISTRATOR}psql -p ${port} postgres -c 'alter role "${user}" createdb'`,
+    );
+  }
+  if (error.code === NOT_ALLOWED) {
+    return new StartProblem(
+      `The database ${database} does not belong to the role "${user}".`,
+      `Hand it over: ${AS_ADMINISTRATOR}psql -p ${port} postgres -c 'alter database "${database}" owner to "${user}"'`,
     );
   }
   return new StartProblem(

@@ -30,7 +30,7 @@ const schema = z.object({
 });
 
 /** The environment, completed by the `.env` file at the root if there is one. */
-export function readDevSettings() {
+export function readDevOptions() {
   dotenv.config({ path: fileURLToPath(new URL('../../.env', import.meta.url)), quiet: true });
   const given = Object.entries(process.env).filter(([, value]) => value !== '');
 
@@ -47,6 +47,6 @@ export function readDevSettings() {
     port: data.PORT,
     deskPort: data.DESK_PORT,
     appPort: data.APP_PORT,
-    serverSettings: Object.fromEntries(given.filter(([name]) => SERVER_SETTINGS.includes(name))),
+    settings: Object.fromEntries(given.filter(([name]) => SERVER_SETTINGS.includes(name))),
   };
 }

@@ -3,7 +3,7 @@ import { before, describe, test } from 'node:test';
 import { sql } from 'kysely';
 import { createSettableClock } from '../clock.js';
 import { prepareDemo } from '../launch/api.js';
-import { caller, dayFromNow, moneyOf, ok } from '../scenario.js';
+import { caller, dayFromNow, moneyOf, ok, signIn } from '../scenario.js';
 import { startTestStack } from './stack-setup.js';
 
 const STARTS = {
@@ -123,4 +123,12 @@ test('a stay paid before a restart is refunded, and its refunds outlive the next
   }
 
   assert.equal(refunded() - earlier, 7500);
+});
+
+test('a database that holds other data gets no demo data', async () => {
+  const other = await startTestStack();
+  await signIn(other);
+  await prepareDemo(other);
+
+  assert.deepEqual(await other.db.selectFrom('establishments').select('id').execute(), []);
 });

@@ -67,7 +67,14 @@ test('a card entered at the desk pays the establishment’s payout account', asy
     [beach.payoutAccount, 'succeeded', 2500],
   );
   assert.deepEqual((await ok(desk.get('/overview'))).payouts, [
-    { payoutAccount, establishmentName: beach.name, capturedCents: 2500, refundedCents: 0 },
+    {
+      payoutAccount,
+      establishmentName: beach.name,
+      capturedCents: 2500,
+      refundedCents: 0,
+      balanceCents: 2500,
+      sinceStartCents: 2500,
+    },
   ]);
 });
 

@@ -143,6 +143,8 @@ select {
   position: fixed;
   bottom: var(--space-xl);
   left: 50%;
+  width: max-content;
+  max-width: 90%;
   translate: -50%;
   padding: var(--space-md) var(--space-xl);
   border-radius: var(--radius-field);

@@ -38,6 +38,12 @@ main {
 .column {
   display: grid;
   gap: var(--space-lg);
+
+  @media (width < 1000px) {
+    &:last-child {
+      grid-row: 2;
+    }
+  }
 }
 
 .panel {

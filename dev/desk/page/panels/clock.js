@@ -15,7 +15,7 @@ export const clockPanel = ({ now, timeZone }) =>
   panel(
     {
       title: 'Clock',
-      note: `Of the API and the stand-ins, in ${timeZone}.`,
+      note: `The server’s, in ${timeZone}.`,
       aside:
         Math.abs(Date.parse(now) - Date.now()) > MINUTE
           ? html`<span class="tag sun">Moved</span>`

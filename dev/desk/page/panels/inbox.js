@@ -15,6 +15,10 @@ const attachmentLink = ({ filename = 'attachment', url }) => html`
   <a class="button" href=${url} download=${filename}>↓ ${filename}</a>
 `;
 
+const downloads = (files) => html`
+  <footer class="controls" ?hidden=${files.length === 0}>${files.map(attachmentLink)}</footer>
+`;
+
 const reader = ({ id, subject, attachments }) => html`
   <div class="reader">
     <iframe
@@ -22,9 +26,7 @@ const reader = ({ id, subject, attachments }) => html`
       sandbox="allow-popups allow-popups-to-escape-sandbox"
       src="/mail/${id}/preview"
     ></iframe>
-    <footer class="controls" ?hidden=${attachments.length === 0}>
-      ${attachments.map(attachmentLink)}
-    </footer>
+    ${downloads(attachments.filter(({ isInline }) => !isInline))}
   </div>
 `;
 

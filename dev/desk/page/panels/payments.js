@@ -56,10 +56,17 @@ function paymentRow(payment) {
   `;
 }
 
-const payoutRow = ({ establishmentName, payoutAccount, capturedCents, refundedCents }) => html`
+function change(cents) {
+  if (cents === 0) return '–';
+  const [sign, tone] = cents > 0 ? ['+', 'ok'] : ['−', 'sun'];
+  return html`<span class="tag ${tone}">${sign}${money(Math.abs(cents))}</span>`;
+}
+
+const payoutRow = (payout) => html`
   <tr>
-    ${nameCell(establishmentName, payoutAccount)} ${[capturedCents, refundedCents].map(amountCell)}
-    <td class="figures"><strong>${money(capturedCents - refundedCents)}</strong></td>
+    ${nameCell(payout.establishmentName, payout.payoutAccount)}
+    <td>${change(payout.sinceStartCents)}</td>
+    ${[payout.capturedCents, payout.refundedCents, payout.balanceCents].map(amountCell)}
   </tr>
 `;
 
@@ -75,5 +82,8 @@ export const paymentsPanel = ({ latestPayments }) =>
 export const payoutsPanel = ({ payouts }) =>
   panel(
     { title: 'Payout accounts', note: 'What each establishment has received by card.' },
-    table(['Establishment', 'Captured', 'Refunded', 'Balance'], payouts.map(payoutRow)),
+    table(
+      ['Establishment', 'Since start', 'Captured', 'Refunded', 'Balance'],
+      payouts.map(payoutRow),
+    ),
   );
