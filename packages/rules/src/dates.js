@@ -33,6 +33,10 @@ export function instantAt(date, hour, timeZone) {
   return DateTime.fromObject({ year, month, day, hour }, { zone: timeZone }).toJSDate();
 }
 
+export function yearOf(date) {
+  return date.slice(0, 4);
+}
+
 export function addDays(date, days) {
   return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
 }

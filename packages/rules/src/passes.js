@@ -67,7 +67,11 @@ export function refundsOf(bookings) {
 
 /** The distinct parts of an order that can be cancelled from one booking's pass, smallest first. */
 export function cancellationChoices(bookings, shown, now) {
-  const open = stillCancellable(bookings, now);
+  return partsAround(stillCancellable(bookings, now), shown);
+}
+
+/** Among the `open` bookings: the one shown, its day, its spot and all, where those differ. */
+export function partsAround(open, shown) {
   const choices = [
     { scope: 'booking', bookings: open.filter((booking) => booking.id === shown.id) },
     { scope: 'day', bookings: open.filter((booking) => booking.date === shown.date) },

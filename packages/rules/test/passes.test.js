@@ -6,10 +6,10 @@ import {
   hasLiveCode,
   leadingBooking,
   refundState,
-  stillCancellable,
 } from '../src/index.js';
 
 const booking = (day, status) => ({
+  id: day,
   spotId: 'c4',
   date: `2027-07-${day}`,
   status,
@@ -38,9 +38,12 @@ test('cancelled, unpaid and past bookings have no live code', () => {
 });
 
 test('only confirmed bookings can be cancelled, and only before their deadline', () => {
-  assert.deepEqual(stillCancellable(bookings, '2027-07-01T00:00:00Z'), [bookings[2]]);
-  assert.deepEqual(stillCancellable(bookings, '2027-07-15T15:59:59Z'), [bookings[2]]);
-  assert.deepEqual(stillCancellable(bookings, '2027-07-15T16:00:00Z'), []);
+  const cancellableAt = (now) =>
+    cancellationChoices(bookings, bookings[0], now).flatMap((choice) => choice.bookings);
+
+  assert.deepEqual(cancellableAt('2027-07-01T00:00:00Z'), [bookings[2]]);
+  assert.deepEqual(cancellableAt('2027-07-15T15:59:59Z'), [bookings[2]]);
+  assert.deepEqual(cancellableAt('2027-07-15T16:00:00Z'), []);
 });
 
 test('an order matches a stay in any order, but not in part', () => {

@@ -22,6 +22,7 @@ export function CardPage({ url, title, orderId, onLeave }) {
       aria-label={title}
       source={{ uri: url }}
       onShouldStartLoadWithRequest={shouldLoad}
+      nestedScrollEnabled
       startInLoadingState
       renderError={() => (
         <View style={styles.failed}>

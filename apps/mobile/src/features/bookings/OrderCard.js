@@ -5,6 +5,7 @@ import {
   passState,
   refundsOf,
   stayOf,
+  yearOf,
 } from '@battigia/rules';
 import { radii, space } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
@@ -12,7 +13,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
-import { BeachPhoto, Card, Divider, Icon, Tag, Text } from '../../ui';
+import { BeachPhoto, Card, Divider, Tag, Text } from '../../ui';
 import { REFUND_LOOKS } from './refundLooks';
 import { StateTag } from './StateTag';
 
@@ -25,6 +26,8 @@ export const OrderCard = memo(function OrderCard({ order }) {
   const kept = keptBookings(bookings);
   const { spotLabels, dates, totalCents } = stayOf(kept.length > 0 ? kept : bookings);
   const state = passState(leadingBooking(order), today);
+  const days = dates.length > 1 ? formats.dates(dates) : capitalise(formats.date(dates[0], 'long'));
+  const year = yearOf(dates.at(-1));
 
   return (
     <Card onPress={() => navigation.navigate('BookingDetail', { orderId: order.id })}>
@@ -33,7 +36,7 @@ export const OrderCard = memo(function OrderCard({ order }) {
         <View style={styles.words}>
           <Text variant="heading">{establishment.name}</Text>
           <Text variant="strong" color="sea">
-            {dates.length > 1 ? formats.dates(dates) : capitalise(formats.date(dates[0], 'long'))}
+            {year === yearOf(today) ? days : `${days} ${year}`}
           </Text>
           <Text variant="note" color="mute">
             {t('bookings.spots', {
@@ -43,7 +46,6 @@ export const OrderCard = memo(function OrderCard({ order }) {
             })}
           </Text>
         </View>
-        <Icon name="chevron-right" color="mute" />
       </View>
       <Divider />
       <View style={styles.status}>

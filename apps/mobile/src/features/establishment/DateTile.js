@@ -19,9 +19,9 @@ export function DateTile({ date, today, selected, remark, style, onPress }) {
       aria-checked={selected}
       aria-label={label.filter(Boolean).join(', ')}
       onPress={() => onPress(date)}
-      style={[styles.tile, selected && styles.selected, style]}
+      style={[styles.tile, remark && styles.spent, selected && styles.selected, style]}
     >
-      <Text variant="tag" color={color}>
+      <Text variant="tag" color={color} style={remark && styles.struck}>
         {date === today ? t('common.today') : capitalise(formats.date(date, 'weekday'))}
       </Text>
       <Text variant="heading" color={color} style={remark && styles.struck}>
@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.white,
   },
+  spent: { backgroundColor: colors.muteSoft },
   selected: { borderColor: colors.sea, backgroundColor: colors.sea },
   struck: { textDecorationLine: 'line-through' },
 });

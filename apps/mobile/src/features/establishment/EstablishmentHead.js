@@ -1,4 +1,4 @@
-import { fullAddress } from '@battigia/rules';
+import { fullAddress, yearOf } from '@battigia/rules';
 import { space } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,6 @@ import { Icon, IconButton, Text } from '../../ui';
 import { PhotoPager } from './PhotoPager';
 
 export const PHOTO_HEIGHT = 168;
-
-const yearOf = (date) => date.slice(0, 4);
 
 export function EstablishmentHead({ establishment, showsBack }) {
   const { t } = useTranslation();

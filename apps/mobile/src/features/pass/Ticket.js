@@ -1,14 +1,13 @@
-import { capitalise, formatShortCode, fullAddress, hasLiveCode, passState } from '@battigia/rules';
+import { capitalise, fullAddress, hasLiveCode, passState } from '@battigia/rules';
 import { colors, radii, space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Line, Svg } from 'react-native-svg';
 import { useFormats } from '../../locales';
-import { Card, Icon, Text } from '../../ui';
+import { Card, Icon, ScanCode, Text } from '../../ui';
 import { StateTag } from '../bookings/StateTag';
 
-const QR_SIZE = 208;
+const NARROW_PHONE = 360;
 
 const NO_CODE_ICONS = {
   held: 'timer-sand',
@@ -53,12 +52,13 @@ export function Ticket({ establishment, booking, today, children }) {
 }
 
 function Fact({ label, children }) {
+  const { width } = useWindowDimensions();
   return (
     <View accessible>
       <Text variant="note" color="mute">
         {label}
       </Text>
-      <Text variant="large">{children}</Text>
+      <Text variant={width < NARROW_PHONE ? 'heading' : 'large'}>{children}</Text>
     </View>
   );
 }
@@ -68,12 +68,7 @@ function Code({ booking }) {
   const date = useFormats().date(booking.date, 'long');
   return (
     <View style={styles.code}>
-      <View accessible role="img" aria-label={t('pass.qr', { label: booking.spotLabel, date })}>
-        <QRCode value={booking.qr} size={QR_SIZE} color={colors.deep} />
-      </View>
-      <Text selectable variant="large" style={styles.shortCode}>
-        {formatShortCode(booking.shortCode)}
-      </Text>
+      <ScanCode code={booking} label={t('pass.qr', { label: booking.spotLabel, date })} />
       <Text variant="note" color="mute" align="center">
         {t('booking.row', { row: booking.row })} ·{' '}
         {t('booking.included', { count: booking.loungers })}
@@ -107,7 +102,6 @@ const styles = StyleSheet.create({
   },
   place: { flex: 1, minWidth: '50%' },
   code: { alignItems: 'center', padding: space.lg, paddingTop: space.xl },
-  shortCode: { marginTop: space.lg, letterSpacing: 3 },
   mark: {
     marginBottom: space.md,
     padding: space.lg,

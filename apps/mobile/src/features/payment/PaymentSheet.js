@@ -1,5 +1,6 @@
 import { isBeingPaid } from '@battigia/rules';
 import { space } from '@battigia/theme';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CardPage } from '../../platform/CardPage';
@@ -12,6 +13,7 @@ const BANK_PAGE_HEIGHT = 520;
 
 export function PaymentSheet({ payment, hidden, onClose }) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const { order, step, cardPageUrl } = payment;
   if (!order || !isBeingPaid(order)) return null;
 
@@ -20,7 +22,7 @@ export function PaymentSheet({ payment, hidden, onClose }) {
 
   return (
     <Sheet
-      visible={!hidden}
+      visible={isFocused && !hidden}
       title={t('payment.title', { name: order.establishment.name })}
       aside={order.status === 'held' && <HoldCountdown order={order} />}
       onClose={onClose}

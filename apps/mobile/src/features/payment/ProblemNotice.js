@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useErrorText, useFormats } from '../../locales';
 import { Notice } from '../../ui';
+import { OwnDayNotice } from '../calendar/OwnDayNotice';
 
 // Nothing went wrong in these cases, and paying again is all it takes.
 const GENTLE_ICONS = { hold_expired: 'timer-sand-complete', price_changed: 'tag-outline' };
@@ -19,6 +20,8 @@ export function ProblemNotice({ problem }) {
     date: date && formats.date(date, 'long'),
     total: totalCents && formats.money(totalCents),
   };
+
+  if (reason === 'own_day') return <OwnDayNotice {...problem.details} />;
 
   if (ownOrderId) {
     const open = () => navigation.navigate('BookingDetail', { orderId: ownOrderId });

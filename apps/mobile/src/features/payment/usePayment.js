@@ -36,7 +36,8 @@ export function usePayment(orderId) {
     queryKey: queryKeys.paymentProgress(orderId),
     queryFn: async () => {
       const answer = await api.bookings.pay(bookingId).catch(refreshIfRefused);
-      if (answer.status === 'confirmed' || answer.stage === 'checking') await refreshBookings();
+      if (answer.status === 'confirmed') await refreshBookings();
+      if (answer.stage === 'checking') await orderQuery.refetch();
       return answer;
     },
     enabled: Boolean(order) && isBeingPaid(order),

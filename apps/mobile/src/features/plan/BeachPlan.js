@@ -12,6 +12,9 @@ import { usePlanLayout } from './usePlanLayout';
 import { useSidewaysScroll } from './useSidewaysScroll';
 import { Walkways } from './Walkways';
 
+// Under more rows than this nobody would find the legend, so it goes on top.
+const DEEP_BEACH_ROWS = 10;
+
 /**
  * A beach seen from above, inside a PlanPage. `lookOf(spot)` names each umbrella's drawing,
  * `legend` gives the words for those looks, and `focusId` is a spot to bring into view.
@@ -22,6 +25,7 @@ export function BeachPlan({ spots, lookOf, legend, showPrices, focusId, onPress 
   const { scrollProps, ...across } = useSidewaysScroll(plan.width);
   const area = { left: across.left, right: across.right, top: page.top, bottom: page.bottom };
   const rows = rowsWithin(plan, area);
+  const isDeep = plan.rows.length > DEEP_BEACH_ROWS;
 
   const isMeasured = page.isMeasured && across.isMeasured;
   const reveal = useEffectEvent((spotId) => {
@@ -36,6 +40,7 @@ export function BeachPlan({ spots, lookOf, legend, showPrices, focusId, onPress 
 
   return (
     <Card>
+      {isDeep && <Legend legend={legend} />}
       <Sea onLeft={across.pageLeft} onRight={across.pageRight} />
       <View style={styles.sand}>
         <RowLabels rows={rows} width={plan.sideWidth} showPrices={showPrices} />
@@ -52,7 +57,7 @@ export function BeachPlan({ spots, lookOf, legend, showPrices, focusId, onPress 
           </View>
         </ScrollView>
       </View>
-      <Legend legend={legend} />
+      {!isDeep && <Legend legend={legend} />}
     </Card>
   );
 }

@@ -35,5 +35,5 @@ const RowLabel = memo(function RowLabel({ top, spots, showPrice }) {
 });
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', left: space.md, paddingTop: space.xs / 2 },
+  label: { position: 'absolute', left: space.md, paddingTop: space.xs },
 });

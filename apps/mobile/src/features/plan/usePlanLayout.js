@@ -26,7 +26,7 @@ export function usePlanLayout(spots, showPrices) {
     const plan = layOutPlan(spots, {
       spotWidth: Math.max(MIN_SPOT_WIDTH, labelWidth, priceWidth),
       rowHeight: (rowSpots) =>
-        UMBRELLA_SIZE + space.xs + linesUnder(rowSpots) * typeScale.tag.lineHeight * fontScale,
+        UMBRELLA_SIZE + space.sm + linesUnder(rowSpots) * typeScale.tag.lineHeight * fontScale,
       walkwaySize: WALKWAY_SIZE,
     });
     return { ...plan, sideWidth: space.lg + Math.max(priceWidth, space.xxl * fontScale) };
