@@ -1,4 +1,4 @@
-import { addDays, instantAt, sumCents } from '@battigia/rules';
+import { addDays, creditFor, instantAt, sumCents } from '@battigia/rules';
 import { ownerOf } from './people.js';
 import { insertRows, oldestFirst } from './rows.js';
 
@@ -45,7 +45,7 @@ export async function creditResales(db, round, bookings) {
       subscriptionId: resoldDays.find((resold) => resold.id === subscriptionDayId).subscriptionId,
       establishmentId,
       kind: 'earned',
-      amountCents: Math.round((amountCents * round.establishment.creditPercent) / 100),
+      amountCents: creditFor(amountCents, round.establishment.creditPercent),
       bookingId: id,
       createdAt,
     }))
