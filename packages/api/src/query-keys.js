@@ -28,6 +28,7 @@ export const queryKeys = {
   calendar: (id) => ['subscriptions', 'calendar', id],
   ledger: (id) => ['subscriptions', id, 'ledger'],
   redeemToken: (id, tokenId) => ['subscriptions', id, 'token', tokenId],
+  lastCreditCode: (id) => ['credit-code', id],
 
   // All that an establishment's staff see of its bookings.
   desk: (id) => ['desk', id],

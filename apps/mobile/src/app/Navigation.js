@@ -6,12 +6,22 @@ import { useTranslation } from 'react-i18next';
 import { AddSpotScreen } from '../features/booking/AddSpotScreen';
 import { BookingSummaryScreen } from '../features/booking/BookingSummaryScreen';
 import { BookingsScreen } from '../features/bookings/BookingsScreen';
+import { SubscriptionCalendarScreen } from '../features/calendar/SubscriptionCalendarScreen';
+import { CreditScreen } from '../features/credit/CreditScreen';
+import { DayCloseScreen } from '../features/day-close/DayCloseScreen';
+import { MoveBookingScreen } from '../features/desk-booking/MoveBookingScreen';
+import { DeskSaleScreen } from '../features/desk-sale/DeskSaleScreen';
 import { EstablishmentScreen } from '../features/establishment/EstablishmentScreen';
 import { ExploreScreen } from '../features/explore/ExploreScreen';
+import { ManageScreen } from '../features/manage/ManageScreen';
+import { useWorksAtBeach } from '../features/manage/useWorksAtBeach';
 import { BookingDetailScreen } from '../features/pass/BookingDetailScreen';
 import { PaymentReturnScreen } from '../features/payment/PaymentReturnScreen';
 import { PaymentsUnderWay } from '../features/payment/PaymentsUnderWay';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
+import { RequestsScreen } from '../features/requests/RequestsScreen';
+import { SubscriptionFormScreen } from '../features/subscriptions/SubscriptionFormScreen';
+import { SubscriptionsScreen } from '../features/subscriptions/SubscriptionsScreen';
 import { linking } from './linking';
 import { TabBar } from './TabBar';
 
@@ -55,6 +65,41 @@ export function Navigation() {
           component={BookingDetailScreen}
           options={{ title: t('pass.screen') }}
         />
+        <Stack.Screen
+          name="SubscriptionForm"
+          component={SubscriptionFormScreen}
+          options={{ title: t('subscriptions.register') }}
+        />
+        <Stack.Screen
+          name="SubscriptionCalendar"
+          component={SubscriptionCalendarScreen}
+          options={{ title: t('calendar.screen') }}
+        />
+        <Stack.Screen
+          name="Credit"
+          component={CreditScreen}
+          options={{ title: t('credit.title') }}
+        />
+        <Stack.Screen
+          name="Requests"
+          component={RequestsScreen}
+          options={{ title: t('requests.title') }}
+        />
+        <Stack.Screen
+          name="DeskSale"
+          component={DeskSaleScreen}
+          options={{ title: t('deskSale.title') }}
+        />
+        <Stack.Screen
+          name="MoveBooking"
+          component={MoveBookingScreen}
+          options={{ title: t('desk.move.title') }}
+        />
+        <Stack.Screen
+          name="DayClose"
+          component={DayCloseScreen}
+          options={{ title: t('dayClose.title') }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );
@@ -62,6 +107,7 @@ export function Navigation() {
 
 function Tabs() {
   const { t } = useTranslation();
+  const worksAtBeach = useWorksAtBeach();
   return (
     <Tab.Navigator
       tabBar={(props) => (
@@ -81,6 +127,16 @@ function Tabs() {
         name="Bookings"
         component={BookingsScreen}
         options={{ title: t('bookings.title'), icon: 'ticket-confirmation-outline' }}
+      />
+      <Tab.Screen
+        name="Subscriptions"
+        component={SubscriptionsScreen}
+        options={{ title: t('subscriptions.tab'), icon: 'umbrella-beach-outline' }}
+      />
+      <Tab.Screen
+        name="Manage"
+        component={ManageScreen}
+        options={{ title: t('manage.tab'), icon: 'storefront-outline', hidden: !worksAtBeach }}
       />
     </Tab.Navigator>
   );

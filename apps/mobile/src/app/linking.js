@@ -12,6 +12,8 @@ export const linking = {
         screens: {
           Explore: '',
           Bookings: 'bookings',
+          Subscriptions: 'subscriptions',
+          Manage: 'manage',
         },
       },
       Profile: 'profile',
@@ -20,6 +22,13 @@ export const linking = {
       AddSpot: 'beach/:establishmentId/book/spots',
       PaymentReturn: 'pay/:orderId',
       BookingDetail: 'bookings/:orderId',
+      SubscriptionForm: 'subscriptions/request',
+      SubscriptionCalendar: 'subscriptions/:subscriptionId',
+      Credit: 'subscriptions/:subscriptionId/credit',
+      Requests: 'manage/:establishmentId/requests',
+      DeskSale: 'manage/:establishmentId/sell',
+      MoveBooking: 'manage/:establishmentId/move/:orderId',
+      DayClose: 'manage/:establishmentId/close',
     },
   },
 };

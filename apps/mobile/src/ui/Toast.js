@@ -26,7 +26,7 @@ export function ToastProvider({ children }) {
           visible
           key={toast.serial}
           action={toast.action}
-          duration={5 * SECOND}
+          duration={(toast.action ? 10 : 5) * SECOND}
           onDismiss={() => setToast((now) => (now === toast ? { serial: now.serial } : now))}
           wrapperStyle={styles.place}
           style={styles.toast}

@@ -1,9 +1,7 @@
 import { queryKeys } from '@battigia/api';
 import { coversExactly, isBeingPaid } from '@battigia/rules';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
-import { useApi } from '../../session';
+import { useApi, useSendOnce } from '../../session';
 import { useRefreshBookings } from '../bookings/useOrders';
 
 /** Holds `{ items, totalCents }` and gives the order, once, however often it is asked. */
@@ -12,20 +10,11 @@ export function useHold() {
   const queryClient = useQueryClient();
   const refreshBookings = useRefreshBookings();
 
-  // A request keeps its key until the server has answered it, so a repeat gets the same hold.
-  const unanswered = useRef(null);
-
-  function keyFor(request) {
-    const body = JSON.stringify(request);
-    if (unanswered.current?.body !== body) unanswered.current = { body, key: randomUUID() };
-    return unanswered.current.key;
-  }
-
-  async function hold(request) {
-    const { orderId } = await api.bookings.hold(request, keyFor(request));
+  const hold = useSendOnce(async (request, key) => {
+    const { orderId } = await api.bookings.hold(request, key);
     queryClient.setQueryData(queryKeys.paymentProgress(orderId), { stage: 'awaiting_card' });
     return api.bookings.order(orderId);
-  }
+  });
 
   // A reload forgets the key, and then the traveller's own hold is what stands in the way.
   async function resumeOwnHold(error, request) {
@@ -38,14 +27,11 @@ export function useHold() {
   return useMutation({
     mutationFn: (request) => hold(request).catch((error) => resumeOwnHold(error, request)),
     onSuccess(order) {
-      unanswered.current = null;
       queryClient.setQueryData(queryKeys.order(order.id), order);
       queryClient.invalidateQueries({ queryKey: queryKeys.orderList('paying') });
     },
     async onError(error) {
-      if (!error.isRefusal) return;
-      unanswered.current = null;
-      await refreshBookings();
+      if (error.isRefusal) await refreshBookings();
     },
   });
 }
