@@ -6,15 +6,20 @@ import { startStack } from '../stack.js';
 export async function startTestStack(options) {
   const database = await createScratchDatabase();
   const start = () => startStack({ databaseUrl: database.url, sweep: false, ...options });
-  const stack = {
-    async restart() {
-      await stack.stop();
-      Object.assign(stack, await start());
-    },
-  };
+
+  // No hook runs when a test file fails while it loads.
+  const stack = await start().catch(async (error) => {
+    await database.drop();
+    throw error;
+  });
   after(async () => {
-    await stack.stop?.();
+    await stack.stop();
     await database.drop();
   });
-  return Object.assign(stack, await start());
+
+  stack.restart = async () => {
+    await stack.stop();
+    Object.assign(stack, await start());
+  };
+  return stack;
 }
