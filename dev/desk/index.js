@@ -7,6 +7,9 @@ import { gatewayRoutes } from './gateway-routes.js';
 import { loginRoutes } from './login-routes.js';
 import { mailRoutes } from './mail-routes.js';
 import { pageRoutes } from './page-routes.js';
+import { pushRoutes } from './push-routes.js';
+
+const ROUTES = [pageRoutes, loginRoutes, mailRoutes, pushRoutes, clockRoutes, gatewayRoutes];
 
 /** The dev desk: logins, inbox, clock and gateway controls. It listens on loopback only. */
 export async function startDesk({ port, ...parts }) {
@@ -18,8 +21,6 @@ export async function startDesk({ port, ...parts }) {
   });
   admitOnlyOwnPages(desk, parts.config.corsOrigins);
 
-  for (const routes of [pageRoutes, loginRoutes, mailRoutes, clockRoutes, gatewayRoutes]) {
-    desk.register(routes, parts);
-  }
+  for (const routes of ROUTES) desk.register(routes, parts);
   return { url: await desk.listen({ host: '127.0.0.1', port }), stop: () => desk.close() };
 }

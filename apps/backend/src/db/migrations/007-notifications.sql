@@ -18,7 +18,10 @@ create table notifications (
   type text not null,
   details jsonb not null,
   is_read boolean not null default false,
+  -- Set while a push is owed.
+  next_try_at timestamptz,
   created_at timestamptz not null
 );
 create index on notifications (user_id, seq);
+create index on notifications (next_try_at) where next_try_at is not null;
 create index notifications_unread on notifications (user_id) where is_read is false;

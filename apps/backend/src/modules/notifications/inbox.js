@@ -30,13 +30,21 @@ export async function listNotifications(services, userId, { language, ...page })
   return { items: items.map(present), nextCursor, unread };
 }
 
-/** Marks that notification and all before it, so that one which has just arrived stays unread. */
-export async function markRead({ db }, userId, newestId) {
-  await db
+function markingRead({ db }, userId) {
+  return db
     .updateTable('notifications')
     .set({ isRead: true })
     .where('userId', '=', userId)
-    .where('isRead', 'is', false)
+    .where('isRead', 'is', false);
+}
+
+export async function markOneRead(services, userId, id) {
+  await markingRead(services, userId).where('id', '=', id).execute();
+}
+
+/** Marks that notification and all before it, so that one which has just arrived stays unread. */
+export async function markRead(services, userId, newestId) {
+  await markingRead(services, userId)
     .where('seq', '<=', (eb) =>
       eb
         .selectFrom('notifications as newest')

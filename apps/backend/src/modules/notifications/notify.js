@@ -1,4 +1,8 @@
+import { sql } from 'kysely';
 import { cueNotification } from '../../live/cues.js';
+
+const pushDueAt = (now, userId) =>
+  sql`(select ${now}::timestamptz from profiles where id = ${userId} and push_token is not null)`;
 
 /**
  * Stores a notification with the change that causes it. It is worded when it is read, in the
@@ -13,6 +17,7 @@ export async function notify(tx, userId, type, { establishmentId, ...details }) 
       type,
       establishmentId,
       details: JSON.stringify(details),
+      nextTryAt: pushDueAt(tx.clock.now(), userId),
       createdAt: tx.clock.now(),
     })
     .returning(['id', 'userId'])
