@@ -16,22 +16,29 @@ const uniqueWord = () => randomUUID().slice(0, 8);
 /** Calls the API as the holder of `token`. Each call resolves to `{ status, body, headers }`. */
 export function caller({ apiUrl }, token) {
   const call = (method) => async (path, body, headers) => {
+    const isForm = body instanceof FormData;
     const response = await fetch(apiUrl + path, {
       method,
       headers: {
-        'content-type': 'application/json',
+        ...(!isForm && { 'content-type': 'application/json' }),
         ...(token && { authorization: `Bearer ${token}` }),
         ...headers,
       },
-      body: JSON.stringify(body),
+      body: isForm ? body : JSON.stringify(body),
       redirect: 'manual',
     });
     const isJson = response.headers.get('content-type')?.includes('json');
     const answer = await (isJson ? response.json() : response.text());
     return { status: response.status, body: answer, headers: response.headers };
   };
+  function upload(path, bytes, fileName = 'upload') {
+    const form = new FormData();
+    form.set('file', new Blob([bytes]), fileName);
+    return call('POST')(path, form);
+  }
   const methods = ['get', 'post', 'put', 'patch', 'delete'];
-  return Object.fromEntries(methods.map((method) => [method, call(method.toUpperCase())]));
+  const calls = methods.map((method) => [method, call(method.toUpperCase())]);
+  return { ...Object.fromEntries(calls), upload };
 }
 
 /** The body of a call that has to succeed. */

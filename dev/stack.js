@@ -1,5 +1,4 @@
-import { createHyperswitch } from '@battigia/backend/src/adapters/hyperswitch/index.js';
-import { createSmtpMail } from '@battigia/backend/src/adapters/smtp-mail.js';
+import { createAdapters } from '@battigia/backend/src/adapters/index.js';
 import { buildApp } from '@battigia/backend/src/app.js';
 import { readConfig } from '@battigia/backend/src/config.js';
 import { openDatabase } from '@battigia/backend/src/db/database.js';
@@ -7,6 +6,7 @@ import { migrate } from '@battigia/backend/src/db/migrate.js';
 import { createSettableClock } from './clock.js';
 import { startDesk } from './desk/index.js';
 import { reservePort } from './ports.js';
+import { createPushPost } from './push.js';
 import { startStandIns } from './stand-ins.js';
 
 async function startParts(options, onStop) {
@@ -35,18 +35,19 @@ async function startParts(options, onStop) {
   const db = openDatabase(config);
   onStop(() => db.destroy());
 
-  const adapters = { mail: createSmtpMail(config), cardProcessor: createHyperswitch(config) };
-  const app = await buildApp({ config, db, clock, ...adapters, logStream });
+  const adapters = createAdapters(config);
+  const push = adapters.push ?? createPushPost();
+  const app = await buildApp({ config, db, clock, ...adapters, push, logStream });
   onStop(() => app.close());
   await app.ready();
   await prepare?.({ ...app.services, gateway });
 
-  const desk = await startDesk({ port: deskPort, config, db, clock, gateway, inbox });
+  const desk = await startDesk({ port: deskPort, config, db, clock, gateway, inbox, push });
   onStop(desk.stop);
   await reservation.handTo(app.server);
   if (sweep) app.jobs.start();
 
-  return { apiUrl, deskUrl: desk.url, app, db, settings, config, clock, gateway, inbox };
+  return { apiUrl, deskUrl: desk.url, app, db, settings, config, clock, gateway, inbox, push };
 }
 
 /**

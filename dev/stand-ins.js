@@ -17,6 +17,7 @@ export async function startStandIns({ clock = createSettableClock(), host = '127
       APP_SECRET: 'for-development-only-and-known-to-everyone',
       OPERATOR_EMAILS: LOGINS.operator.email,
       MAIL_FROM: 'Battigia <hello@battigia.test>',
+      SMS_ADDRESS_TEMPLATE: '{number}@sms.battigia.test',
       ...gateway.settings,
       ...inbox.settings,
     },

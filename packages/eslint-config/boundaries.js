@@ -1,9 +1,11 @@
 import { fileURLToPath } from 'node:url';
 
-const APPS = ['backend', 'mobile'];
+const APPS = ['backend', 'backoffice', 'mobile'];
 
 // From the top down. A server module may import only those listed after it.
 const SERVER_MODULES = [
+  'privacy',
+  'reports',
   'desk',
   'payments',
   'bookings',

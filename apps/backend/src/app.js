@@ -1,8 +1,10 @@
 import { LIMITS } from '@battigia/rules';
 import cors from '@fastify/cors';
+import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import { JOBS } from './jobs.js';
 import { errors } from './plugins/errors.js';
+import { frontEnds } from './plugins/front-ends.js';
 import { guards } from './plugins/guards.js';
 import { jobs } from './plugins/jobs.js';
 import { liveFeed } from './plugins/live-feed.js';
@@ -10,7 +12,6 @@ import { loggerOptions, requestLog } from './plugins/logging.js';
 import { openApi } from './plugins/open-api.js';
 import { schemas } from './plugins/schemas.js';
 import { SERVER_TIME_HEADER, serverTime } from './plugins/server-time.js';
-import { webApp } from './plugins/web-app.js';
 import { ROUTES } from './routes.js';
 import { createTurns } from './take-turns.js';
 
@@ -27,7 +28,16 @@ export async function buildApp({ logStream, ...parts }) {
     exposedHeaders: [SERVER_TIME_HEADER],
     maxAge: 7200,
   });
-  for (const plugin of [requestLog, serverTime, errors, schemas, guards, openApi, webApp]) {
+  for (const plugin of [
+    requestLog,
+    serverTime,
+    errors,
+    schemas,
+    multipart,
+    guards,
+    openApi,
+    frontEnds,
+  ]) {
     await app.register(plugin);
   }
   await app.register(jobs, { jobs: JOBS });

@@ -3,14 +3,14 @@ import { fileURLToPath } from 'node:url';
 import { emailField } from '@battigia/rules';
 import { z } from 'zod';
 
-const BUILT_WEB_APP = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+const builtFolder = (app) => fileURLToPath(new URL(`../../${app}/dist`, import.meta.url));
 
 const address = (protocol, example) =>
   z.string().check(z.url({ protocol, error: `must be an address such as ${example}` }));
 
-const webAddress = address(/^https?$/, 'https://example.com').transform((url) =>
-  url.replace(/\/+$/, ''),
-);
+const pageAddress = address(/^https?$/, 'https://example.com');
+
+const webAddress = pageAddress.transform((url) => url.replace(/\/+$/, ''));
 
 const commaList = (item) =>
   z
@@ -26,16 +26,29 @@ const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   PUBLIC_URL: webAddress,
   APP_URL: webAddress.optional(),
-  WEB_APP_DIR: z.string().default(BUILT_WEB_APP),
+  WEB_APP_DIR: z.string().default(builtFolder('mobile')),
+  OFFICE_URL: webAddress.optional(),
+  OFFICE_DIR: z.string().default(builtFolder('backoffice')),
   CORS_ORIGINS: commaList(webAddress),
   APP_SECRET: z.string().min(32, 'must be at least 32 characters'),
   OPERATOR_EMAILS: commaList(emailField),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
+  SMS_ADDRESS_TEMPLATE: z
+    .string()
+    .regex(/\{number\}.*@/, 'must be such as {number}@sms.example')
+    .optional(),
+  TERMS_URL: pageAddress.optional(),
+  PRIVACY_URL: pageAddress.optional(),
+  HELP_URL: pageAddress.optional(),
+  MAP_TILES_URL: pageAddress.optional(),
+  MAP_TILES_CREDIT: z.string().optional(),
   GATEWAY_URL: webAddress,
   GATEWAY_API_KEY: z.string(),
   GATEWAY_MERCHANT_ID: z.string(),
   GATEWAY_WEBHOOK_KEY: z.string(),
+  GORUSH_URL: webAddress.optional(),
+  IOS_BUNDLE_ID: z.string().default('it.battigia.app'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -55,6 +68,7 @@ function parseSettings(env) {
 export function readConfig(env) {
   const settings = parseSettings(env);
   const appUrl = settings.APP_URL ?? `${settings.PUBLIC_URL}/app`;
+  const officeUrl = settings.OFFICE_URL ?? `${settings.PUBLIC_URL}/office`;
   return {
     databaseUrl: settings.DATABASE_URL,
     databasePoolSize: settings.DATABASE_POOL_SIZE,
@@ -63,15 +77,25 @@ export function readConfig(env) {
     publicUrl: settings.PUBLIC_URL,
     appUrl,
     webAppDir: resolve(settings.WEB_APP_DIR),
-    corsOrigins: [new URL(appUrl).origin, ...settings.CORS_ORIGINS],
+    officeUrl,
+    officeDir: resolve(settings.OFFICE_DIR),
+    corsOrigins: [appUrl, officeUrl, ...settings.CORS_ORIGINS].map((url) => new URL(url).origin),
     appSecret: settings.APP_SECRET,
     operatorEmails: settings.OPERATOR_EMAILS,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
+    smsAddressTemplate: settings.SMS_ADDRESS_TEMPLATE,
+    termsUrl: settings.TERMS_URL,
+    privacyUrl: settings.PRIVACY_URL,
+    helpUrl: settings.HELP_URL,
+    mapTilesUrl: settings.MAP_TILES_URL,
+    mapTilesCredit: settings.MAP_TILES_CREDIT,
     gatewayUrl: settings.GATEWAY_URL,
     gatewayApiKey: settings.GATEWAY_API_KEY,
     gatewayMerchantId: settings.GATEWAY_MERCHANT_ID,
     gatewayWebhookKey: settings.GATEWAY_WEBHOOK_KEY,
+    gorushUrl: settings.GORUSH_URL,
+    iosBundleId: settings.IOS_BUNDLE_ID,
     logLevel: settings.LOG_LEVEL,
   };
 }

@@ -1,7 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 import dotenv from 'dotenv';
-import { createHyperswitch } from './adapters/hyperswitch/index.js';
-import { createSmtpMail } from './adapters/smtp-mail.js';
+import { createAdapters } from './adapters/index.js';
 import { systemClock } from './adapters/system-clock.js';
 import { buildApp } from './app.js';
 import { SettingsError, readConfig } from './config.js';
@@ -18,8 +17,7 @@ async function serve(config) {
     config,
     db,
     clock: systemClock,
-    mail: createSmtpMail(config),
-    cardProcessor: createHyperswitch(config),
+    ...createAdapters(config),
   });
 
   closeWithGrace({ delay: SHUTDOWN_GRACE_MS, logger: app.log }, async ({ err }) => {

@@ -49,6 +49,7 @@ test('only these routes are open', () => {
   const open = routes.filter(({ audience }) => audience === 'open').map(({ path }) => path);
   assert.deepEqual(open.sort(), [
     '/auth/code',
+    '/auth/options',
     '/auth/verify',
     '/gateway/return/{orderId}',
     '/gateway/webhook',

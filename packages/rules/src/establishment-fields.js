@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { DEFAULT_TIME_ZONE, isTimeZone } from './dates.js';
-import { dateField, dayPriceField, lineField } from './fields.js';
+import {
+  dateField,
+  dayPriceField,
+  isInOrder,
+  lineField,
+  optional,
+  phoneField,
+  reasonField,
+} from './fields.js';
 import { LIMITS } from './limits.js';
 
 const between = (number, min, max) =>
@@ -22,10 +30,54 @@ export const establishmentDetailsField = z
     seasonStart: dateField,
     seasonEnd: dateField,
   })
-  .refine(({ seasonStart, seasonEnd }) => seasonStart <= seasonEnd, {
-    path: ['seasonEnd'],
-    error: 'must not be before the start of the season',
-  });
+  .refine(...isInOrder('seasonStart', 'seasonEnd'));
+
+export const AMENITIES = [
+  'bar',
+  'restaurant',
+  'showers',
+  'cabins',
+  'parking',
+  'wifi',
+  'pool',
+  'play_area',
+  'dogs',
+  'accessible',
+];
+
+const descriptionField = z
+  .string()
+  .overwrite((text) => text.normalize().replace(/\r\n?/g, '\n').replace(/\t/g, ' ').trim())
+  .max(LIMITS.descriptionLength, `must be at most ${LIMITS.descriptionLength} characters`)
+  .refine((text) => !/[^\P{Cc}\n]|\p{Cs}/u.test(text), 'must not contain control characters');
+
+export const establishmentSettingsField = establishmentDetailsField.safeExtend({
+  description: optional(descriptionField),
+  phone: optional(phoneField),
+  openingHours: optional(lineField()),
+  amenities: z
+    .array(z.enum(AMENITIES))
+    .max(AMENITIES.length)
+    .transform((chosen) => AMENITIES.filter((each) => chosen.includes(each))),
+  creditPercent: between(z.int(), 0, 100),
+});
+
+export const pricePeriodField = z
+  .object({
+    name: lineField(),
+    from: dateField,
+    to: dateField,
+    weekendsOnly: z.boolean().default(false),
+    rowPricesCents: z
+      .array(dayPriceField.nullable())
+      .max(LIMITS.planRows)
+      .refine((prices) => prices.some(Boolean), 'must price at least one row'),
+  })
+  .refine(...isInOrder('from', 'to'));
+
+export const blockField = z
+  .object({ from: dateField, to: dateField, reason: reasonField })
+  .refine(...isInOrder('from', 'to'));
 
 export const layoutSpotField = z.object({
   label: spotLabelField,

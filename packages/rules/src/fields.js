@@ -42,11 +42,25 @@ export const dayPriceField = z
   .min(LIMITS.minDayPriceCents, 'must be at least €1')
   .max(LIMITS.maxDayPriceCents, 'must be at most €10,000');
 
-const blankAsNull = (field) => field.nullish().transform((text) => text || null);
+/** A field that may be left out or left blank, and is then null. */
+export const optional = (field) =>
+  z
+    .preprocess(
+      (value) => (typeof value === 'string' && !value.trim() ? null : value),
+      field.nullable(),
+    )
+    .default(null);
+
+export const phoneField = lineField(LIMITS.phoneLength);
+
+export const isInOrder = (first, last) => [
+  (dates) => dates[first] <= dates[last],
+  { path: [last], error: 'must not be before the first day' },
+];
 
 export const deskCustomerField = z.object({
   customerName: displayNameField,
-  customerPhone: blankAsNull(lineField(LIMITS.phoneLength, { minLength: 0 })),
-  note: blankAsNull(noteField),
+  customerPhone: optional(phoneField),
+  note: optional(noteField),
   paidWith: z.enum(['cash', 'card', 'later']),
 });

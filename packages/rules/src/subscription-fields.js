@@ -1,20 +1,35 @@
 import { z } from 'zod';
 import { daysBetween } from './dates.js';
 import { spotLabelField } from './establishment-fields.js';
-import { dateField, lineField } from './fields.js';
+import {
+  dateField,
+  displayNameField,
+  emailField,
+  isInOrder,
+  lineField,
+  optional,
+  phoneField,
+} from './fields.js';
 import { LIMITS } from './limits.js';
+
+const numberField = optional(lineField(LIMITS.subscriptionNumberLength));
+
+/** What staff enter about a subscriber. */
+export const subscriptionHolderField = z.object({
+  holderName: displayNameField,
+  holderEmail: optional(emailField),
+  holderPhone: optional(phoneField),
+  number: numberField,
+});
 
 export const subscriptionRequestField = z
   .object({
     spotLabel: spotLabelField,
-    number: lineField(LIMITS.subscriptionNumberLength, { minLength: 0 }).nullish(),
+    number: numberField,
     seasonStart: dateField,
     seasonEnd: dateField,
   })
-  .refine(({ seasonStart, seasonEnd }) => seasonStart <= seasonEnd, {
-    path: ['seasonEnd'],
-    error: 'must not be before the first day',
-  })
+  .refine(...isInOrder('seasonStart', 'seasonEnd'))
   .refine(
     ({ seasonStart, seasonEnd }) => daysBetween(seasonStart, seasonEnd) < LIMITS.subscriptionDays,
     {

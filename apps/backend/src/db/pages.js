@@ -2,14 +2,14 @@
  * One page of `query`, newest first. `table` is the one it lists, which has the columns `id` and
  * `seq`. The cursor is the id of the last item seen.
  */
-export async function newestFirst(query, table, { cursor, limit }) {
+export async function newestFirst(query, table, { cursor, limit, alias = table }) {
   const rows = await query
     .$if(Boolean(cursor), (rest) =>
-      rest.where(`${table}.seq`, '<', (eb) =>
+      rest.where(`${alias}.seq`, '<', (eb) =>
         eb.selectFrom(`${table} as seen`).select('seen.seq').where('seen.id', '=', cursor),
       ),
     )
-    .orderBy(`${table}.seq`, 'desc')
+    .orderBy(`${alias}.seq`, 'desc')
     .limit(limit + 1)
     .execute();
 

@@ -1,4 +1,4 @@
-import { LIMITS } from '@battigia/rules';
+import { LIMITS, dateField, daysBetween, lineField } from '@battigia/rules';
 import { z } from 'zod';
 
 // Pieces that the routes' schemas share.
@@ -38,6 +38,21 @@ export const pageQuery = z.object({
     .max(LIMITS.pageSize, `must be at most ${LIMITS.pageSize}`)
     .default(LIMITS.defaultPageSize),
 });
+
+export const searchedPageQuery = pageQuery.extend({
+  q: lineField(LIMITS.textLength, { minLength: 0 }).optional(),
+});
+
+export const rangeQuery = (maxDays) =>
+  z
+    .object({ from: dateField, to: dateField })
+    .refine(({ from, to }) => from <= to && daysBetween(from, to) < maxDays, {
+      path: ['to'],
+      error: `must end a range of 1 to ${maxDays} days`,
+    });
+
+/** A list that is short by nature, in the shape of a page. */
+export const wholeList = (items) => ({ items, nextCursor: null });
 
 export const pageOf = (item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });

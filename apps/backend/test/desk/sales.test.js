@@ -203,3 +203,13 @@ test('another beach’s order cannot be reached through one’s own', async () =
   await assertRefused(cancel(booking), 404, 'not_found');
   await assertRefused(move(booking, 'A2'), 404, 'not_found');
 });
+
+test('a walk-in arrives with the sale, for today only, and the plan leads to that sale', async () => {
+  const stay = await ok(sell('A1', [TODAY, TOMORROW], { arrived: true }));
+  const later = await ok(sell('A2', TOMORROW, { arrived: true }));
+
+  const statuses = [...stay.bookings, ...later.bookings].map((booking) => booking.status);
+  assert.deepEqual(statuses, ['checked_in', 'confirmed', 'confirmed']);
+  const { spots } = await read(`day-plan?date=${TODAY}`);
+  assertHas(spots[0], { state: 'arrived', orderId: stay.orderId });
+});

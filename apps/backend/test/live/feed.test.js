@@ -4,7 +4,7 @@ import { on, once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { beforeEach, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { book, ok, openBeach, sellAtDesk, signIn } from '@battigia/dev/scenario.js';
+import { book, hire, ok, openBeach, sellAtDesk, signIn } from '@battigia/dev/scenario.js';
 import { sql } from 'kysely';
 import WebSocket from 'ws';
 import { startTestServer } from '../support/server.js';
@@ -68,6 +68,20 @@ test('staff hear of an arrival; a traveller watching the beach hears only of its
     planChanged,
   ]);
   assert.deepEqual(await traveller.until('plan_changed'), [planChanged]);
+});
+
+test('removing a role takes effect on an open connection', async (t) => {
+  const [booking] = (await ok(sellAtDesk(beach, beach.spot('A1'), TODAY))).bookings;
+  await server.settle();
+  const sara = await hire(server, beach, 'staff');
+  const connection = await listen(t, sara);
+
+  await ok(beach.owner.delete(`/establishments/${beach.id}/staff/${sara.id}`));
+  await connection.until('ready');
+  await ok(beach.owner.post('/check-ins', { establishmentId: beach.id, code: booking.qr }));
+  await ok(sellAtDesk(beach, beach.spot('A2'), TODAY));
+
+  assert.equal((await connection.until('plan_changed')).length, 1);
 });
 
 test('an unknown token is refused, and signing out ends an open connection', async (t) => {

@@ -1,13 +1,20 @@
 create table profiles (
   id uuid primary key default gen_random_uuid(),
   email text not null unique check (email = lower(email)),
+  -- Verified, in international form.
+  phone text unique,
   display_name text not null,
   -- True while the display name is still the one guessed from the address.
   needs_name boolean not null default false,
   language text not null default 'en',
+  notifications_enabled boolean not null default true,
   push_token text,
+  push_platform text,
+  -- The token_hash of the sign-in that registered the push token.
+  push_session bytea,
   created_at timestamptz not null
 );
+create unique index on profiles (push_token) where push_token is not null;
 
 -- Kept for a day after they expire, because the limits on asking count them.
 create table sign_in_codes (

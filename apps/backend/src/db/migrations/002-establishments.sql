@@ -4,6 +4,7 @@ create domain day_price as integer check (value between 100 and 1000000);
 
 create table establishments (
   id uuid primary key default gen_random_uuid(),
+  seq bigint generated always as identity unique,
   name text not null,
   town text not null,
   address text not null,
@@ -13,6 +14,10 @@ create table establishments (
   season_start date not null,
   season_end date not null,
   photos text[] not null default '{}',
+  description text,
+  phone text,
+  opening_hours text,
+  amenities text[] not null default '{}',
   osm_id text,
   -- Listed and selling online: approved by the operator, and not suspended.
   active boolean not null default false,
@@ -78,7 +83,8 @@ create table price_periods (
     daterange(starts_on, ends_on, '[]') with &&
   )
 );
-create index on price_periods (establishment_id, ends_on);
+create index on price_periods (establishment_id, weekends_only, ends_on)
+  include (starts_on, row_prices_cents);
 
 create table spot_blocks (
   id uuid primary key default gen_random_uuid(),
@@ -89,15 +95,20 @@ create table spot_blocks (
   reason text not null,
   check (starts_on <= ends_on)
 );
-create index on spot_blocks (establishment_id, spot_id);
+create unique index on spot_blocks (establishment_id, spot_id, starts_on, ends_on, reason);
 
 create table closures (
+  id uuid not null unique default gen_random_uuid(),
   establishment_id uuid not null references establishments,
   date date not null,
   reason text not null,
+  closed_by uuid references profiles on delete set null,
+  -- Set until all of the day's bookings are cancelled.
+  next_try_at timestamptz,
   created_at timestamptz not null,
   primary key (establishment_id, date)
 );
+create index on closures (next_try_at) where next_try_at is not null;
 
 create table favourites (
   user_id uuid not null references profiles on delete cascade,

@@ -1,49 +1,13 @@
-import { LANGUAGES, displayNameField, emailField, signInCodeField } from '@battigia/rules';
+import { LANGUAGES, displayNameField, signInCodeField } from '@battigia/rules';
 import { z } from 'zod';
 import { languageOf } from '../../http/request-language.js';
-import { id, noContent } from '../../http/shapes.js';
+import { noContent } from '../../http/shapes.js';
+import { linkPhone, mobileNumberField, sendPhoneCode } from './phone.js';
 import { readProfile, updateProfile } from './profile.js';
-import { endSession } from './sessions.js';
-import { sendSignInCode } from './sign-in-codes.js';
-import { signIn } from './sign-in.js';
-
-const profile = z.object({
-  id,
-  email: z.string(),
-  displayName: z.string(),
-  needsName: z.boolean().describe('True until the user has chosen a display name'),
-  language: z.enum(LANGUAGES),
-  isOperator: z.boolean(),
-  roles: z.array(
-    z.object({ establishmentId: id, establishmentName: z.string(), role: z.string() }),
-  ),
-});
+import { endAllSessions, endSession } from './sessions.js';
+import { profile } from './shapes.js';
 
 export async function accountRoutes(app, { services }) {
-  app.post('/auth/code', {
-    config: { audience: 'open' },
-    schema: {
-      summary: 'Send a sign-in code by e-mail',
-      body: z.object({ email: emailField }),
-      response: { 204: noContent },
-    },
-    async handler(request, reply) {
-      const { body, ip } = request;
-      await sendSignInCode(services, { email: body.email, ip, language: languageOf(request) });
-      reply.status(204);
-    },
-  });
-
-  app.post('/auth/verify', {
-    config: { audience: 'open' },
-    schema: {
-      summary: 'Exchange a sign-in code for a bearer token',
-      body: z.object({ email: emailField, code: signInCodeField }),
-      response: { 200: z.object({ token: z.string(), profile }) },
-    },
-    handler: (request) => signIn(services, { ...request.body, language: languageOf(request) }),
-  });
-
   app.get('/me', {
     config: { audience: 'user' },
     schema: { summary: 'Read your profile', response: { 200: profile } },
@@ -54,10 +18,55 @@ export async function accountRoutes(app, { services }) {
     config: { audience: 'user' },
     schema: {
       summary: 'Change your profile',
-      body: z.object({ displayName: displayNameField, language: z.enum(LANGUAGES) }).partial(),
+      body: z
+        .object({
+          displayName: displayNameField,
+          language: z.enum(LANGUAGES),
+          notificationsEnabled: z.boolean(),
+        })
+        .partial(),
       response: { 200: profile },
     },
     handler: ({ user, body }) => updateProfile(services, user.id, body),
+  });
+
+  app.post('/me/phone/code', {
+    config: { audience: 'user' },
+    schema: {
+      summary: 'Text a code to a number that you want to add',
+      body: z.object({ phone: mobileNumberField }),
+      response: { 204: noContent },
+    },
+    async handler(request, reply) {
+      const { user, body, ip } = request;
+      await sendPhoneCode(services, user.id, { ...body, ip, language: languageOf(request) });
+      reply.status(204);
+    },
+  });
+
+  app.put('/me/phone', {
+    config: { audience: 'user' },
+    schema: {
+      summary: 'Add a number, which can then receive sign-in codes',
+      body: z.object({ phone: mobileNumberField, code: signInCodeField }),
+      response: { 200: profile },
+    },
+    handler: ({ user, body }) => linkPhone(services, user.id, body),
+  });
+
+  app.delete('/me/phone', {
+    config: { audience: 'user' },
+    schema: { summary: 'Remove your number', response: { 200: profile } },
+    handler: ({ user }) => updateProfile(services, user.id, { phone: null }),
+  });
+
+  app.delete('/me/sessions', {
+    config: { audience: 'user' },
+    schema: { summary: 'Sign out on every device', response: { 204: noContent } },
+    async handler({ user }, reply) {
+      await endAllSessions(services, user.id);
+      reply.status(204);
+    },
   });
 
   app.delete('/me/session', {

@@ -3,6 +3,7 @@ import { DAY, MINUTE, before } from '@battigia/rules';
 import { sql } from 'kysely';
 import { cueAccess } from '../../live/cues.js';
 import { compiledOnce } from '../../db/compiled-once.js';
+import { forgetPushToken } from './push-tokens.js';
 
 const IDLE_LIMIT = 90 * DAY;
 
@@ -47,6 +48,13 @@ export async function findSignedInUser({ db, clock }, token) {
 export async function endSession(services, user) {
   const { db } = services;
   await db.deleteFrom('sessions').where('tokenHash', '=', user.tokenHash).execute();
-  await db.updateTable('profiles').set({ pushToken: null }).where('id', '=', user.id).execute();
+  await forgetPushToken(services, { id: user.id, pushSession: user.tokenHash });
   cueAccess(services, user.id);
+}
+
+export async function endAllSessions(services, userId) {
+  const { db } = services;
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await forgetPushToken(services, { id: userId });
+  cueAccess(services, userId);
 }

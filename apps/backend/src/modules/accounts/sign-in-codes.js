@@ -12,7 +12,6 @@ import { sql } from 'kysely';
 import { customAlphabet } from 'nanoid';
 import { inTransaction } from '../../db/database.js';
 import { Refusal, brokenRule } from '../../refusal.js';
-import { signInMail } from './sign-in-mail.js';
 
 const MAX_GUESSES = 5;
 
@@ -39,6 +38,9 @@ const newCode = customAlphabet('0123456789', SIGN_IN_CODE_LENGTH);
 const keyedHash = ({ config }, text) =>
   createHmac('sha256', config.appSecret).update(text).digest();
 
+const codeHash = (services, { address, subject }, code) =>
+  keyedHash(services, [address, subject, code].join());
+
 async function refuseIfAskedTooOften({ db, clock }, asker) {
   const now = clock.now();
   for (const { by, codes, within, name } of ASKING_LIMITS) {
@@ -58,7 +60,8 @@ async function refuseIfAskedTooOften({ db, clock }, asker) {
   }
 }
 
-async function storeCode(tx, { address, ip, code }) {
+async function storeCode(tx, request, code) {
+  const { address, ip } = request;
   const asker = { addressHash: keyedHash(tx, address), ipHash: keyedHash(tx, ip) };
   // Requests that arrive together take turns, or each would find the limits unreached.
   for (const key of Object.values(asker)) {
@@ -67,16 +70,17 @@ async function storeCode(tx, { address, ip, code }) {
   await refuseIfAskedTooOften(tx, asker);
   return tx.db
     .insertInto('signInCodes')
-    .values({ ...asker, codeHash: keyedHash(tx, address + code), createdAt: tx.clock.now() })
+    .values({ ...asker, codeHash: codeHash(tx, request, code), createdAt: tx.clock.now() })
     .returning('id')
     .executeTakeFirstOrThrow();
 }
 
-export async function sendSignInCode(services, { email, ip, language }) {
+/** `address` is what the limits count by. The code is good only for that address and `subject`. */
+export async function sendCode(services, request, deliver) {
   const code = newCode();
-  const { id } = await inTransaction(services, (tx) => storeCode(tx, { address: email, ip, code }));
+  const { id } = await inTransaction(services, (tx) => storeCode(tx, request, code));
   try {
-    await services.mail.send({ ...(await signInMail(code, language)), to: email });
+    await deliver(code);
   } catch (err) {
     services.log.error({ err }, 'a sign-in code could not be sent');
     // A code that never left neither counts against the limits nor replaces the one before.
@@ -85,16 +89,20 @@ export async function sendSignInCode(services, { email, ip, language }) {
   }
 }
 
+export const codeInvalid = () =>
+  brokenRule('code_invalid', 'That code is wrong or no longer valid');
+
 /** Counts the guess and checks it in one statement, so that parallel guesses gain nothing. */
-export async function spendSignInCode(services, address, code) {
+export async function spendCode(services, request, code) {
+  const addressHash = keyedHash(services, request.address);
   const { rows } = await sql`
     update sign_in_codes
-    set guesses = guesses + 1, used = (code_hash = ${keyedHash(services, address + code)})
-    where id = (select max(id) from sign_in_codes where address_hash = ${keyedHash(services, address)})
+    set guesses = guesses + 1, used = (code_hash = ${codeHash(services, request, code)})
+    where id = (select max(id) from sign_in_codes where address_hash = ${addressHash})
       and not used
       and guesses < ${MAX_GUESSES}
       and created_at > ${before(services.clock.now(), SIGN_IN_CODE_DURATION)}
     returning used
   `.execute(services.db);
-  if (!rows[0]?.used) throw brokenRule('code_invalid', 'That code is wrong or no longer valid');
+  if (!rows[0]?.used) throw codeInvalid();
 }

@@ -1,6 +1,7 @@
 import { DAY, LIMITS, before } from '@battigia/rules';
 import { sql } from 'kysely';
 import { brokenRule } from '../../refusal.js';
+import { lockProfile } from '../accounts/profile.js';
 import { claimSpots, refuseIfPriceChanged } from './claim-spots.js';
 import { beingPaid } from './end-holds.js';
 import { insertOrder } from './insert-order.js';
@@ -29,7 +30,7 @@ async function refuseIfHoldingTooMuch({ db, clock }, userId) {
 /** Holds all the wanted spots and dates for ten minutes, or none of them. */
 export async function holdSpots(tx, userId, { items, totalCents }) {
   // One account's holds take turns, or several at once could pass the limits together.
-  await sql`select from profiles where id = ${userId} for no key update`.execute(tx.db);
+  await lockProfile(tx, userId);
 
   const claim = await claimSpots(tx, items, { buyerId: userId });
   refuseIfPriceChanged(claim, totalCents);

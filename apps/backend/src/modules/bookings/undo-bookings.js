@@ -21,3 +21,15 @@ export async function undoBookings(tx, order, bookings, { reason = null, refundI
     await notify(tx, order.userId, 'booking_cancelled', { ...aboutOrder(order, bookings), reason });
   cueBookings(tx, bookings);
 }
+
+/** Blanks the reasons, which still show that it was the beach that cancelled. Gives their orders' ids. */
+export async function forgetCancelReasons({ db }, userId) {
+  const blanked = await db
+    .updateTable('bookings')
+    .set({ cancelReason: '' })
+    .where('userId', '=', userId)
+    .where('cancelReason', 'is not', null)
+    .returning('orderId')
+    .execute();
+  return blanked.map((booking) => booking.orderId);
+}

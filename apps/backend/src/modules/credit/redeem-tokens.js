@@ -19,15 +19,19 @@ async function insertToken(tx, subscription) {
   return token ?? insertToken(tx, subscription);
 }
 
+export async function dropUnusedToken({ db }, subscriptionId) {
+  await db
+    .deleteFrom('redeemTokens')
+    .where('subscriptionId', '=', subscriptionId)
+    .where('used', 'is', false)
+    .execute();
+}
+
 /** A new token ends the previous one. */
 export function issueToken(services, subscription) {
   return inTransaction(services, async (tx) => {
     await lockLedgers(tx, [subscription.id]);
-    await tx.db
-      .deleteFrom('redeemTokens')
-      .where('subscriptionId', '=', subscription.id)
-      .where('used', 'is', false)
-      .execute();
+    await dropUnusedToken(tx, subscription.id);
     const token = await insertToken(tx, subscription);
     return { ...token, qr: qrText('credit', token) };
   });

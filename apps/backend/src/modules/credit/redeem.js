@@ -19,7 +19,7 @@ export async function previewRedeem(services, staff, code) {
   const token = await usableToken(services, staff, code);
   const now = services.clock.now();
   const { rows } = await sql`
-    select coalesce(p.display_name, u.holder_name) as customer_name, s.label as spot_label,
+    select coalesce(u.holder_name, p.display_name) as customer_name, s.label as spot_label,
       u.ledger_cents, (
         select coalesce(sum(c.amount_cents), 0)
         from released_days r

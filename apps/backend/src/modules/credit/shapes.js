@@ -22,3 +22,7 @@ export const redemption = z.object({
   redeemedAt: instant.nullable(),
   balanceCents: cents,
 });
+
+export const amountField = z.int('must be a whole number of cents').min(1, 'must be more than 0');
+
+export const debit = z.object({ amountCents: cents, balanceCents: cents });

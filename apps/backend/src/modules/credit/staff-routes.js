@@ -4,9 +4,7 @@ import { cents, id, idParams, instant, scanBody } from '../../http/shapes.js';
 import { limitingWrongCodes } from '../accounts/scan-limit.js';
 import { readRedemption } from './redeem-tokens.js';
 import { previewRedeem, redeem } from './redeem.js';
-import { redemption } from './shapes.js';
-
-const amountField = z.int('must be a whole number of cents').min(1, 'must be more than 0');
+import { amountField, debit, redemption } from './shapes.js';
 
 const preview = z.object({
   tokenId: id,
@@ -16,8 +14,6 @@ const preview = z.object({
   balanceCents: cents,
   cancellableCents: cents.describe('The part earned by bookings that can still be cancelled'),
 });
-
-const debit = z.object({ amountCents: cents, balanceCents: cents });
 
 export async function creditStaffRoutes(app, { services }) {
   app.post('/redeem/preview', {

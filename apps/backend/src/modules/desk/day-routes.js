@@ -26,6 +26,7 @@ const deskSpot = spot.extend({
   soldOnline: z.boolean(),
   state: z.enum(DESK_STATES),
   bookingId: id.nullable(),
+  orderId: id.nullable(),
   subscriptionId: id.nullable(),
   subscriberName: z.string().nullable(),
   blockReason: z.string().nullable(),

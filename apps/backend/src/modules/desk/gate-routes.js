@@ -16,6 +16,11 @@ import { checkInByCode } from './check-in.js';
 import { sellAtDesk } from './sell-at-desk.js';
 import { deskBooking } from './shapes.js';
 
+const saleBody = wantedSpotsBody.extend({
+  ...deskCustomerField.shape,
+  arrived: z.boolean().default(false).describe('Also check in the bookings that are for today'),
+});
+
 export async function gateRoutes(app, { services }) {
   app.post('/check-ins', {
     config: { audience: 'staff' },
@@ -34,7 +39,7 @@ export async function gateRoutes(app, { services }) {
       summary: 'Sell spots at the desk',
       params: idParams('establishmentId'),
       headers: idempotencyHeaders,
-      body: wantedSpotsBody.extend(deskCustomerField.shape),
+      body: saleBody,
       response: { 201: z.object({ orderId: id, totalCents: cents, bookings: z.array(booking) }) },
     },
     handler(request, reply) {

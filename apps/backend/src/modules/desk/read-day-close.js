@@ -25,7 +25,7 @@ async function readTill({ db }, establishmentId, hours) {
 async function readRedemptions({ db }, establishmentId, hours) {
   const { rows } = await sql`
     select c.id, c.amount_cents, c.created_at, s.label as spot_label, taker.display_name as taken_by,
-      coalesce(customer.display_name, u.holder_name) as customer_name
+      coalesce(u.holder_name, customer.display_name) as customer_name
     from credit_entries c
     join subscriptions u on u.id = c.subscription_id
     join spots s on s.id = u.spot_id

@@ -16,8 +16,8 @@ export async function readDayPlan({ db, clock }, establishmentId, date) {
   const now = clock.now();
   const { rows } = await sql`
     select o.id, o.label, o.row, o.col, o.loungers, o.price_cents, o.sold_online,
-      b.id as booking_id, u.id as subscription_id,
-      coalesce(p.display_name, u.holder_name) as subscriber_name,
+      b.id as booking_id, b.order_id, u.id as subscription_id,
+      coalesce(u.holder_name, p.display_name) as subscriber_name,
       case
         when b.status = 'held' then 'paying'
         when b.status = 'confirmed' then 'to_arrive'

@@ -19,7 +19,7 @@ function readStaffActions({ db }, orderId) {
 function travellerActions(order, bookings) {
   if (order.paidWith !== 'online') return [];
   const cancellations = bookings
-    .filter((booking) => booking.cancelledAt && !booking.cancelReason)
+    .filter((booking) => booking.cancelledAt && booking.cancelReason === null)
     .map(({ cancelledAt, spotLabel, date, amountCents }) => ({
       action: 'bookings_cancelled',
       at: cancelledAt,

@@ -1,3 +1,4 @@
+import { dateAt } from '@battigia/rules';
 import { cueDesk } from '../../live/cues.js';
 import { brokenRule } from '../../refusal.js';
 import { claimSpots, refuseIfPriceChanged } from '../bookings/claim-spots.js';
@@ -6,10 +7,11 @@ import { insertOrder } from '../bookings/insert-order.js';
 import { aboutBookings } from '../bookings/lock-order.js';
 import { readBookingsOfOrders } from '../bookings/read-bookings.js';
 import { logChange } from '../establishments/change-log.js';
+import { markArrivals } from './check-in.js';
 import { lockOwnOrder } from './lock-own-order.js';
 
 /** Sells from the same stock as the app, spots that are not online included. */
-export async function sellAtDesk(tx, staff, { items, totalCents, ...sale }) {
+export async function sellAtDesk(tx, staff, { items, totalCents, arrived, ...sale }) {
   const claim = await claimSpots(tx, items, { deskOf: staff.establishmentId });
   refuseIfPriceChanged(claim, totalCents);
 
@@ -22,7 +24,12 @@ export async function sellAtDesk(tx, staff, { items, totalCents, ...sale }) {
     paidWith: sale.paidWith,
     ...aboutBookings(bookings),
   });
-  return { orderId: id, totalCents, bookings };
+  if (!arrived) return { orderId: id, totalCents, bookings };
+
+  const today = dateAt(tx.clock.now(), claim.timeZone);
+  const bookingIds = bookings.filter(({ date }) => date === today).map((booking) => booking.id);
+  await markArrivals(tx, staff, id, { bookingIds, arrived });
+  return { orderId: id, totalCents, bookings: await readBookingsOfOrders(tx, [id]) };
 }
 
 /** Settles a pay-later sale. */

@@ -18,6 +18,7 @@ export const summaryJson = sql`json_build_object(
 export async function readEstablishment(services, userId, establishmentId) {
   const { rows } = await sql`
     select e.id, e.name, e.town, e.address, e.lat, e.lng, e.time_zone, e.photos,
+      e.description, e.phone, e.opening_hours, e.amenities,
       e.season_start, e.season_end, ${today(services.clock.now())} as today
     from establishments e
     where e.id = ${establishmentId} and ${visibleTo(userId)}

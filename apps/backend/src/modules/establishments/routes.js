@@ -9,7 +9,7 @@ import {
   availability,
   availabilityQuery,
   dayState,
-  establishmentSummary,
+  establishment,
   offeredSpot,
   stayPlan,
   stayPlanQuery,
@@ -22,7 +22,7 @@ export async function establishmentRoutes(app, { services }) {
       summary: 'Read an establishment',
       params: idParams('establishmentId'),
       response: {
-        200: establishmentSummary.extend({ seasonStart: date, seasonEnd: date, today: date }),
+        200: establishment,
       },
     },
     handler: ({ user, params }) => readEstablishment(services, user.id, params.establishmentId),

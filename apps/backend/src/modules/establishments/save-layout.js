@@ -6,7 +6,7 @@ import { cuePlan } from '../../live/cues.js';
 import { brokenRule } from '../../refusal.js';
 import { logChange } from './change-log.js';
 import { lockAllSpots } from './lock-spots.js';
-import { findSpotUses } from './spot-uses.js';
+import { refuseIfInUse } from './spot-uses.js';
 
 function refuseRepeats(spots, keyOf, code, problem) {
   const seen = new Set();
@@ -37,13 +37,7 @@ function identify(spots, present) {
 
 /** Spots are retired, never deleted, so that past bookings keep theirs. */
 async function retire(tx, establishmentId, spotIds) {
-  const inTheWay = await findSpotUses(tx, establishmentId, spotIds);
-  if (inTheWay.length > 0) {
-    const labels = [...new Set(inTheWay.map((use) => use.spotLabel))].join(', ');
-    throw brokenRule('spots_in_use', `These spots are booked or subscribed: ${labels}`, {
-      inTheWay,
-    });
-  }
+  await refuseIfInUse(tx, establishmentId, sql`used.spot_id = any(${spotIds}::uuid[])`);
   await sql`
     update spots set retired_at = ${tx.clock.now()} where id = any(${spotIds}::uuid[])
   `.execute(tx.db);

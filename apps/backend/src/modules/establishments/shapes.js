@@ -1,6 +1,14 @@
-import { LIMITS, dateField, daysBetween } from '@battigia/rules';
+import { AMENITIES, LIMITS, dateField } from '@battigia/rules';
 import { z } from 'zod';
-import { cents, commaListField, date, id, idField, instant } from '../../http/shapes.js';
+import {
+  cents,
+  commaListField,
+  date,
+  id,
+  idField,
+  instant,
+  rangeQuery,
+} from '../../http/shapes.js';
 
 export const establishmentSummary = z.object({
   id,
@@ -11,6 +19,16 @@ export const establishmentSummary = z.object({
   lng: z.number(),
   timeZone: z.string(),
   photos: z.array(z.string()),
+});
+
+export const establishment = establishmentSummary.extend({
+  description: z.string().nullable(),
+  phone: z.string().nullable(),
+  openingHours: z.string().nullable(),
+  amenities: z.array(z.enum(AMENITIES)),
+  seasonStart: date,
+  seasonEnd: date,
+  today: date,
 });
 
 export const dayState = z.enum(['open', 'past', 'out_of_season', 'closed']);
@@ -33,16 +51,9 @@ export const stayPlanQuery = z.object({
 
 export const stayPlan = z.object({ spots: z.array(offeredSpot) });
 
-export const availabilityQuery = z
-  .object({
-    spotIds: commaListField(idField, LIMITS.spotsPerOrder, 'spots'),
-    from: dateField,
-    to: dateField,
-  })
-  .refine(({ from, to }) => from <= to && daysBetween(from, to) < LIMITS.calendarDays, {
-    path: ['to'],
-    error: `must end a range of 1 to ${LIMITS.calendarDays} days`,
-  });
+export const availabilityQuery = rangeQuery(LIMITS.calendarDays).safeExtend({
+  spotIds: commaListField(idField, LIMITS.spotsPerOrder, 'spots'),
+});
 
 const availableDay = z.object({
   date,

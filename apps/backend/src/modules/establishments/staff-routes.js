@@ -1,8 +1,19 @@
-import { LIMITS, establishmentDetailsField, layoutSpotField } from '@battigia/rules';
+import { LIMITS, blockField, establishmentDetailsField, layoutSpotField } from '@battigia/rules';
 import { z } from 'zod';
-import { cents, id, idField, idParams, listField } from '../../http/shapes.js';
-import { approveEstablishment } from './approve-establishment.js';
+import {
+  cents,
+  date,
+  id,
+  idField,
+  idParams,
+  listField,
+  noContent,
+  pageOf,
+  wholeList,
+} from '../../http/shapes.js';
+import { blockSpots, listBlocks, unblockSpots } from './blocks.js';
 import { createEstablishment } from './create-establishment.js';
+import { readLayout } from './read-layout.js';
 import { saveLayout } from './save-layout.js';
 import { spot } from './shapes.js';
 
@@ -20,10 +31,21 @@ const layout = z.object({
   spots: z.array(spot.extend({ dayPriceCents: cents, soldOnline: z.boolean() })),
 });
 
-const payoutAccountField = z
-  .string()
-  .trim()
-  .regex(/^[\w-]{1,64}$/, 'must be the id of a profile at the gateway');
+const blockBody = blockField.safeExtend({
+  spotIds: listField(idField, LIMITS.spotsPerEstablishment, 'spots').refine(
+    (ids) => ids.length > 0,
+    'must name a spot',
+  ),
+});
+
+const block = z.object({
+  id,
+  from: date,
+  to: date,
+  reason: z.string(),
+  spotIds: z.array(id),
+  spotLabels: z.array(z.string()),
+});
 
 export async function establishmentStaffRoutes(app, { services }) {
   app.post('/establishments', {
@@ -50,15 +72,50 @@ export async function establishmentStaffRoutes(app, { services }) {
     handler: ({ staff, body }) => saveLayout(services, staff, body),
   });
 
-  app.post('/establishments/:establishmentId/approval', {
-    config: { audience: 'operator' },
+  app.get('/establishments/:establishmentId/layout', {
+    config: { audience: 'manager' },
     schema: {
-      summary: 'Approve an establishment and link its payout account',
+      summary: 'Read the beach plan for editing',
       params: idParams('establishmentId'),
-      body: z.object({ payoutAccount: payoutAccountField }),
-      response: { 200: z.object({ id, active: z.boolean(), payoutAccount: z.string() }) },
+      response: { 200: layout },
     },
-    handler: ({ user, params, body }) =>
-      approveEstablishment(services, user.id, { ...params, ...body }),
+    handler: ({ staff }) => readLayout(services, staff.establishmentId),
+  });
+
+  app.get('/establishments/:establishmentId/blocks', {
+    config: { audience: 'manager' },
+    schema: {
+      summary: 'List the blocks that are not over',
+      params: idParams('establishmentId'),
+      response: { 200: pageOf(block) },
+    },
+    handler: ({ staff }) => listBlocks(services, staff.establishmentId).then(wholeList),
+  });
+
+  app.post('/establishments/:establishmentId/blocks', {
+    config: { audience: 'manager' },
+    schema: {
+      summary: 'Take spots off sale for some dates',
+      params: idParams('establishmentId'),
+      body: blockBody,
+      response: { 204: noContent },
+    },
+    async handler({ staff, body }, reply) {
+      await blockSpots(services, staff, body);
+      reply.status(204);
+    },
+  });
+
+  app.delete('/establishments/:establishmentId/blocks/:id', {
+    config: { audience: 'manager' },
+    schema: {
+      summary: 'Lift a block',
+      params: idParams('establishmentId', 'id'),
+      response: { 204: noContent },
+    },
+    async handler({ staff, params }, reply) {
+      await unblockSpots(services, staff, params.id);
+      reply.status(204);
+    },
   });
 }

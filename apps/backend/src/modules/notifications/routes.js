@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { languageOf } from '../../http/request-language.js';
-import { date, id, idField, instant, noContent, pageOf, pageQuery } from '../../http/shapes.js';
-import { listNotifications, markRead } from './inbox.js';
+import {
+  date,
+  id,
+  idField,
+  idParams,
+  instant,
+  noContent,
+  pageOf,
+  pageQuery,
+} from '../../http/shapes.js';
+import { listNotifications, markOneRead, markRead } from './inbox.js';
 
 const notification = z.object({
   id,
@@ -13,6 +22,7 @@ const notification = z.object({
     'resale_cancelled',
     'booking_moved',
     'booking_cancelled',
+    'day_closed',
     'booking_received',
     'subscription_requested',
     'credit_owed',
@@ -41,6 +51,19 @@ export async function notificationRoutes(app, { services }) {
         ...request.query,
         language: languageOf(request),
       }),
+  });
+
+  app.post('/notifications/:id/read', {
+    config: { audience: 'user' },
+    schema: {
+      summary: 'Mark one notification as read',
+      params: idParams('id'),
+      response: { 204: noContent },
+    },
+    async handler({ user, params }, reply) {
+      await markOneRead(services, user.id, params.id);
+      reply.status(204);
+    },
   });
 
   app.post('/notifications/read', {

@@ -23,7 +23,7 @@ export async function checkRequest({ db }, establishment, request) {
   return {
     establishmentId: establishment.id,
     spotId: spot.id,
-    number: number || null,
+    number,
     seasonStart,
     seasonEnd,
   };

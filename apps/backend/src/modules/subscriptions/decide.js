@@ -7,6 +7,9 @@ import { notify } from '../notifications/notify.js';
 import { aboutSubscription, lockSubscription } from './lock-subscription.js';
 import { readSubscription } from './read-subscriptions.js';
 
+export const spotSubscribed = (spotLabel) =>
+  brokenRule('spot_subscribed', `${spotLabel} has a subscriber on those dates`, { spotLabel });
+
 async function setStatus(tx, staff, subscription, status, reason = null) {
   const { id, userId, spotLabel } = subscription;
   await tx.db
@@ -29,9 +32,7 @@ async function confirm(tx, staff, subscription) {
   }
   await setStatus(tx, staff, subscription, 'confirmed').catch((error) => {
     if (error.constraint !== 'one_subscriber_per_spot') throw error;
-    throw brokenRule('spot_subscribed', `${spotLabel} has a subscriber on those dates`, {
-      spotLabel,
-    });
+    throw spotSubscribed(spotLabel);
   });
 }
 
@@ -55,20 +56,18 @@ export function decideRequest(services, staff, request, { decision, reason, putO
 }
 
 /** The spot goes back on sale. Resold days stand, and the credit can still be spent. */
-export function endSubscription(services, staff, confirmed) {
-  return inTransaction(services, async (tx) => {
-    const subscription = await lockSubscription(tx, confirmed);
-    if (subscription.status === 'confirmed') {
-      await tx.db
-        .updateTable('releasedDays')
-        .set({ status: 'withdrawn' })
-        .where('subscriptionId', '=', subscription.id)
-        .where('status', '=', 'released')
-        .execute();
-      await setStatus(tx, staff, subscription, 'ended');
-    } else if (subscription.status !== 'ended') {
-      throw brokenRule('not_confirmed', 'Only a confirmed subscription can be ended');
-    }
-    return readSubscription(tx, subscription.id);
-  });
+export async function endSubscription(tx, staff, confirmed) {
+  const subscription = await lockSubscription(tx, confirmed);
+  if (subscription.status === 'confirmed') {
+    await tx.db
+      .updateTable('releasedDays')
+      .set({ status: 'withdrawn' })
+      .where('subscriptionId', '=', subscription.id)
+      .where('status', '=', 'released')
+      .execute();
+    await setStatus(tx, staff, subscription, 'ended');
+  } else if (subscription.status !== 'ended') {
+    throw brokenRule('not_confirmed', 'Only a confirmed subscription can be ended');
+  }
+  return readSubscription(tx, subscription.id);
 }

@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
+import { containsWords } from '../../db/words.js';
 import { hasItsSpot, today } from '../establishments/offers.js';
 import { pageOfSubscriptions, presentStatus, selectSubscriptions } from './read-subscriptions.js';
 
 const rivals = sql`(
   select coalesce(json_agg(rival order by rival."seasonStart"), '[]')
   from (
-    select u.id, coalesce(p.display_name, u.holder_name) as "customerName",
+    select u.id, coalesce(u.holder_name, p.display_name) as "customerName",
       u.season_start as "seasonStart", u.season_end as "seasonEnd"
     from subscriptions u left join profiles p on p.id = u.user_id
     where subscriptions.status = 'pending'
@@ -22,11 +23,14 @@ const bookedDates = (now) => sql`(
 )`;
 
 /** An establishment's subscriptions. Each pending one comes with what it would clash with. */
-export function listForStaff(services, establishmentId, { status, ...page }) {
+export function listForStaff(services, establishmentId, { status, q, ...page }) {
   const now = services.clock.now();
   const query = selectSubscriptions(services)
     .select([rivals.as('rivals'), bookedDates(now).as('bookedDates')])
     .where('subscriptions.establishmentId', '=', establishmentId)
-    .$if(Boolean(status), (all) => all.where(presentStatus(now), '=', status));
+    .$if(Boolean(status), (all) => all.where(presentStatus(now), '=', status))
+    .$if(Boolean(q), (all) =>
+      all.where(containsWords(sql`coalesce(holder_name, display_name), label, number`, q)),
+    );
   return pageOfSubscriptions(services, query, page);
 }

@@ -1,6 +1,7 @@
 import { noteField } from '@battigia/rules';
 import { z } from 'zod';
-import { date, idField, idParams, pageOf, pageQuery } from '../../http/shapes.js';
+import { inTransaction } from '../../db/database.js';
+import { date, idField, idParams, pageOf, searchedPageQuery } from '../../http/shapes.js';
 import { notFound } from '../../refusal.js';
 import { decideRequest, endSubscription } from './decide.js';
 import { listForStaff } from './list-for-staff.js';
@@ -36,7 +37,7 @@ export async function subscriptionStaffRoutes(app, { services }) {
     schema: {
       summary: 'List an establishment’s subscriptions, newest first',
       params: idParams('establishmentId'),
-      querystring: pageQuery.extend({ status: subscriptionStatus.optional() }),
+      querystring: searchedPageQuery.extend({ status: subscriptionStatus.optional() }),
       response: { 200: pageOf(subscriptionWithClashes) },
     },
     handler: ({ staff, query }) => listForStaff(services, staff.establishmentId, query),
@@ -61,7 +62,9 @@ export async function subscriptionStaffRoutes(app, { services }) {
       params: idParams('id'),
       response: { 200: subscription },
     },
-    handler: async ({ staff, params }) =>
-      endSubscription(services, staff, await readSubscription(services, params.id)),
+    handler: ({ staff, params }) =>
+      inTransaction(services, async (tx) =>
+        endSubscription(tx, staff, await readSubscription(tx, params.id)),
+      ),
   });
 }

@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+import { inTransaction } from '../../db/database.js';
+import { newestFirst } from '../../db/pages.js';
+import { containsWords } from '../../db/words.js';
+import { cuePlan } from '../../live/cues.js';
+import { found } from '../../refusal.js';
+import { logChange } from './change-log.js';
+
+export const NETWORK_STATUSES = ['waiting', 'active', 'suspended'];
+
+/** Where establishment `e` stands with the network's operator. */
+export const networkStatus = sql`
+  case when e.active then 'active' when e.approved_at is null then 'waiting' else 'suspended' end`;
+
+const ownerEmails = sql`array(
+  select p.email from manager_roles m join profiles p on p.id = m.user_id
+  where m.establishment_id = e.id and m.role = 'owner'
+  order by p.email
+)`;
+
+const spotCount = sql`(select count(*) from spots where establishment_id = e.id and retired_at is null)`;
+
+export function listNetwork({ db }, { q, status, ...page }) {
+  const query = db
+    .selectFrom('establishments as e')
+    .select([
+      'id',
+      'name',
+      'town',
+      'address',
+      'phone',
+      'seasonStart',
+      'seasonEnd',
+      'payoutAccount',
+      'createdAt',
+    ])
+    .select([networkStatus.as('status'), ownerEmails.as('ownerEmails'), spotCount.as('spots')])
+    .$if(Boolean(status), (all) => all.where(networkStatus, '=', status))
+    .$if(Boolean(q), (all) => all.where(containsWords(sql`name, town`, q)));
+  return newestFirst(query, 'establishments', { ...page, alias: 'e' });
+}
+
+/** Stops online sales until it is approved again. Bookings stand, and the desk carries on. */
+export function suspendEstablishment(services, userId, establishmentId) {
+  return inTransaction(services, async (tx) => {
+    const suspended = await tx.db
+      .updateTable('establishments')
+      .set({ active: false })
+      .where('id', '=', establishmentId)
+      .returning('id')
+      .executeTakeFirst();
+    found(suspended, 'establishment');
+    await logChange(tx, { userId, establishmentId }, 'establishment_suspended');
+    cuePlan(tx, { establishmentId });
+  });
+}

@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  book,
+  hire,
+  moneyOf,
+  ok,
+  openBeach,
+  seasonOf,
+  sellAtDesk,
+  signIn,
+  subscribe,
+  wanting,
+} from '@battigia/dev/scenario.js';
+import { sql } from 'kysely';
+import { assertHas, assertRefused, onPlan } from '../support/checks.js';
+import { startTestServer } from '../support/server.js';
+
+const [TODAY, LATER] = ['2027-07-10', '2027-07-20'];
+
+const server = await startTestServer();
+
+async function dumpDatabase() {
+  const { rows } =
+    await sql`select schema_to_xml('public', false, false, '')::text as dump`.execute(server.db);
+  return rows[0].dump;
+}
+
+/** Zelinda books, subscribes, earns and spends, works at the desk, and is named by colleagues. */
+async function leaveManyTraces(beach) {
+  const { owner, id: establishmentId } = beach;
+  const zelinda = await hire(server, beach, 'manager', {
+    name: 'Zelinda Quaglia',
+    email: 'zelinda@example.com',
+  });
+  await server.db
+    .updateTable('profiles')
+    .set({ phone: '+393479876543' })
+    .where('id', '=', zelinda.id)
+    .execute();
+  await ok(zelinda.post('/auth/code', { email: zelinda.email }));
+
+  const b7 = await subscribe(zelinda, beach, 'B7');
+  await ok(b7.release(LATER));
+  await ok(sellAtDesk(beach, beach.spot('B7'), LATER, { by: zelinda }));
+  const debit = { establishmentId, code: (await b7.newCode()).qr, amountCents: 250 };
+  await ok(owner.post('/redeem', debit, { 'idempotency-key': 'lunch' }));
+  const holder = {
+    holderName: 'Quaglia Z.',
+    holderEmail: zelinda.email,
+    holderPhone: '3479876543',
+  };
+  await ok(
+    owner.post(`/establishments/${establishmentId}/subscriptions`, {
+      ...seasonOf(beach, 'B8'),
+      ...holder,
+    }),
+  );
+
+  const { id, bookings } = await book(server, zelinda, beach.spots.slice(0, 2), [TODAY, LATER]);
+  const cancellation = { bookingIds: [bookings[0].id], reason: 'Zelinda phoned' };
+  await ok(owner.post(`/establishments/${establishmentId}/orders/${id}/cancel`, cancellation));
+  await ok(
+    zelinda.post('/bookings', wanting(beach.spot('C1'), LATER), { 'idempotency-key': 'hold' }),
+  );
+  return zelinda;
+}
+
+test('deleting an account does what it listed, leaves no trace, and keeps the totals', async () => {
+  const beach = await openBeach(server);
+  const zelinda = await leaveManyTraces(beach);
+  const trace = /zelinda|quaglia|3479876543/i;
+  assert.ok(trace.test(await dumpDatabase()));
+
+  const data = await ok(zelinda.get('/me/data'));
+  assert.deepEqual(
+    [data.bookings.length, data.subscriptions.length, data.credit.length],
+    [5, 2, 2],
+  );
+  assert.deepEqual(await ok(zelinda.get('/me/deletion')), {
+    soleOwnerOf: [],
+    refundedBookings: 2,
+    refundCents: 5000,
+    lostBookings: 1,
+    endedSubscriptions: 2,
+    forfeitedCreditCents: 1000,
+  });
+
+  assert.equal((await zelinda.delete('/me')).status, 204);
+
+  assert.equal((await dumpDatabase()).match(trace)?.[0], undefined);
+  await assertRefused(zelinda.get('/me'), 401, 'signed_out');
+  await server.settle();
+  assertHas(moneyOf(server, beach), { capturedCents: 10_000, refundedCents: 7500 });
+  const close = await ok(beach.owner.get(`/establishments/${beach.id}/day-close`));
+  assertHas(close, { takingsCents: 2500, refundsCents: 2500, creditRedeemedCents: 250 });
+  const states = await Promise.all(
+    ['A1', 'B7', 'B8', 'C1'].map((label) => onPlan(beach, label, LATER)),
+  );
+  assert.deepEqual(
+    states.map(({ state }) => state),
+    ['free', 'taken', 'free', 'free'],
+  );
+});
+
+test('a sole owner has to hand the establishment over first', async () => {
+  const beach = await openBeach(server);
+  assertHas(await ok(beach.owner.get('/me/deletion')), {
+    soleOwnerOf: [{ id: beach.id, name: beach.name }],
+  });
+  await assertRefused(beach.owner.delete('/me'), 422, 'last_owner');
+
+  await hire(server, beach, 'owner');
+  await ok(beach.owner.delete('/me'));
+});
+
+test('signing out everywhere ends every sign-in', async () => {
+  const phone = await signIn(server);
+  const laptop = await signIn(server, { email: phone.email });
+  await ok(phone.delete('/me/sessions'));
+  await assertRefused(laptop.get('/me'), 401, 'signed_out');
+});
