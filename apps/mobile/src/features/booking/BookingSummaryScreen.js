@@ -2,6 +2,7 @@ import { quoteStay } from '@battigia/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OfflineHint, useIsOnline } from '../../connection';
 import { useFormats } from '../../locales';
 import { BackHeader, Button, QueryView, Screen } from '../../ui';
 import { useEstablishment } from '../establishment/useEstablishment';
@@ -50,6 +51,7 @@ function Summary({ stay, orderId, establishment, offer }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const [isAddingDays, setAddingDays] = useState(false);
 
   const { establishmentId, spotIds, dates } = stay;
@@ -67,11 +69,14 @@ function Summary({ stay, orderId, establishment, offer }) {
   const quote = quoteStay(days);
   const { problem, ...checkout } = useCheckout({ orderId, onSpotLost: backToPlan });
 
+  // "Not refundable" sits by Pay, where a small screen cannot scroll it out of sight.
+  const terms = { days, timeZone: establishment.timeZone };
   const footer = (
     <>
-      {problem && <ProblemNotice problem={problem} />}
+      {problem ? <ProblemNotice problem={problem} /> : <RefundTerms kind="final" {...terms} />}
       <Button
         kind="main"
+        disabled={!isOnline}
         loading={checkout.isBusy || offer.isPlaceholderData}
         onPress={() => checkout.pay(quote)}
       >
@@ -79,6 +84,7 @@ function Summary({ stay, orderId, establishment, offer }) {
           ? t('common.retry')
           : t('booking.pay', { total: formats.money(quote.totalCents) })}
       </Button>
+      <OfflineHint>{t('connection.neededToPay')}</OfflineHint>
     </>
   );
 
@@ -98,7 +104,7 @@ function Summary({ stay, orderId, establishment, offer }) {
           disabled={checkout.isBusy}
         />
         <PriceCard prices={quote.prices} totalLabel={t('booking.total')} />
-        <RefundTerms days={days} timeZone={establishment.timeZone} />
+        <RefundTerms kind="refundable" {...terms} />
       </Screen>
       {isAddingDays && <AddDaysSheet stay={stay} establishment={establishment} onDone={setDays} />}
       <PaymentSheet

@@ -5,37 +5,28 @@ import { useServerNow } from '../../session';
 import { Notice } from '../../ui';
 import { useDeadlineWords } from './useDeadlineWords';
 
-export function RefundTerms({ days, timeZone }) {
+const LOOKS = {
+  final: { tone: 'sun', icon: 'information-outline' },
+  refundable: { tone: 'ok', icon: 'shield-check-outline' },
+};
+
+/** The terms of a stay's `final` or `refundable` days, naming them unless they are all of it. */
+export function RefundTerms({ kind, days, timeZone }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const deadlineWords = useDeadlineWords(timeZone);
-  const { final, refundable } = splitByRefund(days, useServerNow());
+  const part = splitByRefund(days, useServerNow())[kind];
+  if (part.length === 0) return null;
 
-  const titleOf = (key, part) =>
-    t(key, {
-      context: part.length < days.length ? 'some' : undefined,
-      dates: formats.dates(part.map((day) => day.date)),
-    });
-
+  const words = {
+    context: part.length < days.length ? 'some' : undefined,
+    count: part.length,
+    dates: formats.dates(part.map((day) => day.date)),
+    ...deadlineWords(part[0].cancellableUntil),
+  };
   return (
-    <>
-      {final.length > 0 && (
-        <Notice tone="sun" icon="information-outline" title={titleOf('booking.final.title', final)}>
-          {t('booking.final.body', deadlineWords(final[0].cancellableUntil))}
-        </Notice>
-      )}
-      {refundable.length > 0 && (
-        <Notice
-          tone="ok"
-          icon="shield-check-outline"
-          title={titleOf('booking.refundable.title', refundable)}
-        >
-          {t('booking.refundable.body', {
-            count: refundable.length,
-            ...deadlineWords(refundable[0].cancellableUntil),
-          })}
-        </Notice>
-      )}
-    </>
+    <Notice {...LOOKS[kind]} title={t(`booking.${kind}.title`, words)}>
+      {t(`booking.${kind}.body`, words)}
+    </Notice>
   );
 }

@@ -1,10 +1,10 @@
-import { bookableRange, capitalise, clampDate, dateField } from '@battigia/rules';
-import { colors, shadows, space } from '@battigia/theme';
+import { bookableRange, clampDate, dateField } from '@battigia/rules';
+import { space } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '../../connection';
 import { useFormats } from '../../locales';
 import { BackHeader, EmptyState, Icon, QueryView, Screen, Text } from '../../ui';
 import { PlanPage } from '../plan/PlanPage';
@@ -12,6 +12,7 @@ import { DateStrip } from './DateStrip';
 import { DayNotice } from './DayNotice';
 import { DayPlan } from './DayPlan';
 import { EstablishmentHead, PHOTO_HEIGHT } from './EstablishmentHead';
+import { PinnedHeader } from './PinnedHeader';
 import { useDayPlan, useEstablishment } from './useEstablishment';
 
 export function EstablishmentScreen({ navigation, route }) {
@@ -55,6 +56,7 @@ function OpenBeach({ establishment, range, date, markedIds }) {
     <>
       <EstablishmentHead establishment={establishment} showsBack={!isPastPhoto} />
       <View style={styles.day}>
+        <OfflineBanner inline updatedAt={plan.dataUpdatedAt} />
         <DateStrip date={date} range={range} today={establishment.today} onPick={pickDate} />
         {plan.data && <DayNotice plan={plan.data} />}
       </View>
@@ -68,16 +70,6 @@ function OpenBeach({ establishment, range, date, markedIds }) {
       </PlanPage>
       {isPastPhoto && <PinnedHeader name={establishment.name} date={date} />}
     </Screen>
-  );
-}
-
-function PinnedHeader({ name, date }) {
-  const { top } = useSafeAreaInsets();
-  const formats = useFormats();
-  return (
-    <View style={[styles.pinned, { paddingTop: top }]}>
-      <BackHeader title={`${name} · ${capitalise(formats.date(date, 'short'))}`} />
-    </View>
   );
 }
 
@@ -113,13 +105,6 @@ function SeasonOver({ establishment }) {
 
 const styles = StyleSheet.create({
   day: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
-  pinned: {
-    position: 'absolute',
-    top: 0,
-    width: '100%',
-    backgroundColor: colors.white,
-    boxShadow: shadows.card,
-  },
   hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
   hintWords: { flexShrink: 1 },
   toTheEdges: { paddingTop: 0, paddingHorizontal: 0 },

@@ -1,10 +1,10 @@
 import { stayOf } from '@battigia/rules';
-import { colors, radii, sizes, space } from '@battigia/theme';
+import { space } from '@battigia/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useErrorText, useFormats } from '../../locales';
-import { ConfirmDialog, Icon, Notice, Text, Touchable, useToast } from '../../ui';
+import { ConfirmDialog, Notice, Option, Text, useToast } from '../../ui';
 import { useCancelBookings } from '../bookings/useOrders';
 
 export function CancelDialog({ order, choices, onClose }) {
@@ -72,41 +72,6 @@ export function CancelDialog({ order, choices, onClose }) {
   );
 }
 
-function Option({ title, note, checked, ...props }) {
-  return (
-    <Touchable
-      {...props}
-      role="radio"
-      aria-checked={checked}
-      style={[styles.option, checked && styles.checked]}
-    >
-      <Icon
-        name={checked ? 'radiobox-marked' : 'radiobox-blank'}
-        color={checked ? 'sea' : 'mute'}
-      />
-      <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
-        <Text variant="note" color="mute">
-          {note}
-        </Text>
-      </View>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   options: { gap: space.sm, marginVertical: space.xs },
-  option: {
-    minHeight: sizes.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radii.field,
-    borderWidth: 1,
-    borderColor: colors.line,
-  },
-  checked: { borderColor: colors.sea, backgroundColor: colors.seaSoft },
-  words: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { Line, Svg } from 'react-native-svg';
 import { useFormats } from '../../locales';
 import { Card, Icon, ScanCode, Text } from '../../ui';
 import { StateTag } from '../bookings/StateTag';
+import { WorksOffline } from './WorksOffline';
 
 const NARROW_PHONE = 360;
 
@@ -73,6 +74,7 @@ function Code({ booking }) {
         {t('booking.row', { row: booking.row })} ·{' '}
         {t('booking.included', { count: booking.loungers })}
       </Text>
+      <WorksOffline orderId={booking.orderId} />
     </View>
   );
 }

@@ -29,7 +29,6 @@ export function useCheckout({ orderId, onSpotLost }) {
     abandon.mutate(orderId, {
       onSuccess({ status }) {
         if (status === 'expired') follow(null);
-        if (status === 'capturing') navigation.replace('PaymentReturn', { orderId });
       },
       onError() {
         follow(null);
@@ -48,6 +47,13 @@ export function useCheckout({ orderId, onSpotLost }) {
     const pass = { name: 'BookingDetail', params: { orderId } };
     navigation.reset({ index: 1, routes: [bookingsTab, pass] });
   }, [payment.step, navigation, orderId]);
+
+  // It was too late to give up, so the wait goes on where the traveller is free to leave it.
+  const isPastGivingUp =
+    abandon.data?.status === 'capturing' && payment.order?.status === 'capturing';
+  useEffect(() => {
+    if (isPastGivingUp) navigation.replace('PaymentReturn', { orderId });
+  }, [isPastGivingUp, navigation, orderId]);
 
   const orderError = payment.order ? null : payment.orderQuery.error;
   return {
