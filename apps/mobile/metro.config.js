@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The browser's QR decoder is WebAssembly, served with the app.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
