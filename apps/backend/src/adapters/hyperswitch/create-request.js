@@ -3,13 +3,15 @@ import { colors } from '@battigia/theme';
 
 const MIN_SESSION_SECONDS = 60;
 const MAX_TEXT_LENGTH = 255;
+const SQL_PHRASES = /drop table|insert into|union select/gi;
 
 /** The gateway refuses page text that looks like HTML, script or SQL, so only words are kept. */
 function pageText(text) {
   return text
     .replaceAll("'", '’')
-    .replace(/[^\p{L}\p{M}\p{N}’.,·-]+/gu, ' ')
+    .replace(/([^\p{L}\p{M}\p{N}’&.,·-]|\p{Variation_Selector})+/gu, ' ')
     .replace(/-{2,}/g, '-')
+    .replace(SQL_PHRASES, (phrase) => phrase.replace(' ', '·'))
     .slice(0, MAX_TEXT_LENGTH)
     .trim();
 }

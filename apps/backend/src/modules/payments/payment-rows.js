@@ -28,3 +28,8 @@ export function findPaymentOfOrder(services, orderId) {
 export async function updatePayment({ db }, paymentId, changes) {
   await db.updateTable('payments').set(changes).where('id', '=', paymentId).execute();
 }
+
+/** Should the payment fail from now on, the money may stay reserved on the card. */
+export function noteAuthorised(services, paymentId) {
+  return updatePayment(services, paymentId, { authorised: true });
+}

@@ -29,7 +29,7 @@ async function askGateway({ cardProcessor, log }, { gatewayId: id, paymentId, am
   } catch (err) {
     if (!(err instanceof CardProcessorError)) throw err;
     log.warn({ err }, 'the gateway could not be asked about a refund');
-    return { state: 'unknown', detail: err.code };
+    return { state: err.isFinal ? 'failed' : 'unknown', detail: err.code };
   }
 }
 

@@ -1,5 +1,5 @@
 import { CardProcessorError } from './card-processor.js';
-import { findPaymentOfOrder, readPayment, updatePayment } from './payment-rows.js';
+import { findPaymentOfOrder, noteAuthorised, readPayment, updatePayment } from './payment-rows.js';
 import { MOVES } from './settlement-moves.js';
 import { RESTS } from './settlement-rests.js';
 import { nextStep } from './settlement-steps.js';
@@ -9,10 +9,9 @@ const MAX_MOVES = 4;
 
 async function followSteps(services, paymentId) {
   let charge = await services.cardProcessor.findCharge(paymentId);
-  if (charge?.state === 'authorised')
-    await updatePayment(services, paymentId, { authorised: true });
 
   for (let moves = 0; ; moves += 1) {
+    if (charge?.state === 'authorised') await noteAuthorised(services, paymentId);
     const payment = await readPayment(services, paymentId);
     const step = nextStep(payment, charge, services.clock.now());
     if (step in RESTS) return { rest: step, payment, charge };

@@ -2,7 +2,7 @@ import { inTransaction } from '../../db/database.js';
 import { beginCapture } from '../bookings/begin-capture.js';
 import { confirmOrder } from '../bookings/confirm-order.js';
 import { expireIfOverdue, refuseOrder } from '../bookings/end-holds.js';
-import { updatePayment } from './payment-rows.js';
+import { noteAuthorised, updatePayment } from './payment-rows.js';
 
 // The steps after which settlement goes straight on. One that calls the gateway returns the charge.
 
@@ -26,6 +26,13 @@ function confirm(services, payment, charge) {
   });
 }
 
+async function voidCharge(services, payment) {
+  const charge = await services.cardProcessor.void(payment.id);
+  // Only the void of an authorisation can be refused or delayed, even if we never saw that one.
+  if (charge.state !== 'voided') await noteAuthorised(services, payment.id);
+  return charge;
+}
+
 export const MOVES = {
   expire: (services, payment) => expireIfOverdue(services, [payment.orderId]),
   reserve: (services, payment) => beginCapture(services, payment.orderId),
@@ -34,6 +41,5 @@ export const MOVES = {
   confirm,
   refuse: (services, payment, charge) =>
     refuseOrder(services, payment.orderId, refusalReason(charge)),
-  void: (services, payment) =>
-    orAskAgain(services, payment, services.cardProcessor.void(payment.id)),
+  void: (services, payment) => orAskAgain(services, payment, voidCharge(services, payment)),
 };

@@ -14,7 +14,9 @@ const PASSING_PROBLEMS = ['unsettled', 'unexpected_status'];
 async function wait(services, payment, charge) {
   const now = services.clock.now();
   const since = payment.statusChangedAt;
-  const isStuck = hasPassed(after(since, PATIENCE), now);
+  // A sale that is only being looked at once more is not stuck for want of an answer.
+  const isSettled = !charge && payment.orderStatus === 'confirmed';
+  const isStuck = !isSettled && hasPassed(after(since, PATIENCE), now);
   if (isStuck)
     await raiseProblem(services, payment.id, 'unsettled', { detail: charge?.gatewayStatus });
 
