@@ -5,8 +5,8 @@ class Slot {
 }
 
 /**
- * A statement on a busy path, turned into SQL once and not at every call. `build` gets a slot
- * for each value that is given: it may ask whether one is there, and never what it is.
+ * A statement on a busy path, turned into SQL once and not at every call. `build(slots, db)` gets
+ * a slot for each value that is given: it may ask whether one is there, and never what it is.
  * Returns `(db, values) => rows`.
  */
 export function compiledOnce(build) {
@@ -16,7 +16,7 @@ export function compiledOnce(build) {
     const key = names.join();
     if (!variants.has(key)) {
       const slots = Object.fromEntries(names.map((name) => [name, new Slot(name)]));
-      variants.set(key, build(slots).compile(db));
+      variants.set(key, build(slots, db).compile(db));
     }
     return variants.get(key);
   }

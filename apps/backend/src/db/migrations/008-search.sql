@@ -26,8 +26,8 @@ create function search_keys(words text) returns tsvector
     select overlay(word placing '_' from place)
     from spelled, generate_series(1, length(word)) as place
     union all
-    -- "san_remo", for a space that was left out
-    select word || '_' || next_word from split where next_word is not null
+    -- "+sanremo", for a space that was left out
+    select '+' || word || next_word from split where next_word is not null
   ));
 
 alter table establishments

@@ -1,5 +1,6 @@
 import { LIMITS, sumCents } from '@battigia/rules';
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once.js';
 import { Refusal, brokenRule } from '../../refusal.js';
 import { lockSpots } from '../establishments/lock-spots.js';
 import { offers } from '../establishments/offers.js';
@@ -38,17 +39,15 @@ async function lockWantedSpots(tx, items, { deskOf }) {
   return spots[0].establishmentId;
 }
 
-async function readOffers({ db, clock }, establishmentId, items) {
-  const { rows } = await sql`
+const selectOffers = compiledOnce(
+  ({ establishmentId, spotIds, dates, now }) => sql`
     select item.spot_id, item.date, o.label, o.price_cents, o.day_state, o.obstacle, o.state,
       e.time_zone, e.credit_percent, earlier.order_id as earlier_order_id,
       earlier.user_id as earlier_user_id, r.id as released_day_id, r.subscription_id,
       u.user_id as subscriber_id, case when r.id is null then 'direct' else 'resale' end as source
     from establishments e
-    cross join unnest(
-      ${items.map((item) => item.spotId)}::uuid[], ${items.map((item) => item.date)}::date[]
-    ) as item(spot_id, date)
-    join lateral ${offers(sql`item.date`, clock.now())} o on o.id = item.spot_id
+    cross join unnest(${spotIds}::uuid[], ${dates}::date[]) as item(spot_id, date)
+    join lateral ${offers(sql`item.date`, now)} o on o.id = item.spot_id
     left join bookings earlier on earlier.spot_id = item.spot_id and earlier.date = item.date
       and earlier.status in ('held', 'confirmed', 'checked_in')
     left join subscriptions u
@@ -56,9 +55,13 @@ async function readOffers({ db, clock }, establishmentId, items) {
       and item.date between u.season_start and u.season_end
     left join released_days r on r.subscription_id = u.id and r.date = item.date
     where e.id = ${establishmentId}
-    order by item.date, o.row, o.col
-  `.execute(db);
-  return rows;
+    order by item.date, o.row, o.col`,
+);
+
+function readOffers({ db, clock }, establishmentId, items) {
+  const spotIds = items.map((item) => item.spotId);
+  const dates = items.map((item) => item.date);
+  return selectOffers(db, { establishmentId, spotIds, dates, now: clock.now() });
 }
 
 function refuseUnlessOnSale(offer, { buyerId, deskOf }) {

@@ -1,5 +1,7 @@
 import { qrText } from '@battigia/rules';
 import { sql } from 'kysely';
+import { anyId } from '../../db/any-id.js';
+import { compiledOnce } from '../../db/compiled-once.js';
 import { newestFirst } from '../../db/pages.js';
 import { found } from '../../refusal.js';
 
@@ -9,20 +11,22 @@ export const belongsInHistory = sql`coalesce(orders.end_reason, 'ran_out') = 'ra
 export const refundStatus = sql`
   case when refunds.status not in ('done', 'failed') then 'pending' else refunds.status end`;
 
-function selectBookings({ db, clock }) {
-  const status = sql`case when held_until <= ${clock.now()} then 'expired' else bookings.status end`;
+// As a join, a prepared statement may read every establishment to find this one.
+const establishmentName = sql`(select name from establishments where id = bookings.establishment_id)`;
+
+function selectBookings(db, now) {
+  const status = sql`case when held_until <= ${now} then 'expired' else bookings.status end`;
 
   return db
     .selectFrom('bookings')
     .innerJoin('spots', 'spots.id', 'bookings.spotId')
-    .innerJoin('establishments', 'establishments.id', 'bookings.establishmentId')
     .leftJoin('refunds', 'refunds.id', 'bookings.refundId')
     .select([
       'bookings.id',
       'orderId',
       'bookings.userId',
       'bookings.establishmentId',
-      'name as establishmentName',
+      establishmentName.as('establishmentName'),
       'spotId',
       'label as spotLabel',
       'row',
@@ -46,26 +50,29 @@ function selectBookings({ db, clock }) {
 
 const withQr = (booking) => ({ ...booking, qr: qrText('booking', booking) });
 
-export async function readBookingsOfOrders(services, orderIds) {
-  const bookings = await selectBookings(services)
-    .where('orderId', '=', sql`any(${orderIds}::uuid[])`)
+const selectOfOrders = compiledOnce(({ orderIds, now }, db) =>
+  selectBookings(db, now)
+    .where('orderId', '=', anyId(orderIds))
     .orderBy('date')
     .orderBy('row')
-    .orderBy('col')
-    .execute();
+    .orderBy('col'),
+);
+
+export async function readBookingsOfOrders({ db, clock }, orderIds) {
+  const bookings = await selectOfOrders(db, { orderIds, now: clock.now() });
   return bookings.map(withQr);
 }
 
-export async function readBooking(services, userId, bookingId) {
-  const booking = await selectBookings(services)
+export async function readBooking({ db, clock }, userId, bookingId) {
+  const booking = await selectBookings(db, clock.now())
     .where('bookings.id', '=', bookingId)
     .where('bookings.userId', '=', userId)
     .executeTakeFirst();
   return withQr(found(booking, 'booking'));
 }
 
-export async function listBookings(services, userId, page) {
-  const own = selectBookings(services)
+export async function listBookings({ db, clock }, userId, page) {
+  const own = selectBookings(db, clock.now())
     .innerJoin('orders', 'orders.id', 'bookings.orderId')
     .where('bookings.userId', '=', userId)
     .where(belongsInHistory);

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { anyId } from '../../db/any-id.js';
 
 // Whatever changes who may use a spot locks it first, and reads the clock only afterwards.
 // Locks are taken in id order, so two such changes wait for each other and never deadlock.
@@ -13,7 +14,7 @@ async function lockWhere({ db }, condition) {
   return rows;
 }
 
-export const lockSpots = (tx, spotIds) => lockWhere(tx, sql`id = any(${spotIds}::uuid[])`);
+export const lockSpots = (tx, spotIds) => lockWhere(tx, sql`id = ${anyId(spotIds)}`);
 
 export const lockAllSpots = (tx, establishmentId) =>
   lockWhere(tx, sql`establishment_id = ${establishmentId}`);

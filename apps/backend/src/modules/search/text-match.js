@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 // Typed words are compared with the keys that `search_keys` stores for establishment `e`.
 // `search_text` leaves only letters and digits, so nothing typed can be read as an operator.
 
-const SHORTEST_WITH_TYPO = sql.lit(3);
+// Two letters with a typo could be anything, unless other words narrow it down: "forte di marmi".
+const SHORTEST_WITH_TYPO = sql`case when word = phrase then 3 else 2 end`;
 const SHORTEST_UNFINISHED_WITH_TYPO = sql.lit(5);
 const LONGEST_WITH_TYPO = sql.lit(30);
 
@@ -27,14 +28,14 @@ const corrections = sql`(
  */
 export const withTypedWords = (text) => sql`
   with typed as materialized (
-    select word, whole::tsquery, begun::tsquery,
-      concat_ws('|', begun, typo.whole_word)::tsquery as mistyped,
-      concat_ws('|', begun, typo.any_word) as widest
+    select phrase, whole::tsquery, begun::tsquery,
+      concat_ws('|', begun, '+' || word, typo.whole_word)::tsquery as mistyped,
+      concat_ws('|', begun, '+' || word, typo.any_word) as widest
     from (
-      select word,
+      select distinct phrase, word,
         concat_ws('|', word, lag(word) over () || word, word || lead(word) over ()) as whole,
         concat_ws(':*|', word, lag(word) over () || word, word || lead(word) over ()) || ':*' as begun
-      from string_to_table((select search_text(${text})), ' ') as word
+      from search_text(${text}) as phrase, string_to_table(phrase, ' ') as word
     ) words
     cross join lateral (
       select string_agg(correction, '|') as whole_word,
@@ -55,7 +56,7 @@ export const matchesTypedWords = sql`
  * matches, and of equal matches the shorter name wins, since more of it was typed.
  */
 export const textRank = sql`
-  case when e.sort_name = (select string_agg(word, ' ') from typed) then 0 else (
+  case when e.sort_name = (select phrase from typed limit 1) then -1 else (
     select 1000 * sum(
       case
         when e.name_keys @@ whole then 0
@@ -66,6 +67,6 @@ export const textRank = sql`
         when e.town_keys @@ mistyped then 17
         else 24
       end
-    ) + max(case when e.name_keys @@ mistyped then octet_length(e.sort_name) else 0 end)
+    ) + max(case when e.town_keys @@ begun then 0 else octet_length(e.sort_name) end)
     from typed
   ) end`;
