@@ -15,6 +15,10 @@ import { EstablishmentScreen } from '../features/establishment/EstablishmentScre
 import { ExploreScreen } from '../features/explore/ExploreScreen';
 import { ManageScreen } from '../features/manage/ManageScreen';
 import { useWorksAtBeach } from '../features/manage/useWorksAtBeach';
+import { Arrivals } from '../features/notifications/Arrivals';
+import { InboxBell } from '../features/notifications/InboxBell';
+import { NotificationsScreen } from '../features/notifications/NotificationsScreen';
+import { FetchAhead } from '../features/offline/FetchAhead';
 import { BookingDetailScreen } from '../features/pass/BookingDetailScreen';
 import { PaymentReturnScreen } from '../features/payment/PaymentReturnScreen';
 import { PaymentsUnderWay } from '../features/payment/PaymentsUnderWay';
@@ -22,6 +26,7 @@ import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { RequestsScreen } from '../features/requests/RequestsScreen';
 import { SubscriptionFormScreen } from '../features/subscriptions/SubscriptionFormScreen';
 import { SubscriptionsScreen } from '../features/subscriptions/SubscriptionsScreen';
+import { TabHeaderButtons } from '../ui';
 import { linking } from './linking';
 import { TabBar } from './TabBar';
 
@@ -44,6 +49,7 @@ export function Navigation() {
           component={ProfileScreen}
           options={{ title: t('profile.title') }}
         />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} options={{ title: t('notifications.title') }} />
         <Stack.Screen name="Establishment" component={EstablishmentScreen} />
         <Stack.Screen
           name="BookingSummary"
@@ -101,6 +107,8 @@ export function Navigation() {
           options={{ title: t('dayClose.title') }}
         />
       </Stack.Navigator>
+      <FetchAhead />
+      <Arrivals />
     </NavigationContainer>
   );
 }
@@ -110,6 +118,7 @@ function Tabs() {
   const worksAtBeach = useWorksAtBeach();
   return (
     <Tab.Navigator
+      layout={({ children }) => <TabHeaderButtons value={<InboxBell />}>{children}</TabHeaderButtons>}
       tabBar={(props) => (
         <>
           <PaymentsUnderWay />

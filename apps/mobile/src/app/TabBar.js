@@ -2,7 +2,7 @@ import { colors, radii, space } from '@battigia/theme';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../ui';
 
-/** Material 3's navigation bar. Each tab's options give its `title` and its `icon`. */
+/** Material 3's navigation bar. Each tab's options give its `title` and `icon`, or have it `hidden`. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   function open(route) {
     const press = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -12,7 +12,8 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
-        const { title, icon } = descriptors[route.key].options;
+        const { title, icon, hidden } = descriptors[route.key].options;
+        if (hidden) return null;
         const selected = index === state.index;
         const ink = selected ? 'sea' : 'mute';
         return (

@@ -17,6 +17,7 @@ export const linking = {
         },
       },
       Profile: 'profile',
+      Notifications: 'notifications',
       Establishment: 'beach/:establishmentId',
       BookingSummary: 'beach/:establishmentId/book',
       AddSpot: 'beach/:establishmentId/book/spots',

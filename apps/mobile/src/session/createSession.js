@@ -1,7 +1,9 @@
 import { createApi, createConnection, queryKeys } from '@battigia/api';
 import { links } from '../platform/links';
 import { tokenStore } from '../platform/tokenStore';
+import { chosenBeachStore } from './chosenBeachStore';
 import { createQueryClient } from './queryClient';
+import { createSavedCache } from './savedCache';
 
 const ignore = () => null;
 
@@ -14,7 +16,7 @@ async function forgetToken(token) {
  * Who is signed in on this device, with the API and the cache that belong to them. Its status is
  * `restoring`, `signedIn`, `signedOut`, or `expired` when the server ended the sign-in.
  */
-export function createSession({ apiUrl, httpAdapter, openSocket, getLanguage }) {
+export function createSession({ apiUrl, httpAdapter, openSocket, pushChannel, getLanguage }) {
   const listeners = new Set();
   let status = 'restoring';
   let token = null;
@@ -23,6 +25,7 @@ export function createSession({ apiUrl, httpAdapter, openSocket, getLanguage }) 
   const account = { baseUrl: apiUrl, getToken: () => token, onSignedOut: () => end('expired') };
   const api = createApi({ ...account, adapter: httpAdapter, getLanguage });
   const connection = createConnection({ ...account, api, queryClient, openSocket });
+  const savedCache = createSavedCache({ api, queryClient });
 
   function become(nextStatus, nextToken) {
     status = nextStatus;
@@ -33,13 +36,15 @@ export function createSession({ apiUrl, httpAdapter, openSocket, getLanguage }) 
   async function end(nextStatus) {
     const ended = token;
     become(nextStatus, null);
-    await forgetToken(ended).catch(ignore);
+    // This also silences the device when the server could not be told.
+    pushChannel?.unregister().catch(ignore);
+    await Promise.allSettled([forgetToken(ended), savedCache.erase(), chosenBeachStore.clear()]);
     queryClient.clear();
   }
 
   return {
     api,
-    connection,
+    connection: { ...connection, pushChannel, savedHashes: savedCache.savedHashes },
     queryClient,
     getStatus: () => status,
 
@@ -50,18 +55,21 @@ export function createSession({ apiUrl, httpAdapter, openSocket, getLanguage }) 
 
     async restore() {
       const stored = await tokenStore.read().catch(ignore);
+      await (stored ? savedCache.open(stored) : savedCache.erase()).catch(ignore);
       become(stored ? 'signedIn' : 'signedOut', stored);
     },
 
     // Where the token cannot be stored, the sign-in still lasts until the app is closed.
     async signIn(granted) {
       await tokenStore.write(granted.token).catch(ignore);
+      await savedCache.open(granted.token).catch(ignore);
       queryClient.setQueryData(queryKeys.me, granted.profile);
       become('signedIn', granted.token);
     },
 
     // The device forgets the account even when the server cannot be told.
     async signOut() {
+      connection.feed.stop();
       await api.accounts.signOut().catch(ignore);
       await end('signedOut');
       links.forget();

@@ -30,10 +30,15 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
-beforeEach(() => {
+beforeEach(async () => {
   mockKeychain.clear();
+  await require('@react-native-async-storage/async-storage').clear();
   jest.clearAllMocks();
   jest.useFakeTimers();
 });

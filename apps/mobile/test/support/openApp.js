@@ -13,6 +13,8 @@ export const PROFILE = {
   displayName: 'Giulia Ferri',
   needsName: false,
   language: 'en',
+  notificationsEnabled: true,
+  roles: [],
 };
 
 export const pageOf = (items, more) => ({ items, nextCursor: null, nextFreeDate: null, ...more });
@@ -32,13 +34,15 @@ const USUAL_ROUTES = {
   'PATCH /me': ({ body }) => ({ ...PROFILE, ...body }),
   'GET /establishments': () => pageOf([]),
   'GET /orders': () => pageOf([]),
+  'GET /subscriptions': () => pageOf([]),
+  'GET /notifications': () => pageOf([], { unread: 0 }),
 };
 
 /**
  * Opens the whole app on a server made of `routes`, such as `{ 'GET /me': (request) => body }`.
  * Returns the user, `cue(message)` for the live feed, and `requests(route)` for what a route got.
  */
-export async function openApp({ routes, token = 'token-1', language = 'en-GB', link } = {}) {
+export async function openApp({ routes, token = 'token-1', language = 'en-GB', link, pushChannel } = {}) {
   jest.setSystemTime(new Date(NOW));
   getLocales.mockReturnValue([{ languageTag: language }]);
   getLinkingURL.mockReturnValue(link ? `battigia://${link}` : null);
@@ -60,7 +64,7 @@ export async function openApp({ routes, token = 'token-1', language = 'en-GB', l
 
   const { openSocket, cue } = createFeedServer();
   render(
-    <App apiUrl="https://api.battigia.test" httpAdapter={httpAdapter} openSocket={openSocket} />,
+    <App apiUrl="https://api.battigia.test" httpAdapter={httpAdapter} openSocket={openSocket} pushChannel={pushChannel} />,
   );
   return {
     user: userEvent.setup(),

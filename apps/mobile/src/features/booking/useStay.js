@@ -1,8 +1,9 @@
 import { queryKeys } from '@battigia/api';
 import { LIMITS, calendarRange, dateField } from '@battigia/rules';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { useApi } from '../../session';
+import { offerFromPlan } from './offerFromPlan';
 
 const listOf = (item, maxLength) =>
   z
@@ -26,6 +27,7 @@ export function readStay(params) {
 /** The stay's spots, and its days with their prices and deadlines. */
 export function useStayOffer({ establishmentId, spotIds, dates }) {
   const api = useApi();
+  const queryClient = useQueryClient();
   return useQuery({
     queryKey: queryKeys.availability(establishmentId, { spotIds, dates }),
     queryFn: async () => {
@@ -33,17 +35,20 @@ export function useStayOffer({ establishmentId, spotIds, dates }) {
       const { spots, days } = await api.establishments.availability(establishmentId, range);
       return { spots, days: days.filter((day) => dates.includes(day.date)) };
     },
+    initialData: () => offerFromPlan(queryClient, { establishmentId, spotIds, dates }),
     placeholderData: keepPreviousData,
   });
 }
 
-/** The stay's spots on every day that could be added. */
-export function useStayCalendar({ spotIds, dates }, establishment) {
+/** The stay's spots on every day that could be added, online or `atDesk`. */
+export function useStayCalendar({ spotIds, dates, atDesk }, establishment) {
   const api = useApi();
   const range = { spotIds, ...calendarRange(dates, establishment) };
+  const keyOf = atDesk ? queryKeys.deskAvailability : queryKeys.availability;
+  const seller = atDesk ? api.desk : api.establishments;
   return useQuery({
-    queryKey: queryKeys.availability(establishment.id, range),
-    queryFn: () => api.establishments.availability(establishment.id, range),
+    queryKey: keyOf(establishment.id, range),
+    queryFn: () => seller.availability(establishment.id, range),
   });
 }
 

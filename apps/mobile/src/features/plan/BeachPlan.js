@@ -17,9 +17,10 @@ const DEEP_BEACH_ROWS = 10;
 
 /**
  * A beach seen from above, inside a PlanPage. `lookOf(spot)` names each umbrella's drawing,
- * `legend` gives the words for those looks, and `focusId` is a spot to bring into view.
+ * `legend` gives the words for those looks, `focusId` is a spot to bring into view, and the set
+ * `glowingIds` holds those that have just changed.
  */
-export function BeachPlan({ spots, lookOf, legend, showPrices, focusId, onPress }) {
+export function BeachPlan({ spots, lookOf, legend, showPrices, focusId, glowingIds, onPress }) {
   const page = use(PlanViewport);
   const plan = usePlanLayout(spots, showPrices);
   const { scrollProps, ...across } = useSidewaysScroll(plan.width);
@@ -52,6 +53,7 @@ export function BeachPlan({ spots, lookOf, legend, showPrices, focusId, onPress 
               lookOf={lookOf}
               legend={legend}
               showPrices={showPrices}
+              glowingIds={glowingIds}
               onPress={onPress}
             />
           </View>

@@ -1,15 +1,16 @@
 import { rowPrice } from '@battigia/rules';
+import { colors, radii } from '@battigia/theme';
 import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { useFormats } from '../../locales';
-import { Text } from '../../ui';
+import { Glow, Text } from '../../ui';
 import { Umbrella } from './Umbrella';
 import { UMBRELLA_SIZE } from './usePlanLayout';
 
 const QUIET_LOOKS = ['taken', 'not_online', 'blocked'];
 
-export function PlanSpots({ rows, lookOf, legend, showPrices, onPress }) {
+export function PlanSpots({ rows, lookOf, legend, showPrices, glowingIds, onPress }) {
   const { t } = useTranslation();
   const formats = useFormats();
 
@@ -32,6 +33,7 @@ export function PlanSpots({ rows, lookOf, legend, showPrices, onPress }) {
           state={legend[look]}
           price={hasPrice ? formats.price(spot.priceCents) : null}
           showsPrice={hasPrice && isMixed}
+          glows={glowingIds?.has(spot.id)}
           onPress={press}
         />
       );
@@ -39,7 +41,17 @@ export function PlanSpots({ rows, lookOf, legend, showPrices, onPress }) {
   });
 }
 
-const Spot = memo(function Spot({ t, spot, look, state, price, showsPrice, onPress, ...frame }) {
+const Spot = memo(function Spot({
+  t,
+  spot,
+  look,
+  state,
+  price,
+  showsPrice,
+  glows,
+  onPress,
+  ...frame
+}) {
   const ink = QUIET_LOOKS.includes(look) ? 'sandInk' : 'ink';
   return (
     <Pressable
@@ -48,6 +60,7 @@ const Spot = memo(function Spot({ t, spot, look, state, price, showsPrice, onPre
       onPress={() => onPress(spot)}
       style={({ pressed }) => [styles.spot, frame, pressed && styles.pressed]}
     >
+      {glows && <Glow key={look} style={styles.glow} />}
       <Umbrella look={look} size={UMBRELLA_SIZE} />
       <Text variant="tag" color={ink} numberOfLines={1}>
         {spot.label}
@@ -63,5 +76,6 @@ const Spot = memo(function Spot({ t, spot, look, state, price, showsPrice, onPre
 
 const styles = StyleSheet.create({
   spot: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  glow: { zIndex: -1, borderRadius: radii.field, backgroundColor: colors.sunOnDark },
   pressed: { opacity: 0.7, transform: [{ scale: 0.9 }] },
 });

@@ -11,6 +11,7 @@ export { default as errors } from './errors.json';
 export { default as establishment } from './establishment.json';
 export { default as explore } from './explore.json';
 export { default as manage } from './manage.json';
+export { default as notifications } from './notifications.json';
 export { default as pass } from './pass.json';
 export { default as payment } from './payment.json';
 export { default as plan } from './plan.json';

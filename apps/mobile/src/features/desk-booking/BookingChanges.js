@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../connection';
+import { Button, ButtonRow } from '../../ui';
+import { useWorkplace } from '../desk/Workplace';
+import { RefundDialog } from './RefundDialog';
+
+export function BookingChanges({ sale, booking, canMove }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { id: establishmentId } = useWorkplace();
+  const [isCancelling, setCancelling] = useState(false);
+
+  const move = () =>
+    navigation.navigate('MoveBooking', {
+      establishmentId,
+      orderId: sale.id,
+      bookingId: booking.id,
+    });
+
+  return (
+    <>
+      <ButtonRow>
+        {canMove && (
+          <Button kind="outline" disabled={!isOnline} onPress={move}>
+            {t('desk.move.open')}
+          </Button>
+        )}
+        <Button kind="outline" disabled={!isOnline} onPress={() => setCancelling(true)}>
+          {t('desk.cancel.action', { context: sale.paidWith })}
+        </Button>
+      </ButtonRow>
+      {isCancelling && (
+        <RefundDialog sale={sale} booking={booking} onClose={() => setCancelling(false)} />
+      )}
+    </>
+  );
+}

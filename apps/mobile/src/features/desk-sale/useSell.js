@@ -1,0 +1,34 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useApi, useSendOnce } from '../../session';
+import { useDeskMutation } from '../desk/useDesk';
+import { useWorkplace } from '../desk/Workplace';
+
+const mutationKey = ['desk-sale'];
+
+/**
+ * Sells once. A sale that `isUnanswered` may have gone through, so `askAgain` repeats that very
+ * request under the same key, and nothing else is sold until the server has said.
+ */
+export function useSell(onSold) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { id } = useWorkplace();
+  const sendOnce = useSendOnce((sale, key) => api.desk.sell(id, sale, key));
+  const { mutate, reset, variables, error, isPending } = useDeskMutation(sendOnce, { mutationKey });
+
+  function sell(sale) {
+    // The second tap of a double tap lands before the buttons are drawn disabled.
+    if (queryClient.isMutating({ mutationKey })) return;
+    mutate(sale, { onSuccess: (order) => onSold({ ...sale, ...order }) });
+  }
+
+  return {
+    isPending,
+    isUnanswered: Boolean(error) && !error.isRefusal,
+    refusal: error?.isRefusal ? error : null,
+    paidWith: variables?.paidWith,
+    sell,
+    askAgain: () => sell(variables),
+    forgetRefusal: () => error?.isRefusal && reset(),
+  };
+}

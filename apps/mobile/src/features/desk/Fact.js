@@ -1,0 +1,22 @@
+import { space } from '@battigia/theme';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../ui';
+
+export function Fact({ label, value, color }) {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.fact}>
+      <Text color="mute" style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="strong" color={color} align="right" style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { flexDirection: 'row', gap: space.md },
+  label: { maxWidth: '62%' },
+  value: { flex: 1 },
+});

@@ -1,0 +1,98 @@
+import { colors, shadows, sizes, space } from '@battigia/theme';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { Button, QueryView } from '../../ui';
+import { BookingRow, useRowHeight } from './BookingRow';
+import { useJustChanged } from './useJustChanged';
+import { useSteadyRows } from './useSteadyRows';
+
+const stateOf = ({ status, spotId, isPaid }) => `${status} ${spotId} ${isPaid}`;
+
+/** The `wanted` bookings of a day, in answer to a `question`: a filter, or the text of a search. */
+export function BookingList({ day, wanted, question, header, empty }) {
+  const { t } = useTranslation();
+  const list = useRef(null);
+  const rowHeight = useRowHeight();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [isRefreshing, setRefreshing] = useState(false);
+
+  const all = day.data?.bookings;
+  const occasion = [question, isRefreshing, useIsFocused()].join();
+  const { rows, sortedCount } = useSteadyRows(wanted, all, occasion);
+  const justChanged = useJustChanged(all, stateOf);
+  const { unseen, onViewableItemsChanged } = useUnseen(rows.slice(sortedCount));
+
+  async function refresh() {
+    setRefreshing(true);
+    await day.refetch();
+    setRefreshing(false);
+  }
+
+  return (
+    <>
+      <FlatList
+        ref={list}
+        data={rows}
+        renderItem={({ item, index }) => (
+          <BookingRow
+            booking={item}
+            isFirst={index === 0}
+            isLast={index === rows.length - 1}
+            change={justChanged.has(item.id) && stateOf(item)}
+          />
+        )}
+        getItemLayout={(_, index) => ({
+          index,
+          length: rowHeight,
+          offset: headerHeight + index * rowHeight,
+        })}
+        windowSize={5}
+        onViewableItemsChanged={onViewableItemsChanged}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+            {header}
+          </View>
+        }
+        ListEmptyComponent={<QueryView query={day}>{() => empty}</QueryView>}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refresh}
+            colors={[colors.sea]}
+            tintColor={colors.sea}
+          />
+        }
+      />
+      {unseen.length > 0 && (
+        <Button
+          kind="outline"
+          icon="arrow-down"
+          onPress={() => list.current.scrollToItem({ item: unseen[0], viewPosition: 0.2 })}
+          style={styles.newcomers}
+        >
+          {t('manage.list.newcomers', { count: unseen.length })}
+        </Button>
+      )}
+    </>
+  );
+}
+
+/** Those of the rows that have not been on screen yet. */
+function useUnseen(rows) {
+  const [seenIds, setSeenIds] = useState(() => new Set());
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems }) =>
+      setSeenIds((ids) => new Set([...ids, ...viewableItems.map(({ key }) => key)])),
+    [],
+  );
+  return { unseen: rows.filter((row) => !seenIds.has(row.id)), onViewableItemsChanged };
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: sizes.button + space.xl },
+  newcomers: { position: 'absolute', left: space.lg, bottom: space.md, boxShadow: shadows.raised },
+});

@@ -1,0 +1,77 @@
+import { runsBeach } from '@battigia/rules';
+import { shadows, space } from '@battigia/theme';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '../../connection';
+import { Button, Screen } from '../../ui';
+import { useDay } from '../desk/useDesk';
+import { useWorkplace } from '../desk/Workplace';
+import { BookingSheet } from '../desk-booking/BookingSheet';
+import { RequestsPreview } from '../requests/RequestsPreview';
+import { DayFigures } from './DayFigures';
+import { DayList } from './DayList';
+import { DaySearch } from './DaySearch';
+import { DayTools } from './DayTools';
+import { GateButtons } from './GateButtons';
+import { StaffPlan } from './StaffPlan';
+import { WeekStrip } from './WeekStrip';
+
+/** One day at the beach, as a list or as a plan. `opened` names the booking whose sheet is up. */
+export function DayScreen({ header, date, view, opened, onDate, onView }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: establishmentId, role } = useWorkplace();
+  const day = useDay(date);
+  const [isSearching, setSearching] = useState(false);
+  const Bookings = view === 'plan' ? StaffPlan : DayList;
+
+  const overview = (
+    <View style={styles.overview}>
+      <DayFigures date={date} day={day.data} />
+      <GateButtons date={date} onDate={onDate} />
+      {runsBeach(role) && <WeekStrip date={date} onDate={onDate} />}
+      {runsBeach(role) && view === 'list' && <RequestsPreview />}
+      <DayTools date={date} view={view} onView={onView} onSearch={() => setSearching(true)} />
+    </View>
+  );
+
+  return (
+    <Screen header={!isSearching && header}>
+      <View style={styles.page}>
+        {isSearching ? (
+          <DaySearch day={day} onClose={() => setSearching(false)} />
+        ) : (
+          <Bookings date={date} day={day} header={overview} />
+        )}
+        {!isSearching && view === 'list' && day.data?.dayState === 'open' && (
+          <Button
+            icon="plus"
+            onPress={() => navigation.navigate('DeskSale', { establishmentId, date })}
+            style={styles.sell}
+          >
+            {t('manage.sell')}
+          </Button>
+        )}
+      </View>
+      <OfflineBanner updatedAt={day.dataUpdatedAt} style={styles.offline} />
+      {opened?.orderId && (
+        <BookingSheet
+          key={opened.orderId}
+          orderId={opened.orderId}
+          bookingId={opened.bookingId}
+          listed={day.data?.bookings}
+          onClose={() => navigation.setParams({ orderId: undefined, bookingId: undefined })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  overview: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs },
+  sell: { position: 'absolute', right: space.lg, bottom: space.md, boxShadow: shadows.raised },
+  offline: { marginHorizontal: 0, marginBottom: 0, paddingHorizontal: space.lg, borderRadius: 0 },
+});

@@ -1,0 +1,94 @@
+import { space } from '@battigia/theme';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { OfflineHint, useIsOnline } from '../../connection';
+import { Button, ButtonRow, Card, ListRow, Notice, Option } from '../../ui';
+import { DeskProblem } from '../desk/DeskProblem';
+import { useDeskWords } from '../desk/useDeskWords';
+import { RejectDialog } from './RejectDialog';
+import { useDecision } from './useRequests';
+
+const seasonOf = ({ seasonStart, seasonEnd }, words) =>
+  [seasonStart, seasonEnd].map((date) => words.date(date, 'dayMonth')).join(' – ');
+
+export function RequestCard({ request }) {
+  const { t } = useTranslation();
+  const words = useDeskWords();
+  const isOnline = useIsOnline();
+  const confirm = useDecision(request);
+  const [putOnline, setPutOnline] = useState(true);
+  const [isRejecting, setRejecting] = useState(false);
+
+  const { spotLabel: spot, number } = request;
+  const name = words.name(request.customerName);
+  const facts = [number && t('requests.number', { number }), seasonOf(request, words)];
+  const isRuledOut = request.rivals.length > 0;
+
+  return (
+    <Card role="group" aria-label={t('requests.card', { name, spot })} style={styles.card}>
+      <ListRow
+        label={spot}
+        title={name}
+        note={facts.filter(Boolean).join(' · ')}
+        style={styles.who}
+      />
+      <Clashes request={request} />
+      {!request.soldOnline && !isRuledOut && (
+        <Option
+          role="checkbox"
+          title={t('requests.putOnline', { spot })}
+          note={t('requests.putOnlineNote')}
+          checked={putOnline}
+          onPress={() => setPutOnline(!putOnline)}
+        />
+      )}
+      <DeskProblem error={confirm.error} />
+      <ButtonRow>
+        <Button
+          kind="outline"
+          disabled={!isOnline || confirm.isPending}
+          onPress={() => setRejecting(true)}
+        >
+          {t('requests.reject')}
+        </Button>
+        <Button
+          kind="soft"
+          disabled={!isOnline || isRuledOut}
+          loading={confirm.isPending}
+          onPress={() => confirm.mutate({ decision: 'confirm', putOnline })}
+        >
+          {t('requests.confirm')}
+        </Button>
+      </ButtonRow>
+      <OfflineHint />
+      {isRejecting && <RejectDialog request={request} onClose={() => setRejecting(false)} />}
+    </Card>
+  );
+}
+
+function Clashes({ request: { spotLabel: spot, rivals, bookedDates } }) {
+  const { t } = useTranslation();
+  const words = useDeskWords();
+  const count = bookedDates.length;
+
+  if (rivals.length > 0) {
+    const describe = (rival) => `${words.name(rival.customerName)}, ${seasonOf(rival, words)}`;
+    return (
+      <Notice tone="danger" icon="account-alert-outline" title={t('requests.rival', { spot })}>
+        {rivals.map(describe).join('\n')}
+      </Notice>
+    );
+  }
+  if (count === 0) return null;
+  return (
+    <Notice tone="sun" icon="calendar-alert" title={t('requests.booked', { spot, count })}>
+      {t('requests.bookedNote', { count, dates: words.dates(bookedDates) })}
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, padding: space.md },
+  who: { paddingHorizontal: 0, paddingVertical: 0 },
+});

@@ -1,0 +1,58 @@
+import { keptBookings, partsAround, stayOf } from './passes.js';
+import { hasRole } from './roles.js';
+
+// What an establishment's staff may do with its bookings and spots.
+
+/** Every role has today's list, check-in, redeeming and desk sales. This is for all the rest. */
+export function runsBeach(role) {
+  return hasRole(role, 'manager');
+}
+
+/** What can be done with one booking of a sale. `companions` are its party's other arrivals. */
+export function bookingActions(booking, { bookings, today, role }) {
+  const isExpected = ({ date, status }) => date === today && status === 'confirmed';
+  const canUndoCheckIn = booking.date === today && booking.status === 'checked_in';
+  const canCancel = runsBeach(role) && booking.status !== 'cancelled';
+  return {
+    canCheckIn: isExpected(booking),
+    canUndoCheckIn,
+    companions: canUndoCheckIn ? bookings.filter(isExpected) : [],
+    canMove: canCancel && booking.date >= today,
+    canCancel,
+  };
+}
+
+export function canSellSpot({ state }, dayState) {
+  return dayState === 'open' && (state === 'vacant' || state === 'released');
+}
+
+/** Whoever pays at the till for today is standing there, and so has arrived. */
+export function arrivesWithSale({ dates, paidWith }, today) {
+  return paidWith !== 'later' && dates.includes(today);
+}
+
+/** A booking can move alone, or with the later days that the guest has on its spot. */
+export function moveChoices(bookings, shown) {
+  const rest = keptBookings(bookings).filter(
+    ({ spotId, date }) => spotId === shown.spotId && date >= shown.date,
+  );
+  const alone = { scope: 'booking', bookings: [shown] };
+  return rest.length > 1 ? [alone, { scope: 'rest', bookings: rest }] : [alone];
+}
+
+/** Days that are over are left out, unless the booking shown is one of them. */
+export function deskCancellationChoices(bookings, shown, today) {
+  const open = keptBookings(bookings).filter(({ date }) => date >= today || date >= shown.date);
+  return partsAround(open, shown);
+}
+
+/** What has been paid for these bookings, and so goes back if they are cancelled. */
+export function paidCents(bookings) {
+  return stayOf(bookings.filter((booking) => booking.isPaid)).totalCents;
+}
+
+/** A sale's bookings, gathered by spot. */
+export function staysBySpot(bookings) {
+  const onSpot = (spotId) => bookings.filter((booking) => booking.spotId === spotId);
+  return stayOf(bookings).spotIds.map((spotId) => stayOf(onSpot(spotId)));
+}
