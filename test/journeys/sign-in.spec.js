@@ -4,6 +4,7 @@ import {
   askForCode,
   button,
   heading,
+  holdCalls,
   newAddress,
   newestCode,
   signInByCode,
@@ -69,9 +70,12 @@ test('a 401 leads to Sign in with the reason, and then back', async ({
   traveller,
 }) => {
   await page.goto('profile');
+  await expect(page.getByText(traveller.email)).toBeVisible();
+  const releaseCalls = await holdCalls(page);
   await button(page, 'Edit name').click();
-  await ok(traveller.delete('/me/session'));
   await button(page, 'Save').click();
+  await ok(traveller.delete('/me/session'));
+  releaseCalls();
 
   await expect(page.getByText('Your sign-in has expired')).toBeVisible();
   await signInByCode(page, stack, traveller.email);
@@ -109,15 +113,16 @@ test('an Italian browser gets Italian screens and e-mails', async ({ openDevice,
 });
 
 test('a stale tab’s 401 does not undo a newer sign-in', async ({ page, stack, traveller }) => {
+  const releaseCalls = await holdCalls(page);
   await page.goto('profile');
-  await button(page, 'Edit name').click();
+  await expect(heading(page, 'Profile')).toBeVisible();
   await ok(traveller.delete('/me/session'));
   const newTab = await page.context().newPage();
   await newTab.goto('.');
   await signInByCode(newTab, stack, traveller.email);
   await expect(heading(newTab, 'Find your spot')).toBeVisible();
 
-  await button(page, 'Save').click();
+  releaseCalls();
   await expect(page.getByText('Your sign-in has expired')).toBeVisible();
   await newTab.goto('profile');
   await expect(newTab.getByText(traveller.email)).toBeVisible();

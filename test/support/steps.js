@@ -19,3 +19,14 @@ export async function signInByCode(page, stack, email) {
   await askForCode(page, email);
   await page.keyboard.type(newestCode(stack, email));
 }
+
+/** Keeps the page's API calls from the server until the function that it gives is called. */
+export async function holdCalls(page) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(
+    (url) => !url.pathname.startsWith('/app/'),
+    (route) => released.then(() => route.continue()),
+  );
+  return release;
+}
