@@ -1,4 +1,5 @@
-import { LIMITS } from '@battigia/rules';
+import { LIMITS, MINUTE } from '@battigia/rules';
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
@@ -11,14 +12,32 @@ import { liveFeed } from './plugins/live-feed.js';
 import { loggerOptions, requestLog } from './plugins/logging.js';
 import { openApi } from './plugins/open-api.js';
 import { schemas } from './plugins/schemas.js';
+import { securityHeaders } from './plugins/security-headers.js';
 import { SERVER_TIME_HEADER, serverTime } from './plugins/server-time.js';
 import { ROUTES } from './routes.js';
 import { createTurns } from './take-turns.js';
 
+const PLUGINS = [
+  requestLog,
+  securityHeaders,
+  serverTime,
+  errors,
+  schemas,
+  multipart,
+  guards,
+  openApi,
+  frontEnds,
+];
+
 /** The whole server, from the parts that an entry point hands in. */
 export async function buildApp({ logStream, ...parts }) {
   const { config } = parts;
-  const app = Fastify({ ...loggerOptions(config, logStream), bodyLimit: LIMITS.jsonBodyBytes });
+  const app = Fastify({
+    ...loggerOptions(config, logStream),
+    bodyLimit: LIMITS.jsonBodyBytes,
+    requestTimeout: 5 * MINUTE,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+  });
   const services = { ...parts, log: app.log, takeTurns: createTurns() };
   app.decorate('services', services);
 
@@ -28,18 +47,8 @@ export async function buildApp({ logStream, ...parts }) {
     exposedHeaders: [SERVER_TIME_HEADER],
     maxAge: 7200,
   });
-  for (const plugin of [
-    requestLog,
-    serverTime,
-    errors,
-    schemas,
-    multipart,
-    guards,
-    openApi,
-    frontEnds,
-  ]) {
-    await app.register(plugin);
-  }
+  await app.register(compress, { globalDecompression: false, threshold: 2048 });
+  for (const plugin of PLUGINS) await app.register(plugin);
   await app.register(jobs, { jobs: JOBS });
   await app.register(liveFeed);
   for (const routes of ROUTES) await app.register(routes, { services });

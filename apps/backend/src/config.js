@@ -19,11 +19,20 @@ const commaList = (item) =>
     .pipe(z.array(item))
     .default([]);
 
+const port = z.coerce.number().int().min(0).max(65535);
+
+const proxyAddress = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or ranges')
+  .refine((range) => !range.endsWith('/0'), 'must not trust every address');
+
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PORT: port.default(4000),
+  TRUSTED_PROXIES: commaList(proxyAddress),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
   PUBLIC_URL: webAddress,
   APP_URL: webAddress.optional(),
   WEB_APP_DIR: z.string().default(builtFolder('mobile')),
@@ -44,6 +53,7 @@ const settingsSchema = z.object({
   MAP_TILES_URL: pageAddress.optional(),
   MAP_TILES_CREDIT: z.string().optional(),
   GATEWAY_URL: webAddress,
+  GATEWAY_PAGE_URL: webAddress.optional(),
   GATEWAY_API_KEY: z.string(),
   GATEWAY_MERCHANT_ID: z.string(),
   GATEWAY_WEBHOOK_KEY: z.string(),
@@ -52,7 +62,11 @@ const settingsSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
-export class SettingsError extends Error {}
+export class SettingsError extends Error {
+  constructor(problems) {
+    super(['These settings need attention (see .env.example):', ...problems].join('\n  '));
+  }
+}
 
 function parseSettings(env) {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ''));
@@ -61,8 +75,7 @@ function parseSettings(env) {
   });
   if (!error) return data;
 
-  const lines = error.issues.map((issue) => `  ${issue.path[0]}: ${issue.message}`);
-  throw new SettingsError(`These settings need attention (see .env.example):\n${lines.join('\n')}`);
+  throw new SettingsError(error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`));
 }
 
 export function readConfig(env) {
@@ -74,6 +87,9 @@ export function readConfig(env) {
     databasePoolSize: settings.DATABASE_POOL_SIZE,
     host: settings.HOST,
     port: settings.PORT,
+    trustedProxies: settings.TRUSTED_PROXIES,
+    metricsHost: settings.METRICS_HOST,
+    metricsPort: settings.METRICS_PORT,
     publicUrl: settings.PUBLIC_URL,
     appUrl,
     webAppDir: resolve(settings.WEB_APP_DIR),
@@ -91,6 +107,7 @@ export function readConfig(env) {
     mapTilesUrl: settings.MAP_TILES_URL,
     mapTilesCredit: settings.MAP_TILES_CREDIT,
     gatewayUrl: settings.GATEWAY_URL,
+    cardPageUrl: settings.GATEWAY_PAGE_URL ?? settings.GATEWAY_URL,
     gatewayApiKey: settings.GATEWAY_API_KEY,
     gatewayMerchantId: settings.GATEWAY_MERCHANT_ID,
     gatewayWebhookKey: settings.GATEWAY_WEBHOOK_KEY,

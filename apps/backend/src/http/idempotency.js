@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { inTransaction } from '../db/database.js';
 import { Refusal, brokenRule } from '../refusal.js';
 
-const KEY_LIFETIME = DAY;
+export const KEY_LIFETIME = DAY;
 
 export const idempotencyHeaders = z.looseObject({
   'idempotency-key': z

@@ -1,11 +1,9 @@
 import fp from 'fastify-plugin';
-import { Refusal, notFound } from '../refusal.js';
+import { isPassingDatabaseFault } from '../db/faults.js';
+import { Refusal, busy, notFound } from '../refusal.js';
 
 const MEGABYTE = 1024 * 1024;
 const MAX_PROBLEMS_LISTED = 20;
-
-// PostgreSQL's lock time-out, deadlock and too many connections.
-const BUSY_CODES = ['55P03', '40P01', '53300'];
 
 function malformed(error) {
   const problems = error.validation.slice(0, MAX_PROBLEMS_LISTED).map((issue) => ({
@@ -26,9 +24,7 @@ function toRefusal(error, request) {
   if (error.statusCode < 500) return new Refusal(error.statusCode, 'bad_request', error.message);
 
   request.log.error({ err: error }, 'request failed');
-  if (BUSY_CODES.includes(error.code)) {
-    return new Refusal(503, 'busy', 'The server is busy. Try again in a moment.');
-  }
+  if (isPassingDatabaseFault(error)) return busy();
   return new Refusal(500, 'server_error', 'Something went wrong on our side');
 }
 
@@ -38,6 +34,7 @@ export const errors = fp(async (app) => {
     reply
       .status(status)
       .type('application/json')
+      .header('cache-control', 'no-store')
       .send({ code, message, ...details });
   });
 

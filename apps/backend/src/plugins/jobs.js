@@ -29,11 +29,12 @@ async function claimDueRows({ db, clock }, table, limit) {
 }
 
 /** Each job has a queue of its own, so a slow gateway never holds up the mail. */
-function createWorker(services, { name, table, concurrency = 1, run }, stopSignal) {
+function createWorker(services, { name, table, every = 0, concurrency = 1, run }, stopSignal) {
   const queue = new PQueue({ concurrency });
   const underWay = new Set();
   const report = (err) => services.log.error({ err, job: name }, 'job failed');
   let sweeping;
+  let lastRun = 0;
 
   function enqueue(id) {
     if (underWay.has(id)) return;
@@ -56,9 +57,18 @@ function createWorker(services, { name, table, concurrency = 1, run }, stopSigna
     return claimed;
   }
 
+  async function runIfTime() {
+    const now = services.clock.now();
+    if (Math.abs(now - lastRun) >= every) {
+      lastRun = now;
+      await run(services);
+    }
+    return 0;
+  }
+
   /** Resolves to the number of rows that were due. */
   function sweep() {
-    sweeping ??= (table ? startDueRows() : run(services).then(() => 0))
+    sweeping ??= (table ? startDueRows() : runIfTime())
       .catch(report)
       .finally(() => (sweeping = undefined));
     return sweeping;

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { LogController } from 'fastify';
 import fp from 'fastify-plugin';
 
 export function loggerOptions(config, stream) {
   return {
+    genReqId: () => randomUUID(),
     logController: new LogController({ disableRequestLogging: true }),
     logger: {
       level: config.logLevel,
@@ -18,6 +20,10 @@ export function loggerOptions(config, stream) {
 
 /** One line a request. It names the route, as addresses carry search texts and payment secrets. */
 export const requestLog = fp(async (app) => {
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    done();
+  });
   app.addHook('onResponse', (request, reply, done) => {
     const milliseconds = Math.round(reply.elapsedTime);
     request.log.info({ req: request, status: reply.statusCode, milliseconds }, 'request');

@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
 import { on, once } from 'node:events';
-import { createInterface } from 'node:readline';
 import { beforeEach, test } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { book, hire, ok, openBeach, sellAtDesk, signIn } from '@battigia/dev/scenario.js';
 import { sql } from 'kysely';
 import WebSocket from 'ws';
+import { startProcess } from '../support/process.js';
 import { startTestServer } from '../support/server.js';
 
 const TODAY = '2027-07-10';
@@ -40,17 +38,6 @@ async function listen(...args) {
   const connection = await connect(...args);
   await connection.until('ready');
   return connection;
-}
-
-async function startSecondProcess(t) {
-  const main = fileURLToPath(new URL('../../src/main.js', import.meta.url));
-  const env = { ...process.env, ...server.settings, PORT: '0', LOG_LEVEL: 'info' };
-  const child = spawn(process.execPath, [main], { env });
-  t.after(() => child.kill() && once(child, 'exit'));
-  for await (const line of createInterface(child.stdout)) {
-    const [apiUrl] = line.match(/http:\/\/[\d.:]+/) ?? [];
-    if (apiUrl) return { apiUrl };
-  }
 }
 
 test('staff hear of an arrival; a traveller watching the beach hears only of its plan', async (t) => {
@@ -109,7 +96,7 @@ test('a booking made on one server process reaches a manager connected to anothe
   // The second process runs on the real clock, so this one has to agree with it.
   server.clock.set(Date.now());
   [beach, anna] = await Promise.all([openBeach(server), signIn(server)]);
-  const manager = await listen(t, beach.owner, await startSecondProcess(t));
+  const manager = await listen(t, beach.owner, await startProcess(t, server.settings));
 
   await book(server, anna, beach.spot('A1'), beach.seasonEnd);
 

@@ -5,7 +5,7 @@ import { cueAccess } from '../../live/cues.js';
 import { compiledOnce } from '../../db/compiled-once.js';
 import { forgetPushToken } from './push-tokens.js';
 
-const IDLE_LIMIT = 90 * DAY;
+export const IDLE_LIMIT = 90 * DAY;
 
 // Noting every single use would turn each read into a write.
 const NOTE_USE_EVERY = 5 * MINUTE;

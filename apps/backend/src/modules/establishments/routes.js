@@ -1,5 +1,6 @@
 import { dateField } from '@battigia/rules';
 import { z } from 'zod';
+import { CACHE_FOR_GOOD } from '../../http/caching.js';
 import { date, idParams } from '../../http/shapes.js';
 import { readPhoto } from './photos.js';
 import { readAvailability } from './read-availability.js';
@@ -70,7 +71,7 @@ export async function establishmentRoutes(app, { services }) {
     schema: { summary: 'Fetch a photo', params: idParams('id') },
     async handler({ params }, reply) {
       const { contentType, bytes } = await readPhoto(services, params.id);
-      reply.type(contentType).header('cache-control', 'public, max-age=31536000, immutable');
+      reply.type(contentType).header('cache-control', CACHE_FOR_GOOD);
       return bytes;
     },
   });

@@ -1,0 +1,1 @@
+export const CACHE_FOR_GOOD = 'public, max-age=31536000, immutable';
