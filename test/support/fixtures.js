@@ -7,7 +7,7 @@ import { collectComplaints } from './console.js';
 
 export { expect };
 
-const settings = { WEB_APP_DIR: process.env.WEB_APP_DIR };
+const settings = { WEB_APP_DIR: process.env.WEB_APP_DIR, OFFICE_DIR: process.env.OFFICE_DIR };
 const STARTING_HOUR = 10;
 
 function signedInAs({ token }, origin) {

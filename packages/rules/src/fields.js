@@ -55,7 +55,7 @@ export const phoneField = lineField(LIMITS.phoneLength);
 
 export const isInOrder = (first, last) => [
   (dates) => dates[first] <= dates[last],
-  { path: [last], error: 'must not be before the first day' },
+  { path: [last], error: 'must not be before the first day', params: { text: 'form.outOfOrder' } },
 ];
 
 export const deskCustomerField = z.object({

@@ -18,3 +18,4 @@ export * from './roles.js';
 export * from './season-days.js';
 export * from './stays.js';
 export * from './subscription-fields.js';
+export * from './typed-date.js';

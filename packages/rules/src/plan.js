@@ -80,3 +80,12 @@ export function rowPrice(spots) {
   if (prices.length === 0) return null;
   return { fromCents: Math.min(...prices), isMixed: new Set(prices).size > 1 };
 }
+
+/** The spot one step `across` its row, or the nearest one a row further `down`. */
+export function spotBeside(plan, spot, { across = 0, down = 0 }) {
+  const row = plan.rows[plan.rows.findIndex((each) => each.row === spot.row) + down];
+  const distance = (other) => Math.abs(other.col - spot.col);
+  return row?.spots
+    .filter((other) => !across || Math.sign(other.col - spot.col) === across)
+    .sort((a, b) => distance(a) - distance(b))[0];
+}

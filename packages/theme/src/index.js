@@ -1,3 +1,4 @@
+export * from './css-variables.js';
 export * from './illustrations/index.js';
 export * from './logo.js';
 export * from './scenes/index.js';

@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Outlet, useLocation } from 'react-router';
+import { useConnection, useIsOnline } from '../session';
+import { Notice } from '../ui';
+import classes from './Frame.module.css';
+import { SideBar } from './SideBar';
+
+export function Frame() {
+  const { t } = useTranslation();
+  const { pathname } = useLocation();
+  const { feed } = useConnection();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (!isOnline) return;
+    feed.start();
+    return feed.stop;
+  }, [feed, isOnline]);
+
+  useEffect(() => {
+    scrollTo(0, 0);
+  }, [pathname]);
+
+  return (
+    <div className={classes.frame}>
+      <a href="#page" className={classes.skip} data-screen-only>
+        {t('frame.skip')}
+      </a>
+      <SideBar />
+      <main id="page" tabIndex={-1} className={classes.page}>
+        {!isOnline && (
+          <Notice tone="sun" title={t('common.unreachable')} mb="lg" data-screen-only>
+            {t('frame.offline')}
+          </Notice>
+        )}
+        <Outlet />
+      </main>
+    </div>
+  );
+}

@@ -1,0 +1,81 @@
+import { queryKeys } from '@battigia/api';
+import { hasRole } from '@battigia/rules';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { Navigate, Outlet, useParams } from 'react-router';
+import { NamePage } from '../features/sign-in/NamePage';
+import { SignInPage } from '../features/sign-in/SignInPage';
+import { useApi, useConnection, useEstablishment, useProfile, useSession } from '../session';
+import { EstablishmentContext, useWorkplace } from '../session/establishment';
+import { stored } from '../session/stored';
+import { QueryView } from '../ui';
+import { NotAllowed, NotFound } from './DeadEnds';
+import { ESTABLISHMENT_PAGES } from './pages';
+
+/** Signing in happens at the address that was asked for, so a link survives it. */
+export function SignInGate({ children }) {
+  const { status } = useSession();
+  return status === 'signedIn' ? <NameGate>{children}</NameGate> : <SignInPage />;
+}
+
+function NameGate({ children }) {
+  const profile = useProfile();
+  return (
+    <QueryView query={profile}>
+      {({ needsName }) => (needsName ? <NamePage /> : children)}
+    </QueryView>
+  );
+}
+
+export function Home() {
+  const { isOperator } = useProfile().data;
+  const workplace = useWorkplace();
+  return <Navigate replace to={workplace?.establishmentId ?? (isOperator ? 'network' : 'join')} />;
+}
+
+export function EstablishmentGate() {
+  const { establishmentId } = useParams();
+  const workplace = useWorkplace();
+  if (workplace?.establishmentId !== establishmentId) return <NotFound />;
+  return <AtEstablishment key={establishmentId} id={establishmentId} role={workplace.role} />;
+}
+
+function AtEstablishment({ id, role }) {
+  const api = useApi();
+  const { feed } = useConnection();
+  const details = useQuery({
+    queryKey: queryKeys.establishment(id),
+    queryFn: () => api.establishments.get(id),
+  });
+
+  useEffect(() => {
+    stored.establishmentId.write(id);
+    return feed.watch(id);
+  }, [feed, id]);
+
+  return (
+    <QueryView query={details}>
+      {(establishment) => (
+        <EstablishmentContext value={{ ...establishment, role }}>
+          <Outlet />
+        </EstablishmentContext>
+      )}
+    </QueryView>
+  );
+}
+
+export function FirstPage() {
+  return <Navigate replace to={ESTABLISHMENT_PAGES[0].path} />;
+}
+
+export function RoleGate({ lowestRole }) {
+  return hasRole(useEstablishment().role, lowestRole) ? (
+    <Outlet />
+  ) : (
+    <NotAllowed who={lowestRole} />
+  );
+}
+
+export function OperatorGate() {
+  return useProfile().data.isOperator ? <Outlet /> : <NotAllowed who="operator" />;
+}

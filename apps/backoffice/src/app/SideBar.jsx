@@ -1,0 +1,53 @@
+import { hasRole } from '@battigia/rules';
+import { logoSvg } from '@battigia/theme';
+import { useTranslation } from 'react-i18next';
+import { NavLink } from 'react-router';
+import { useProfile } from '../session';
+import { useWorkplace } from '../session/establishment';
+import { Drawing, Icon } from '../ui';
+import { ESTABLISHMENT_PAGES, OPERATOR_PAGES } from './pages';
+import classes from './SideBar.module.css';
+import { AccountMenu, EstablishmentMenu } from './SideBarMenus';
+
+export function SideBar() {
+  const { t } = useTranslation();
+  const { isOperator } = useProfile().data;
+  const workplace = useWorkplace();
+
+  return (
+    <header className={classes.bar} data-screen-only>
+      <div className={classes.content}>
+        <div className={classes.brand}>
+          <Drawing svg={logoSvg()} width={32} />
+          <span className={classes.wideOnly}>{t('common.appName')}</span>
+        </div>
+        {workplace && (
+          <Links
+            label={workplace.establishmentName}
+            base={`/${workplace.establishmentId}`}
+            pages={ESTABLISHMENT_PAGES.filter((page) => hasRole(workplace.role, page.role))}
+          />
+        )}
+        {isOperator && <Links label={t('frame.operator')} base="" pages={OPERATOR_PAGES} />}
+        <div className={classes.menus}>
+          <EstablishmentMenu />
+          <AccountMenu />
+        </div>
+      </div>
+    </header>
+  );
+}
+
+function Links({ label, base, pages }) {
+  const { t } = useTranslation();
+  return (
+    <nav aria-label={label} className={classes.links}>
+      {pages.map(({ path, icon }) => (
+        <NavLink key={path} end to={`${base}/${path}`} className={classes.item}>
+          <Icon path={icon} />
+          {t(`nav.${path}`)}
+        </NavLink>
+      ))}
+    </nav>
+  );
+}

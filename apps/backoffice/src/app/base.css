@@ -1,0 +1,20 @@
+@font-face {
+  font-family: Inter;
+  font-weight: 100 900;
+  font-display: swap;
+  src: url('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2') format('woff2');
+}
+
+body {
+  background: var(--color-bg);
+}
+
+@media print {
+  body {
+    background: none;
+  }
+
+  [data-screen-only] {
+    display: none !important;
+  }
+}

@@ -1,0 +1,40 @@
+import { createBrowserRouter } from 'react-router';
+import { Loading } from '../ui';
+import { Crashed, NotFound } from './DeadEnds';
+import { Frame } from './Frame';
+import { EstablishmentGate, FirstPage, Home, OperatorGate, RoleGate, SignInGate } from './Gates';
+import { ESTABLISHMENT_PAGES, OPERATOR_PAGES } from './pages';
+
+const routeTo = ({ path, load }) => ({ path, lazy: { Component: load } });
+
+const PAGES = [
+  { index: true, Component: Home },
+  { Component: OperatorGate, children: OPERATOR_PAGES.map(routeTo) },
+  {
+    path: ':establishmentId',
+    Component: EstablishmentGate,
+    children: [
+      { index: true, Component: FirstPage },
+      ...ESTABLISHMENT_PAGES.map((page) => ({
+        element: <RoleGate lowestRole={page.role} />,
+        children: [routeTo(page)],
+      })),
+    ],
+  },
+  { path: '*', Component: NotFound },
+];
+
+const ROOT = {
+  element: (
+    <SignInGate>
+      <Frame />
+    </SignInGate>
+  ),
+  HydrateFallback: Loading,
+  ErrorBoundary: Crashed,
+  // A page that breaks leaves the side bar standing.
+  children: [{ ErrorBoundary: Crashed, children: PAGES }],
+};
+
+export const createRouter = () =>
+  createBrowserRouter([ROOT], { basename: import.meta.env.BASE_URL });

@@ -1,0 +1,50 @@
+import { createApi, createConnection, createObservable, queryKeys } from '@battigia/api';
+import { createQueryClient } from '@battigia/app-kit';
+import { i18n } from '../locales';
+import { forgetAccount, stored } from './stored';
+
+/** Its status is `signedIn`, `signedOut`, or `expired` when the server ended the sign-in. */
+export function createSession(apiUrl) {
+  let token = stored.token.read();
+  const status = createObservable(token ? 'signedIn' : 'signedOut');
+  const queryClient = createQueryClient();
+  const account = { baseUrl: apiUrl, getToken: () => token, onSignedOut: expire };
+  const api = createApi({ ...account, getLanguage: () => i18n.language });
+  const connection = createConnection({ ...account, api, queryClient });
+
+  function forget() {
+    // Another tab may have signed in afresh meanwhile.
+    if (stored.token.read() === token) forgetAccount();
+    token = null;
+  }
+
+  function expire() {
+    forget();
+    status.set('expired');
+  }
+
+  return {
+    api,
+    connection,
+    queryClient,
+    getStatus: status.get,
+    subscribe: status.subscribe,
+    newKey: () => crypto.getRandomValues(new Uint32Array(4)).join('-'),
+
+    signIn(granted) {
+      token = granted.token;
+      stored.token.write(token);
+      queryClient.clear();
+      queryClient.setQueryData(queryKeys.me, granted.profile);
+      status.set('signedIn');
+    },
+
+    // The browser forgets the account even when the server cannot be told.
+    async signOut() {
+      connection.feed.stop();
+      await Promise.allSettled([api.accounts.signOut()]);
+      forget();
+      status.set('signedOut');
+    },
+  };
+}

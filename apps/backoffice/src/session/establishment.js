@@ -1,0 +1,20 @@
+import { useProfile, useToday } from '@battigia/app-kit';
+import { createContext, use } from 'react';
+import { useParams } from 'react-router';
+import { stored } from './stored';
+
+export const EstablishmentContext = createContext(null);
+
+/** The establishment whose page is open, with the user's `role` there and its running `today`. */
+export function useEstablishment() {
+  const establishment = use(EstablishmentContext);
+  return { ...establishment, today: useToday(establishment.timeZone) };
+}
+
+/** Among the account's roles: the one in the address, else the one last used, else the first. */
+export function useWorkplace() {
+  const { establishmentId } = useParams();
+  const { roles } = useProfile().data;
+  const at = (id) => roles.find((role) => role.establishmentId === id);
+  return at(establishmentId) ?? at(stored.establishmentId.read()) ?? roles[0];
+}

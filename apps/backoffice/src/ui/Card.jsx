@@ -1,0 +1,30 @@
+import { Group, Paper, Text, Title } from '@mantine/core';
+
+/** With `flush`, a table or list inside reaches the card's edges. */
+export function Card({ title, note, aside, flush, children, ...props }) {
+  return (
+    <Paper
+      radius="lg"
+      shadow="sm"
+      p={flush ? 0 : 'lg'}
+      miw={0}
+      style={flush && { overflow: 'clip' }}
+      {...props}
+    >
+      {title && (
+        <Group justify="space-between" wrap="nowrap" p={flush ? 'lg' : 0} pb="md">
+          <div>
+            <Title order={2}>{title}</Title>
+            {note && (
+              <Text size="sm" c="mute" mt={2}>
+                {note}
+              </Text>
+            )}
+          </div>
+          {aside}
+        </Group>
+      )}
+      {children}
+    </Paper>
+  );
+}

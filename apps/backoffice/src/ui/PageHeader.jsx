@@ -1,0 +1,29 @@
+import { Group, Text, Title } from '@mantine/core';
+import { useDocumentTitle } from '@mantine/hooks';
+import { use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EstablishmentContext } from '../session/establishment';
+
+export function usePageTitle(title) {
+  const { t } = useTranslation();
+  useDocumentTitle(t('common.pageTitle', { title }));
+}
+
+/** `children` are the page's actions. `above` is the establishment's name unless given. */
+export function PageHeader({ title, above, children }) {
+  const establishment = use(EstablishmentContext);
+  usePageTitle(title);
+  return (
+    <Group justify="space-between" mb="lg">
+      <div>
+        <Text size="sm" c="mute">
+          {above ?? establishment.name}
+        </Text>
+        <Title lts="-0.02em">{title}</Title>
+      </div>
+      <Group gap="sm" data-screen-only>
+        {children}
+      </Group>
+    </Group>
+  );
+}

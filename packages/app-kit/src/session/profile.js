@@ -1,0 +1,22 @@
+import { queryKeys } from '@battigia/api';
+import { MINUTE } from '@battigia/rules';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useApi } from './context.js';
+
+export function useProfile() {
+  const api = useApi();
+  return useQuery({ queryKey: queryKeys.me, queryFn: api.accounts.me, staleTime: MINUTE });
+}
+
+export function useUpdateProfile() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: api.accounts.updateMe,
+    // In turn, so that an older answer never overwrites a newer one.
+    scope: { id: 'profile' },
+    // An answer that arrives after sign-out must not bring the account back into the cache.
+    onSuccess: (saved) =>
+      queryClient.setQueryData(queryKeys.me, (known) => (known?.id === saved.id ? saved : known)),
+  });
+}
