@@ -2,6 +2,7 @@ export { Card } from './Card';
 export { ConfirmDialog, Dialog, DialogActions } from './Dialog';
 export { Drawing, Icon } from './Drawing';
 export { FigureCard, Figures } from './FigureCard';
+export { FileDrop } from './FileDrop';
 export { DateField, DayPicker } from './forms/DateField';
 export { MoneyInput, amountText, typedAmount } from './forms/MoneyInput';
 export { UnsavedGuard } from './forms/UnsavedGuard';
