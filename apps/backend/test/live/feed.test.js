@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { on, once } from 'node:events';
 import { beforeEach, test } from 'node:test';
-import { book, hire, ok, openBeach, sellAtDesk, signIn } from '@battigia/dev/scenario.js';
+import { book, checkOut, hire, ok, openBeach, sellAtDesk, signIn } from '@battigia/dev/scenario.js';
 import { sql } from 'kysely';
 import WebSocket from 'ws';
 import { startProcess } from '../support/process.js';
@@ -55,6 +55,12 @@ test('staff hear of an arrival; a traveller watching the beach hears only of its
     planChanged,
   ]);
   assert.deepEqual(await traveller.until('plan_changed'), [planChanged]);
+});
+
+test('a hold changes the plan before it is paid', async (t) => {
+  const owner = await listen(t, beach.owner);
+  await checkOut(anna, beach.spot('A1'), TODAY);
+  assert.equal((await owner.until('plan_changed')).at(-1).date, TODAY);
 });
 
 test('removing a role takes effect on an open connection', async (t) => {

@@ -1,5 +1,6 @@
 import { DAY, LIMITS, before } from '@battigia/rules';
 import { sql } from 'kysely';
+import { cuePlan } from '../../live/cues.js';
 import { brokenRule } from '../../refusal.js';
 import { lockProfile } from '../accounts/profile.js';
 import { claimSpots, refuseIfPriceChanged } from './claim-spots.js';
@@ -36,6 +37,7 @@ export async function holdSpots(tx, userId, { items, totalCents }) {
   refuseIfPriceChanged(claim, totalCents);
   await refuseIfHoldingTooMuch(tx, userId);
   const order = await insertOrder(tx, claim, { userId });
+  for (const { date } of items) cuePlan(tx, { establishmentId: claim.establishmentId, date });
 
   return {
     orderId: order.id,
