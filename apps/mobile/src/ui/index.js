@@ -30,5 +30,5 @@ export { TabHeader, TabHeaderButtons } from './TabHeader';
 export { Tag } from './Tag';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
-export { ToastProvider, useToast } from './Toast';
-export { fontFiles, paperTheme } from './theme';
+export { ToastProvider, useLowToasts, useToast } from './Toast';
+export { fontFiles, paperTheme, textStyles } from './theme';

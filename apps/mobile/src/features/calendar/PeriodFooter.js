@@ -27,7 +27,7 @@ export function PeriodFooter({ choices, onChange }) {
         </Text>
         {notes.length > 0 && (
           <Text variant="note" color="mute">
-            {notes.join(' ')}
+            {notes.join(' · ')}
           </Text>
         )}
       </View>

@@ -24,13 +24,14 @@ export function SeasonDay({ date, marking: day, onPress }) {
   }
 
   const { ground, ink, icon } = lookOfDay(day);
-  const earned =
-    day.state === 'resold' && day.creditCents > 0 && `+${formats.price(day.creditCents)}`;
+  const earned = day.state === 'resold' && day.creditCents > 0 && formats.price(day.creditCents);
   const state = t(`calendar.states.${day.state}`, { context: day.lockReason });
 
   return (
     <Touchable
-      aria-label={[formats.date(day.date, 'long'), state, earned].filter(Boolean).join(', ')}
+      aria-label={[formats.date(day.date, 'long'), state, earned && `+${earned}`]
+        .filter(Boolean)
+        .join(', ')}
       aria-pressed={day.isInPeriod}
       onPress={() => onPress(date)}
       style={[styles.day, { backgroundColor: colors[ground] }, day.isToday && styles.today]}
@@ -38,12 +39,13 @@ export function SeasonDay({ date, marking: day, onPress }) {
       <Text {...TIGHT} variant="heading" color={ink}>
         {date.day}
       </Text>
-      {earned ? <Earned>{earned}</Earned> : <Icon name={icon} size={16} color={ink} />}
+      {earned ? <Earned price={earned} /> : <Icon name={icon} size={16} color={ink} />}
     </Touchable>
   );
 }
 
-function Earned({ children: amount }) {
+function Earned({ price }) {
+  const amount = price.length > FITTING_CHARACTERS ? price : `+${price}`;
   const scale = Math.min(1, FITTING_CHARACTERS / amount.length);
   return (
     <Text

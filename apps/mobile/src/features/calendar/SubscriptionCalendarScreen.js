@@ -5,7 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../connection';
 import { useToday } from '../../session';
-import { BackHeader, Button, Card, QueryView, Screen, Text, useToast } from '../../ui';
+import {
+  BackHeader,
+  Button,
+  Card,
+  QueryView,
+  Screen,
+  Text,
+  useLowToasts,
+  useToast,
+} from '../../ui';
 import { CreditStrip } from '../credit/CreditStrip';
 import { useSubscription } from '../subscriptions/useSubscriptions';
 import { CalendarNotices } from './CalendarNotices';
@@ -50,6 +59,7 @@ function Season({ subscription, startOn }) {
   const change = useChangeDays(subscription.id);
   const [month, setMonth] = useState(startOn ?? today);
   const [isPickingPeriod, setPickingPeriod] = useState(false);
+  useLowToasts();
 
   const days = calendar.data;
   if (!days) return <QueryView query={calendar} />;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../connection';
 import { useFormats } from '../../locales';
-import { Button, Text } from '../../ui';
+import { Button, Icon, Text, Touchable } from '../../ui';
 import { useNewCode } from './useCreditCode';
 
 /** A subscription's balance, one tap away from its QR code. */
@@ -15,27 +15,38 @@ export function CreditStrip({ subscription: { id, balanceCents, owedCents } }) {
   const fetchCode = useNewCode(id);
   const canPay = useIsOnline() && balanceCents > 0;
 
-  function open() {
-    if (canPay) fetchCode();
-    navigation.navigate('Credit', { subscriptionId: id });
+  const open = () => navigation.navigate('Credit', { subscriptionId: id });
+
+  function openWithCode() {
+    fetchCode();
+    open();
   }
 
   return (
     <View style={styles.strip}>
-      <View accessible>
-        <Text variant="note" color="mute">
-          {t('credit.here')}
-        </Text>
+      <Touchable onPress={open}>
+        <View style={styles.label}>
+          <Text variant="note" color="mute">
+            {t('credit.here')}
+          </Text>
+          <Icon name="chevron-right" size={18} color="mute" />
+        </View>
         <Text variant="title">{formats.money(balanceCents)}</Text>
         {owedCents > 0 && (
           <Text variant="label" color="sunInk">
             {t('credit.owed.title', { amount: formats.money(owedCents) })}
           </Text>
         )}
-      </View>
-      <Button kind={canPay ? 'primary' : 'soft'} icon={canPay && 'qrcode'} onPress={open}>
-        {t(canPay ? 'credit.showQr' : 'credit.see')}
-      </Button>
+      </Touchable>
+      {canPay ? (
+        <Button icon="qrcode" onPress={openWithCode}>
+          {t('credit.showQr')}
+        </Button>
+      ) : (
+        <Button kind="soft" onPress={open}>
+          {t('credit.see')}
+        </Button>
+      )}
     </View>
   );
 }

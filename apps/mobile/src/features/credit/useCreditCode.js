@@ -8,7 +8,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useErrorText } from '../../locales';
 import { useApi, useServerNow } from '../../session';
 import { useToast } from '../../ui';
@@ -63,7 +63,10 @@ export function useCreditCode(subscriptionId) {
   const queryClient = useQueryClient();
   const now = useServerNow();
   const key = queryKeys.lastCreditCode(subscriptionId);
-  const code = useQuery({ queryKey: key, queryFn: skipToken, gcTime: REDEEM_TOKEN_DURATION }).data;
+  const last = useQuery({ queryKey: key, queryFn: skipToken }).data;
+  // One that ran out before this visit is no news.
+  const [leftOver] = useState(() => last && hasPassed(last.expiresAt, now) && last);
+  const code = last === leftOver ? null : last;
   const isFetching = useIsMutating({ mutationKey: key }) > 0;
   const redemption = useRedemption(subscriptionId, code);
   const stage = stageOf({ code, isFetching, redemption, now });

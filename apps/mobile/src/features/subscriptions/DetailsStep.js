@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineHint, useIsOnline } from '../../connection';
 import { useErrorText } from '../../locales';
@@ -6,12 +7,19 @@ import { useEstablishment } from '../establishment/useEstablishment';
 import { BeachRow } from './BeachRow';
 import { RequestFields } from './RequestFields';
 
-export function DetailsStep({ request, isCorrection, onStep }) {
+export function DetailsStep({ request, original, onStep }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const isOnline = useIsOnline();
   const query = useEstablishment(request.establishmentId);
-  const title = t(isCorrection ? 'subscriptions.form.correct' : 'subscriptions.register');
+  const title = t(original ? 'subscriptions.form.correct' : 'subscriptions.register');
+
+  // On a small phone the dates, and so their messages, start out of view.
+  const scroller = useRef(null);
+  const showDates = request.hasDateError && !request.isSending;
+  useEffect(() => {
+    if (showDates) scroller.current.scrollToEnd();
+  }, [showDates]);
 
   const footer = query.data && (
     <>
@@ -28,17 +36,22 @@ export function DetailsStep({ request, isCorrection, onStep }) {
   );
 
   return (
-    <Screen scroll header={<BackHeader title={title} />} footer={footer}>
+    <Screen scroll ref={scroller} header={<BackHeader title={title} />} footer={footer}>
       <QueryView query={query}>
         {(establishment) => (
           <>
             <BeachRow establishment={establishment}>
-              {!isCorrection && (
+              {!original && (
                 <Button kind="text" onPress={() => onStep('beach')}>
                   {t('subscriptions.beach.change')}
                 </Button>
               )}
             </BeachRow>
+            {original?.rejectionReason && (
+              <Notice tone="sun" icon="message-text-outline" title={t('subscriptions.form.reason')}>
+                {original.rejectionReason}
+              </Notice>
+            )}
             <RequestFields
               control={request.control}
               season={establishment}

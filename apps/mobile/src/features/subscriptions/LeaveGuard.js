@@ -18,6 +18,11 @@ export function LeaveGuard({ isDirty, isSent, onStepBack }) {
     if (isSent) navigation.popTo('Tabs', { screen: 'Subscriptions' });
   }, [isSent, navigation]);
 
+  function leave() {
+    holdBack(null);
+    navigation.dispatch(heldBack);
+  }
+
   return (
     <ConfirmDialog
       destructive
@@ -26,7 +31,7 @@ export function LeaveGuard({ isDirty, isSent, onStepBack }) {
       body={t('subscriptions.leave.body')}
       confirmLabel={t('subscriptions.leave.confirm')}
       cancelLabel={t('subscriptions.leave.stay')}
-      onConfirm={() => navigation.dispatch(heldBack)}
+      onConfirm={leave}
       onClose={() => holdBack(null)}
     />
   );

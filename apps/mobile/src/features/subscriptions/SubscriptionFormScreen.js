@@ -39,9 +39,7 @@ function RequestSteps({ original }) {
     <>
       {step === 'beach' && <BeachStep onPick={thenToDetails(request.pickBeach)} />}
       {step === 'spot' && <SpotStep request={request} onPick={thenToDetails(request.pickSpot)} />}
-      {step === 'details' && (
-        <DetailsStep request={request} isCorrection={Boolean(original)} onStep={setStep} />
-      )}
+      {step === 'details' && <DetailsStep request={request} original={original} onStep={setStep} />}
       <LeaveGuard
         isDirty={request.isDirty}
         isSent={request.isSent}

@@ -3,6 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { OfflineBanner } from '../../connection';
 import { Button, EmptyState, PagedList, Screen, TabHeader } from '../../ui';
 import { SubscriptionCard } from './SubscriptionCard';
 import { useSubscriptionList } from './useSubscriptions';
@@ -29,6 +30,7 @@ export function SubscriptionsScreen({ navigation }) {
 
   return (
     <Screen header={<TabHeader title={t('subscriptions.title')} />}>
+      <OfflineBanner updatedAt={subscriptions.dataUpdatedAt} />
       <PagedList
         ref={list}
         query={subscriptions}

@@ -75,6 +75,7 @@ export function useRequestForm(original) {
       form.setValue('spotLabel', label, { shouldDirty: true, shouldValidate: true }),
     submit: form.handleSubmit(send),
     isDirty: form.formState.isDirty,
+    hasDateError: DATES.some((field) => field in form.formState.errors),
     isSending: sending.isPending,
     isSent: sending.isSuccess,
     problem: error && fieldsAtFault(error, variables).length === 0 ? error : null,

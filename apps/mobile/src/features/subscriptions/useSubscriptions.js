@@ -3,15 +3,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi, useSendOnce } from '../../session';
 
+export const subscriptionListQuery = (api) => ({
+  queryKey: queryKeys.subscriptionList,
+  queryFn: ({ pageParam: cursor }) => api.subscriptions.list({ cursor }),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+});
+
 export function useSubscriptionList() {
-  const api = useApi();
-  return useInfiniteQuery({
-    queryKey: queryKeys.subscriptionList,
-    queryFn: ({ pageParam: cursor }) => api.subscriptions.list({ cursor }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    subscribed: useIsFocused(),
-  });
+  return useInfiniteQuery({ ...subscriptionListQuery(useApi()), subscribed: useIsFocused() });
 }
 
 /** Starts from the list's copy, so that a screen opens at once, and offline too. */
