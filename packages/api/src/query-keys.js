@@ -19,7 +19,11 @@ export const queryKeys = {
   cardPage: (orderId) => ['payments', orderId, 'card-page'],
   paymentProgress: (orderId) => ['payments', orderId, 'progress'],
 
+  favourites: ['favourites'],
+
   notifications: ['notifications'],
+  inbox: (language) => ['notifications', language],
+  pushRegistration: (mayAsk) => ['push-registration', mayAsk],
 
   subscriptions: ['subscriptions'],
   subscriptionList: ['subscriptions', 'list'],
@@ -28,9 +32,11 @@ export const queryKeys = {
   calendar: (id) => ['subscriptions', 'calendar', id],
   ledger: (id) => ['subscriptions', id, 'ledger'],
   redeemToken: (id, tokenId) => ['subscriptions', id, 'token', tokenId],
+  redemption: (tokenId, attempt) => ['redemptions', tokenId, attempt],
   lastCreditCode: (id) => ['credit-code', id],
 
   // All that an establishment's staff see of its bookings.
+  desks: ['desk'],
   desk: (id) => ['desk', id],
   deskDate: (id, date) => ['desk', id, 'date', date],
   day: (id, date) => ['desk', id, 'date', date, 'list'],

@@ -1,6 +1,15 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { book, hire, ok, openBeach, signIn, subscribe, wanting } from '@battigia/dev/scenario.js';
+import {
+  book,
+  hire,
+  ok,
+  openBeach,
+  sellAtDesk,
+  signIn,
+  subscribe,
+  wanting,
+} from '@battigia/dev/scenario.js';
 import { DAY } from '@battigia/rules';
 import { assertHas, assertRefused, countStatuses, times } from '../support/checks.js';
 import { START, startTestServer } from '../support/server.js';
@@ -86,4 +95,14 @@ test('a check-in can be undone on the same day only', async () => {
   server.advance(DAY);
   await assertRefused(mark(booking, false), 422, 'wrong_day');
   await assertRefused(scan(booking.qr), 422, 'wrong_day');
+});
+
+test('a check-in says what is still to pay for the whole stay', async () => {
+  const [paid] = await booked('A1', TODAY);
+  const sale = await ok(
+    sellAtDesk(beach, beach.spot('A2'), [TODAY, TOMORROW], { paidWith: 'later' }),
+  );
+
+  assertHas(await ok(scan(paid.qr)), { dueCents: 0 });
+  assertHas(await ok(scan(sale.bookings[0].shortCode)), { dueCents: 5000 });
 });

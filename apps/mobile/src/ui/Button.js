@@ -12,6 +12,7 @@ const KINDS = {
   primary: { ground: 'sea', ink: 'white' },
   soft: { ground: 'seaSoft', ink: 'sea' },
   outline: { ground: 'white', ink: 'sea', shape: outlined },
+  onDark: { ink: 'white', shape: outlined },
   text: { ink: 'sea', shape: bare },
   danger: { ink: 'danger', shape: bare },
 };

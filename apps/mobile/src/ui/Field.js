@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { textStyles } from './theme';
 
 /** A line of text, with an optional `icon` before it and a `trailing` control after it. */
-export function Field({ label, icon, trailing, hint, error, style, onBlur, ...input }) {
+export function Field({ label, icon, trailing, hint, error, style, inputStyle, onBlur, ...input }) {
   const [focused, setFocused] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} error={error} style={style}>
@@ -20,7 +20,7 @@ export function Field({ label, icon, trailing, hint, error, style, onBlur, ...in
           placeholderTextColor={colors.mute}
           cursorColor={colors.sea}
           {...input}
-          style={styles.input}
+          style={[styles.input, inputStyle]}
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);

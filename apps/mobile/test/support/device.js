@@ -34,6 +34,16 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+jest.mock('expo-camera', () => {
+  const allow = jest.fn(async () => ({ granted: true }));
+  const methods = { getMethod: allow, requestMethod: allow };
+  return {
+    Camera: { requestCameraPermissionsAsync: allow },
+    CameraView: 'CameraView',
+    useCameraPermissions: require('expo').createPermissionHook(methods),
+  };
+});
+
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 beforeEach(async () => {

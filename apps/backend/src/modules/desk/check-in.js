@@ -9,6 +9,7 @@ import { findToken } from '../credit/redeem-tokens.js';
 import { logChange } from '../establishments/change-log.js';
 import { selectDeskBookings } from './desk-bookings.js';
 import { lockOwnOrder } from './lock-own-order.js';
+import { takingsOf } from './takings.js';
 
 async function findScanned(tx, { establishmentId }, text) {
   const code = readCode(text);
@@ -64,10 +65,12 @@ export function checkInByCode(services, staff, code) {
 
     const party = await selectDeskBookings(tx, staff.establishmentId)
       .where('orderId', '=', order.id)
-      .where('date', '=', order.today)
       .execute();
-    const companions = party.filter(({ status }) => status === 'confirmed');
-    return { ...party.find(({ id }) => id === booking.id), companions };
+    const companions = party.filter(
+      ({ date, status }) => date === order.today && status === 'confirmed',
+    );
+    const dueCents = takingsOf(party).unpaidCents;
+    return { ...party.find(({ id }) => id === booking.id), companions, dueCents };
   });
 }
 

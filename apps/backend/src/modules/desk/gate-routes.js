@@ -27,7 +27,7 @@ export async function gateRoutes(app, { services }) {
     schema: {
       summary: 'Check a guest in by QR code or short code',
       body: scanBody,
-      response: { 200: deskBooking.extend({ companions: z.array(deskBooking) }) },
+      response: { 200: deskBooking.extend({ companions: z.array(deskBooking), dueCents: cents }) },
     },
     handler: ({ staff, body }) =>
       limitingWrongCodes(services, staff.userId, () => checkInByCode(services, staff, body.code)),

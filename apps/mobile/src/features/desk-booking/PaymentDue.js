@@ -7,7 +7,7 @@ import { Button, ButtonRow, Text } from '../../ui';
 import { DeskProblem } from '../desk/DeskProblem';
 import { useSaleChange } from '../desk/useDesk';
 
-export function PaymentDue({ sale }) {
+export function PaymentDue({ sale, onPaid }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const isOnline = useIsOnline();
@@ -26,7 +26,7 @@ export function PaymentDue({ sale }) {
             kind="outline"
             disabled={!isOnline || payment.isPending}
             loading={payment.isPending && payment.variables.paidWith === paidWith}
-            onPress={() => payment.mutate({ paidWith })}
+            onPress={() => payment.mutate({ paidWith }, { onSuccess: onPaid })}
           >
             {t(`desk.due.${paidWith}`)}
           </Button>

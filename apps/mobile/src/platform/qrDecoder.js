@@ -1,0 +1,2 @@
+/** Phones read QR codes by themselves. */
+export async function loadQrDecoder() {}
