@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../connection';
 import { Button, ButtonRow } from '../../ui';
 import { useWorkplace } from '../desk/Workplace';
-import { RefundDialog } from './RefundDialog';
+import { CancelSheet } from './CancelSheet';
 
 export function BookingChanges({ sale, booking, canMove }) {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ export function BookingChanges({ sale, booking, canMove }) {
         </Button>
       </ButtonRow>
       {isCancelling && (
-        <RefundDialog sale={sale} booking={booking} onClose={() => setCancelling(false)} />
+        <CancelSheet sale={sale} booking={booking} onClose={() => setCancelling(false)} />
       )}
     </>
   );

@@ -67,7 +67,7 @@ export function BookingSheet({ orderId, bookingId, listed = [], onClose }) {
               {actions.canCancel && (
                 <BookingChanges sale={sale} booking={booking} canMove={actions.canMove} />
               )}
-              <History entries={sale.history} />
+              {sale.history.length > 0 && <History entries={sale.history} />}
             </>
           )}
         </QueryView>

@@ -1,5 +1,4 @@
 import { queryKeys } from '@battigia/api';
-import { DAY } from '@battigia/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../session';
@@ -27,13 +26,9 @@ function useDeskQuery(keyOf, read, subject, options) {
   });
 }
 
-// The day must still be there after an hour in the scanner, when the signal has gone meanwhile.
-const KEPT_ALL_DAY = { gcTime: DAY };
+export const useDay = (date) => useDeskQuery(queryKeys.day, useApi().desk.day, date);
 
-export const useDay = (date) => useDeskQuery(queryKeys.day, useApi().desk.day, date, KEPT_ALL_DAY);
-
-export const useStaffPlan = (date) =>
-  useDeskQuery(queryKeys.dayPlan, useApi().desk.dayPlan, date, KEPT_ALL_DAY);
+export const useStaffPlan = (date) => useDeskQuery(queryKeys.dayPlan, useApi().desk.dayPlan, date);
 
 export const useWeek = (from) => useDeskQuery(queryKeys.week, useApi().desk.week, from);
 

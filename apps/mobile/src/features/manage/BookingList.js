@@ -8,6 +8,9 @@ import { BookingRow, useRowHeight } from './BookingRow';
 import { useJustChanged } from './useJustChanged';
 import { useSteadyRows } from './useSteadyRows';
 
+// Rows stay put when the header changes height above them. Browsers do this unasked.
+const ANCHORED = { minIndexForVisible: 0 };
+
 const stateOf = ({ status, spotId, isPaid }) => `${status} ${spotId} ${isPaid}`;
 
 /** The `wanted` bookings of a day, in answer to a `question`: a filter, or the text of a search. */
@@ -16,10 +19,11 @@ export function BookingList({ day, wanted, question, header, empty }) {
   const list = useRef(null);
   const rowHeight = useRowHeight();
   const [headerHeight, setHeaderHeight] = useState(0);
+  const [isPastHeader, setPastHeader] = useState(false);
   const [isRefreshing, setRefreshing] = useState(false);
 
   const all = day.data?.bookings;
-  const occasion = [question, isRefreshing, useIsFocused()].join();
+  const occasion = [question, isRefreshing, useIsFocused(), day.isFetchedAfterMount].join();
   const { rows, sortedCount } = useSteadyRows(wanted, all, occasion);
   const justChanged = useJustChanged(all, stateOf);
   const { unseen, onViewableItemsChanged } = useUnseen(rows.slice(sortedCount));
@@ -49,6 +53,8 @@ export function BookingList({ day, wanted, question, header, empty }) {
           offset: headerHeight + index * rowHeight,
         })}
         windowSize={5}
+        onScroll={({ nativeEvent }) => setPastHeader(nativeEvent.contentOffset.y > headerHeight)}
+        maintainVisibleContentPosition={isPastHeader ? ANCHORED : undefined}
         onViewableItemsChanged={onViewableItemsChanged}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -26,7 +26,7 @@ export function DayLine({ date }) {
 }
 
 const styles = StyleSheet.create({
-  line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   day: { flexShrink: 1 },
   mark: { paddingHorizontal: space.sm, paddingVertical: space.xs / 2 },
 });

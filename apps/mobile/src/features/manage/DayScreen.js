@@ -1,11 +1,11 @@
 import { runsBeach } from '@battigia/rules';
-import { shadows, space } from '@battigia/theme';
+import { colors, space } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OfflineBanner } from '../../connection';
-import { Button, Screen } from '../../ui';
+import { OfflineBanner, OfflineHint } from '../../connection';
+import { Screen } from '../../ui';
 import { useDay } from '../desk/useDesk';
 import { useWorkplace } from '../desk/Workplace';
 import { BookingSheet } from '../desk-booking/BookingSheet';
@@ -16,13 +16,14 @@ import { DaySearch } from './DaySearch';
 import { DayTools } from './DayTools';
 import { GateButtons } from './GateButtons';
 import { StaffPlan } from './StaffPlan';
+import { ThumbButtons } from './ThumbButtons';
 import { WeekStrip } from './WeekStrip';
 
 /** One day at the beach, as a list or as a plan. `opened` names the booking whose sheet is up. */
 export function DayScreen({ header, date, view, opened, onDate, onView }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: establishmentId, role } = useWorkplace();
+  const { role } = useWorkplace();
   const day = useDay(date);
   const [isSearching, setSearching] = useState(false);
   const Bookings = view === 'plan' ? StaffPlan : DayList;
@@ -33,7 +34,7 @@ export function DayScreen({ header, date, view, opened, onDate, onView }) {
       <GateButtons date={date} onDate={onDate} />
       {runsBeach(role) && <WeekStrip date={date} onDate={onDate} />}
       {runsBeach(role) && view === 'list' && <RequestsPreview />}
-      <DayTools date={date} view={view} onView={onView} onSearch={() => setSearching(true)} />
+      <DayTools date={date} view={view} onView={onView} />
     </View>
   );
 
@@ -43,18 +44,18 @@ export function DayScreen({ header, date, view, opened, onDate, onView }) {
         {isSearching ? (
           <DaySearch day={day} onClose={() => setSearching(false)} />
         ) : (
-          <Bookings date={date} day={day} header={overview} />
-        )}
-        {!isSearching && view === 'list' && day.data?.dayState === 'open' && (
-          <Button
-            icon="plus"
-            onPress={() => navigation.navigate('DeskSale', { establishmentId, date })}
-            style={styles.sell}
-          >
-            {t('manage.sell')}
-          </Button>
+          <>
+            <Bookings date={date} day={day} header={overview} />
+            <ThumbButtons
+              date={date}
+              canSell={day.data?.dayState === 'open'}
+              onSearch={() => setSearching(true)}
+            />
+          </>
         )}
       </View>
+      {/* Below the day, so that a signal that comes and goes never moves it. */}
+      <OfflineHint style={styles.hint}>{t('manage.offline')}</OfflineHint>
       <OfflineBanner updatedAt={day.dataUpdatedAt} style={styles.offline} />
       {opened?.orderId && (
         <BookingSheet
@@ -72,6 +73,10 @@ export function DayScreen({ header, date, view, opened, onDate, onView }) {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   overview: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs },
-  sell: { position: 'absolute', right: space.lg, bottom: space.md, boxShadow: shadows.raised },
+  hint: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    backgroundColor: colors.muteSoft,
+  },
   offline: { marginHorizontal: 0, marginBottom: 0, paddingHorizontal: space.lg, borderRadius: 0 },
 });

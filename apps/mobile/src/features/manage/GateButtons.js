@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../connection';
 import { Button, ButtonRow } from '../../ui';
 import { useWorkplace } from '../desk/Workplace';
 
@@ -7,6 +8,7 @@ import { useWorkplace } from '../desk/Workplace';
 export function GateButtons({ date, onDate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const { id: establishmentId, today } = useWorkplace();
   const scan = (mode) => navigation.navigate('Scanner', { establishmentId, mode });
 
@@ -19,10 +21,12 @@ export function GateButtons({ date, onDate }) {
   }
   return (
     <ButtonRow>
-      <Button kind="main" icon="qrcode-scan" onPress={() => scan('check-in')}>
+      <Button kind="main" icon="qrcode-scan" disabled={!isOnline} onPress={() => scan('check-in')}>
         {t('manage.checkIn')}
       </Button>
-      <Button onPress={() => scan('redeem')}>{t('manage.redeem')}</Button>
+      <Button disabled={!isOnline} onPress={() => scan('redeem')}>
+        {t('manage.redeem')}
+      </Button>
     </ButtonRow>
   );
 }

@@ -7,7 +7,7 @@ import { useProfile } from '../../session';
 import { Icon, IconButton, Option, Sheet, Text, Touchable } from '../../ui';
 import { InboxBell } from '../notifications/InboxBell';
 
-/** The establishment's name, which is a switcher for those who work at several, under `children`. */
+/** The establishment's name, which is a switcher for those who work at several, over `children`. */
 export function HomeHeader({ establishmentId, onSwitch, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -24,7 +24,6 @@ export function HomeHeader({ establishmentId, onSwitch, children }) {
   return (
     <View style={styles.header}>
       <View style={styles.words}>
-        {children}
         {posts.length > 1 ? (
           <Touchable
             aria-label={t('manage.switcher.open', { beach })}
@@ -45,6 +44,7 @@ export function HomeHeader({ establishmentId, onSwitch, children }) {
         label={t('profile.title')}
         onPress={() => navigation.navigate('Profile')}
       />
+      <View style={styles.below}>{children}</View>
       <Sheet
         visible={isSwitching}
         title={t('manage.switcher.title')}
@@ -70,19 +70,19 @@ export function HomeHeader({ establishmentId, onSwitch, children }) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    columnGap: space.sm,
     paddingHorizontal: space.lg,
-    paddingTop: space.md,
+    paddingTop: space.sm,
     paddingBottom: space.sm,
   },
   words: { flex: 1, alignItems: 'flex-start' },
   title: { flexShrink: 1 },
+  below: { width: '100%' },
   switcher: {
     maxWidth: '100%',
     minHeight: sizes.touch,
-    marginVertical: -space.sm,
-    paddingVertical: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -23,7 +23,8 @@ export function SpotSheet({ spot, date, dayState, onClose }) {
     navigation.navigate('DeskSale', { establishmentId, date, spotId: spot.id });
   }
 
-  const footer = canSellSpot(spot, dayState) && (
+  const canSell = canSellSpot(spot, dayState);
+  const footer = canSell && (
     <>
       <Button kind="main" disabled={!isOnline} onPress={sell}>
         {t('manage.spot.sell', { spot: spot.label })}
@@ -49,10 +50,12 @@ export function SpotSheet({ spot, date, dayState, onClose }) {
       {Boolean(spot.blockReason) && <Fact label={t('desk.reason')} value={spot.blockReason} />}
       <Fact label={words.day(date)} value={words.money(spot.priceCents)} />
       <Fact label={t('manage.spot.loungers')} value={spot.loungers} />
-      <Fact
-        label={t('manage.spot.sold')}
-        value={t(spot.soldOnline ? 'manage.spot.anywhere' : 'manage.spot.deskOnly')}
-      />
+      {canSell && (
+        <Fact
+          label={t('manage.spot.sold')}
+          value={t(spot.soldOnline ? 'manage.spot.anywhere' : 'manage.spot.deskOnly')}
+        />
+      )}
     </Sheet>
   );
 }

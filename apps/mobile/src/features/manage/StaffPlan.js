@@ -1,6 +1,8 @@
+import { sizes, space } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStaffPlan } from '../desk/useDesk';
 import { BeachPlan } from '../plan/BeachPlan';
 import { PlanPage } from '../plan/PlanPage';
@@ -41,6 +43,7 @@ export function StaffPlan({ date, day, header }) {
             />
           )}
         </PlanQueryView>
+        <View style={styles.roomForButtons} />
       </PlanPage>
       {openSpot && (
         <SpotSheet
@@ -53,3 +56,7 @@ export function StaffPlan({ date, day, header }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  roomForButtons: { height: sizes.button + space.sm },
+});

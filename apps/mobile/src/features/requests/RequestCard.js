@@ -2,11 +2,11 @@ import { space } from '@battigia/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { OfflineHint, useIsOnline } from '../../connection';
+import { useIsOnline } from '../../connection';
 import { Button, ButtonRow, Card, ListRow, Notice, Option } from '../../ui';
 import { DeskProblem } from '../desk/DeskProblem';
 import { useDeskWords } from '../desk/useDeskWords';
-import { RejectDialog } from './RejectDialog';
+import { RejectSheet } from './RejectSheet';
 import { useDecision } from './useRequests';
 
 const seasonOf = ({ seasonStart, seasonEnd }, words) =>
@@ -23,6 +23,7 @@ export function RequestCard({ request }) {
   const { spotLabel: spot, number } = request;
   const name = words.name(request.customerName);
   const facts = [number && t('requests.number', { number }), seasonOf(request, words)];
+  const isConfirming = confirm.isPending || confirm.isSuccess;
   const isRuledOut = request.rivals.length > 0;
 
   return (
@@ -47,7 +48,7 @@ export function RequestCard({ request }) {
       <ButtonRow>
         <Button
           kind="outline"
-          disabled={!isOnline || confirm.isPending}
+          disabled={!isOnline || isConfirming}
           onPress={() => setRejecting(true)}
         >
           {t('requests.reject')}
@@ -55,14 +56,13 @@ export function RequestCard({ request }) {
         <Button
           kind="soft"
           disabled={!isOnline || isRuledOut}
-          loading={confirm.isPending}
+          loading={isConfirming}
           onPress={() => confirm.mutate({ decision: 'confirm', putOnline })}
         >
           {t('requests.confirm')}
         </Button>
       </ButtonRow>
-      <OfflineHint />
-      {isRejecting && <RejectDialog request={request} onClose={() => setRejecting(false)} />}
+      {isRejecting && <RejectSheet request={request} onClose={() => setRejecting(false)} />}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { OfflineHint } from '../../connection';
 import { BackHeader, EmptyState, PagedList, Screen } from '../../ui';
 import { Workplace } from '../desk/Workplace';
 import { RequestCard } from './RequestCard';
@@ -11,6 +12,7 @@ export function RequestsScreen({ route }) {
   return (
     <Workplace establishmentId={route.params.establishmentId} lowestRole="manager" header={header}>
       <Screen header={header}>
+        <OfflineHint />
         <Requests />
         <SafeAreaView edges={['bottom']} />
       </Screen>

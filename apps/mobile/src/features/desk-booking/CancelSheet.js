@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
 import { Notice } from '../../ui';
-import { ReasonDialog } from '../desk/ReasonDialog';
+import { ReasonSheet } from '../desk/ReasonSheet';
 import { useSaleChange } from '../desk/useDesk';
 import { ScopeOptions } from './ScopeOptions';
 
 const USUAL_REASONS = ['guest', 'weather', 'mistake'];
 
-export function RefundDialog({ sale, booking, onClose }) {
+export function CancelSheet({ sale, booking, onClose }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const cancel = useSaleChange(sale.id, 'cancel');
@@ -19,7 +19,7 @@ export function RefundDialog({ sale, booking, onClose }) {
   const amount = formats.money(paidCents(chosen.bookings));
 
   return (
-    <ReasonDialog
+    <ReasonSheet
       title={t('desk.cancel.title')}
       hint={t('desk.cancel.hint', { context: sale.paidWith })}
       suggestions={USUAL_REASONS.map((reason) => t(`desk.cancel.reasons.${reason}`))}
@@ -31,6 +31,6 @@ export function RefundDialog({ sale, booking, onClose }) {
     >
       <ScopeOptions choices={choices} chosen={chosen} onChoose={setScope} />
       <Notice tone="sun" title={t(`desk.cancel.money.${sale.paidWith}`, { amount })} />
-    </ReasonDialog>
+    </ReasonSheet>
   );
 }

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../ui';
-import { ReasonDialog } from '../desk/ReasonDialog';
+import { ReasonSheet } from '../desk/ReasonSheet';
 import { useDeskWords } from '../desk/useDeskWords';
 import { useDecision } from './useRequests';
 
 const USUAL_REASONS = ['spot', 'dates', 'unknown'];
 
-export function RejectDialog({ request, onClose }) {
+export function RejectSheet({ request, onClose }) {
   const { t } = useTranslation();
   const words = useDeskWords();
   const reject = useDecision(request);
   const about = { name: words.name(request.customerName), spot: request.spotLabel };
   return (
-    <ReasonDialog
+    <ReasonSheet
       title={t('requests.rejecting.title')}
       hint={t('requests.rejecting.hint')}
       suggestions={USUAL_REASONS.map((reason) => t(`requests.rejecting.reasons.${reason}`))}
@@ -22,6 +22,6 @@ export function RejectDialog({ request, onClose }) {
       onClose={onClose}
     >
       <Text color="mute">{t('requests.card', about)}</Text>
-    </ReasonDialog>
+    </ReasonSheet>
   );
 }
