@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { toApiError } from './errors.js';
+import { createObservable } from './live/observable.js';
 
 const TIMEOUT_MS = 15_000;
 const PROBE_TIMEOUT_MS = 5000;
@@ -15,11 +16,11 @@ export function createClient({ baseUrl, getToken, getLanguage, onSignedOut, adap
   const http = axios.create({ baseURL: baseUrl, timeout: TIMEOUT_MS, adapter });
   const probe = http.create({ timeout: PROBE_TIMEOUT_MS });
   const contactListeners = new Set();
-  let serverClockOffset = 0;
+  const clockOffset = createObservable(0);
 
   function followServerClock(response) {
     const serverTime = Date.parse(response?.headers['x-server-time']);
-    if (serverTime) serverClockOffset = serverTime - Date.now();
+    if (serverTime) clockOffset.set(serverTime - Date.now());
   }
 
   function reportContact(response) {
@@ -52,7 +53,8 @@ export function createClient({ baseUrl, getToken, getLanguage, onSignedOut, adap
 
   return {
     http,
-    serverNow: () => new Date(Date.now() + serverClockOffset),
+    clockOffset,
+    serverNow: () => new Date(Date.now() + clockOffset.get()),
     /** After each call, `listener` hears whether the server answered it. */
     onContact: (listener) => contactListeners.add(listener),
     isServerUp: async () =>

@@ -11,6 +11,14 @@ export const queryKeys = {
   availabilities: (id) => ['establishments', id, 'availability'],
   availability: (id, range) => ['establishments', id, 'availability', range],
 
+  settings: (id) => ['establishments', id, 'settings'],
+  staff: (id) => ['staff', id],
+  changes: (id) => ['desk', id, 'any-date', 'changes'],
+
+  network: ['network'],
+  networkList: (filter) => ['network', filter],
+  paymentProblems: ['payment-problems'],
+
   orders: ['orders'],
   orderLists: ['orders', 'list'],
   orderList: (when) => ['orders', 'list', when],

@@ -1,4 +1,5 @@
 import { createLiveFeed } from './feed.js';
+import { createObservable } from './observable.js';
 import { createReachability } from './reachability.js';
 import { createRefresher } from './refresher.js';
 
@@ -10,12 +11,14 @@ export function createConnection({ api, queryClient, openSocket = openWebSocket,
   api.onContact((wasAnswered) => (wasAnswered ? reachability.confirm() : reachability.doubt()));
   reachability.isReachable.subscribe((isBack) => isBack && queryClient.getQueryCache().onOnline());
 
+  const cues = createObservable(null);
+  cues.subscribe(createRefresher(queryClient));
   const feed = createLiveFeed({
     ...account,
     openSocket,
     now: api.serverNow,
-    onCue: createRefresher(queryClient),
+    onCue: cues.set,
     onLost: reachability.doubt,
   });
-  return { feed, reachability };
+  return { cues, feed, reachability };
 }
