@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { appIconSvg, logoSvg } from '@battigia/theme';
+import { appIconSvg, logoSvg, silhouetteSvg } from '@battigia/theme';
 import sharp from 'sharp';
 
 const APPS = new URL('../apps/', import.meta.url);
@@ -24,6 +24,9 @@ const pictures = {
   // Android shows a splash mark through a circle two thirds of its width.
   'mobile/assets/splash-icon.png': render(logoSvg(), 1024, 192),
   'mobile/assets/favicon.png': render(logoSvg(), 96),
+  'mobile/assets/notification-icon.png': render(silhouetteSvg(), 96, 4),
+  'mobile/web/icon-192.png': render(appIconSvg(), 192).removeAlpha(),
+  'mobile/web/icon-512.png': render(appIconSvg(), 512).removeAlpha(),
   // Mail programs draw no SVG.
   'backend/src/mail/logo.png': render(logoSvg(), 64),
 };

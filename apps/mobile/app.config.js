@@ -14,6 +14,7 @@ module.exports = {
   ios: { bundleIdentifier: IDENTIFIER },
   android: {
     package: IDENTIFIER,
+    permissions: ['android.permission.VIBRATE'],
     // The system's add-event dialog needs neither.
     blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: colors.deep },
@@ -36,7 +37,19 @@ module.exports = {
         remindersPermission: false,
       },
     ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Battigia uses the camera to read guests’ booking and credit QR codes.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'it'] }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: colors.sea, defaultChannel: 'default' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

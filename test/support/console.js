@@ -1,6 +1,8 @@
 const NOT_OURS = [
   // Chromium logs every refused or dropped request, and journeys cause those on purpose.
   /^Failed to load resource/,
+  /^WebSocket connection to .* failed/,
+  /^Service Worker registration blocked by Playwright/,
   // react-native-paper asks for the native animation driver in browsers too.
   /^Animated: `useNativeDriver` is not supported/,
 ];

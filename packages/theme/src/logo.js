@@ -1,4 +1,4 @@
-import { finial, stripedCanopy, valance } from './parts/canopy.js';
+import { finial, plainCanopy, stripedCanopy, valance } from './parts/canopy.js';
 import { drawing, mix, path, place, wash } from './svg.js';
 import { colors } from './tokens.js';
 
@@ -12,6 +12,16 @@ function mark() {
 
 export function logoSvg() {
   return drawing(64, 64, place({ x: 32, y: 32 }, mark()));
+}
+
+/** In one colour, as Android's status bar wants it. */
+export function silhouetteSvg() {
+  const rim = plainCanopy(RADIUS, 'none', { stroke: colors.white, 'stroke-width': 3 });
+  return drawing(
+    64,
+    64,
+    place({ x: 32, y: 32 }, [stripedCanopy(RADIUS, colors.white, 'none'), rim]),
+  );
 }
 
 /** The mark, planted where the waves arrive. */

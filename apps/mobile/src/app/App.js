@@ -9,14 +9,18 @@ import { ToastProvider, paperTheme } from '../ui';
 import { Entrance } from './Entrance';
 
 /**
- * An entry point hands in the outside world: the API's address and, if it likes, an axios adapter
- * and a way to open a WebSocket.
+ * An entry point hands in the outside world: `apiUrl` and, if it likes, an axios `httpAdapter`,
+ * `openSocket(url)` and a `pushChannel`. A PushChannel has:
+ *
+ * - `register({ mayAsk })`, which resolves to the device's token, or to null without permission;
+ * - `onMessage(handler)`, which passes on `{ data, wasTapped }` and returns a way to stop;
+ * - `unregister()`, after which the token is dead.
  */
-export function App({ apiUrl, httpAdapter, openSocket }) {
+export function App(outsideWorld) {
   useDeviceLanguage();
   return (
     <SafeAreaProvider style={styles.window}>
-      <SessionProvider apiUrl={apiUrl} httpAdapter={httpAdapter} openSocket={openSocket}>
+      <SessionProvider {...outsideWorld}>
         <PaperProvider theme={paperTheme}>
           <StatusBar style="dark" />
           <View style={styles.column}>

@@ -24,6 +24,7 @@ import { PaymentReturnScreen } from '../features/payment/PaymentReturnScreen';
 import { PaymentsUnderWay } from '../features/payment/PaymentsUnderWay';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { RequestsScreen } from '../features/requests/RequestsScreen';
+import { ScannerScreen } from '../features/scanner/ScannerScreen';
 import { SubscriptionFormScreen } from '../features/subscriptions/SubscriptionFormScreen';
 import { SubscriptionsScreen } from '../features/subscriptions/SubscriptionsScreen';
 import { TabHeaderButtons } from '../ui';
@@ -49,7 +50,11 @@ export function Navigation() {
           component={ProfileScreen}
           options={{ title: t('profile.title') }}
         />
-        <Stack.Screen name="Notifications" component={NotificationsScreen} options={{ title: t('notifications.title') }} />
+        <Stack.Screen
+          name="Notifications"
+          component={NotificationsScreen}
+          options={{ title: t('notifications.title') }}
+        />
         <Stack.Screen name="Establishment" component={EstablishmentScreen} />
         <Stack.Screen
           name="BookingSummary"
@@ -106,6 +111,11 @@ export function Navigation() {
           component={DayCloseScreen}
           options={{ title: t('dayClose.title') }}
         />
+        <Stack.Screen
+          name="Scanner"
+          component={ScannerScreen}
+          options={{ title: t('scanner.title') }}
+        />
       </Stack.Navigator>
       <FetchAhead />
       <Arrivals />
@@ -118,7 +128,9 @@ function Tabs() {
   const worksAtBeach = useWorksAtBeach();
   return (
     <Tab.Navigator
-      layout={({ children }) => <TabHeaderButtons value={<InboxBell />}>{children}</TabHeaderButtons>}
+      layout={({ children }) => (
+        <TabHeaderButtons value={<InboxBell />}>{children}</TabHeaderButtons>
+      )}
       tabBar={(props) => (
         <>
           <PaymentsUnderWay />

@@ -29,6 +29,7 @@ export const linking = {
       Requests: 'manage/:establishmentId/requests',
       DeskSale: 'manage/:establishmentId/sell',
       MoveBooking: 'manage/:establishmentId/move/:orderId',
+      Scanner: 'manage/:establishmentId/scan/:mode',
       DayClose: 'manage/:establishmentId/close',
     },
   },

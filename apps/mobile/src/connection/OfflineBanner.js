@@ -3,18 +3,20 @@ import { colors, radii, space } from '@battigia/theme';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Icon, Text } from '../ui';
 import { useIsOnline } from './useIsOnline';
 
 const UNITS = { days: DAY, hours: HOUR, minutes: MINUTE };
 
-/** Shows only while offline. `updatedAt` is the `dataUpdatedAt` of what the screen shows. */
-export function OfflineBanner({ updatedAt, style }) {
+/**
+ * Shows only while offline. `updatedAt` is the `dataUpdatedAt` of what the screen shows, and
+ * `inline` leaves the margins to its parent.
+ */
+export function OfflineBanner({ updatedAt, inline, style }) {
   const { t } = useTranslation();
   if (useIsOnline()) return null;
   return (
-    <View role="status" style={[styles.banner, style]}>
+    <View role="status" style={[styles.banner, !inline && styles.margins, style]}>
       <Icon name="cloud-off-outline" size={18} color="sunOnDark" />
       <Text variant="label" color="white">
         {t('connection.offline')}
@@ -46,12 +48,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    marginHorizontal: space.lg,
-    marginBottom: space.md,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radii.field,
     backgroundColor: colors.ink,
   },
+  margins: { marginHorizontal: space.lg, marginBottom: space.md },
   detail: { flex: 1 },
 });

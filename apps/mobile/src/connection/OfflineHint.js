@@ -1,8 +1,7 @@
 import { space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Icon, Text } from '../ui';
 import { useIsOnline } from './useIsOnline';
 
 /** While offline, says why the action beside it is disabled. `children` words it for that action. */

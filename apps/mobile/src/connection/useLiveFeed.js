@@ -1,18 +1,20 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { useConnection } from '../session';
 import { useIsOnline } from './useIsOnline';
 
-/** Keeps the feed open while the caller is mounted and the server can be reached. */
+/** Keeps the feed open while the caller is mounted, the app in front and the server in reach. */
 export function useLiveFeed() {
   const { feed } = useConnection();
   const isOnline = useIsOnline();
+  const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 
   useEffect(() => {
-    if (!isOnline) return;
+    if (!isOnline || !isInFront) return;
     feed.start();
     return feed.stop;
-  }, [feed, isOnline]);
+  }, [feed, isOnline, isInFront]);
 }
 
 /** `{ isLive, since }`. While it is not live, `since` is the Date it last was, or null. */

@@ -5,9 +5,9 @@ import { createSession } from './createSession';
 
 const SessionContext = createContext(null);
 
-export function SessionProvider({ apiUrl, httpAdapter, openSocket, children }) {
+export function SessionProvider({ children, ...outsideWorld }) {
   const [session] = useState(() =>
-    createSession({ apiUrl, httpAdapter, openSocket, getLanguage: () => i18n.language }),
+    createSession({ ...outsideWorld, getLanguage: () => i18n.language }),
   );
 
   useEffect(() => {

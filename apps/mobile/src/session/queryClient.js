@@ -1,5 +1,6 @@
 import { QueryClient, focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { HANDY_FOR, KEPT_KEYS } from './keptQueries';
 
 // Coming back to the app refreshes what is on screen.
 focusManager.setEventListener((setFocused) => {
@@ -11,10 +12,13 @@ focusManager.setEventListener((setFocused) => {
 const ONE_ATTEMPT = { retry: false, networkMode: 'always' };
 
 export function createQueryClient() {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: { ...ONE_ATTEMPT, refetchOnReconnect: true },
       mutations: ONE_ATTEMPT,
     },
   });
+  // What leaves the memory also leaves the device.
+  for (const key of KEPT_KEYS) queryClient.setQueryDefaults(key, { gcTime: HANDY_FOR });
+  return queryClient;
 }

@@ -2,14 +2,18 @@ import { colors, radii, sizes, space } from '@battigia/theme';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { tones } from './theme';
 
-export function Badge({ label, icon, style }) {
+const PLAIN = { ground: 'seaSoft', ink: 'deep' };
+
+export function Badge({ label, icon, tone, style }) {
+  const { ground, ink } = tones[tone] ?? PLAIN;
   return (
-    <View style={[styles.badge, style]}>
+    <View style={[styles.badge, { backgroundColor: colors[ground] }, style]}>
       {icon ? (
-        <Icon name={icon} color="deep" />
+        <Icon name={icon} color={ink} />
       ) : (
-        <Text variant="strong" color="deep">
+        <Text variant="strong" color={ink}>
           {label}
         </Text>
       )}
@@ -25,6 +29,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     borderRadius: radii.field,
-    backgroundColor: colors.seaSoft,
   },
 });

@@ -1,9 +1,13 @@
 import { space } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
+import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** Further buttons for the header of every tab. */
+export const TabHeaderButtons = createContext(null);
 
 export function TabHeader({ title }) {
   const { t } = useTranslation();
@@ -13,6 +17,7 @@ export function TabHeader({ title }) {
       <Text role="heading" variant="title" style={styles.title}>
         {title}
       </Text>
+      {use(TabHeaderButtons)}
       <IconButton
         kind="soft"
         icon="account-outline"

@@ -3,6 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { OfflineBanner } from '../../connection';
 import { EmptyState, PagedList, Screen, TabHeader, Text } from '../../ui';
 import { OrderCard } from './OrderCard';
 import { useOrderHistory } from './useOrderHistory';
@@ -40,6 +41,7 @@ export function BookingsScreen({ navigation }) {
 
   return (
     <Screen header={<TabHeader title={t('bookings.title')} />}>
+      <OfflineBanner updatedAt={history.dataUpdatedAt} />
       <PagedList ref={list} query={history} renderItem={renderItem} empty={empty} />
     </Screen>
   );

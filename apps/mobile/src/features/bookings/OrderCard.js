@@ -13,6 +13,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
+import { useToday } from '../../session';
 import { BeachPhoto, Card, Divider, Tag, Text } from '../../ui';
 import { REFUND_LOOKS } from './refundLooks';
 import { StateTag } from './StateTag';
@@ -22,10 +23,11 @@ export const OrderCard = memo(function OrderCard({ order }) {
   const formats = useFormats();
   const navigation = useNavigation();
 
-  const { establishment, bookings, today } = order;
+  const { establishment, bookings } = order;
+  const today = useToday(establishment.timeZone);
   const kept = keptBookings(bookings);
   const { spotLabels, dates, totalCents } = stayOf(kept.length > 0 ? kept : bookings);
-  const state = passState(leadingBooking(order), today);
+  const state = passState(leadingBooking({ bookings, today }), today);
   const days = dates.length > 1 ? formats.dates(dates) : capitalise(formats.date(dates[0], 'long'));
   const year = yearOf(dates.at(-1));
 

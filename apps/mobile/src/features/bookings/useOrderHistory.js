@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 import { useApi } from '../../session';
 import { usePayingOrders } from './useOrders';
 
-/** The page on which the upcoming orders end runs on into the past ones. */
+/** The first page has every upcoming order, so that each pass is saved, and runs on into the past. */
 async function fetchPage(api, { when, cursor }) {
   const { items: orders, nextCursor } = await api.bookings.orders({ when, cursor });
   const items = orders.map((order, index) => ({
@@ -13,23 +13,23 @@ async function fetchPage(api, { when, cursor }) {
     order,
     heading: !cursor && index === 0 ? when : null,
   }));
-  if (nextCursor) return { items, next: { when, cursor: nextCursor } };
-  if (when === 'past') return { items, next: null };
+  const next = nextCursor && { when, cursor: nextCursor };
+  if (when === 'past') return { items, next };
 
-  const past = await fetchPage(api, { when: 'past' });
-  return { ...past, items: [...items, ...past.items] };
+  const rest = await fetchPage(api, next ?? { when: 'past' });
+  return { ...rest, items: [...items, ...rest.items] };
 }
+
+export const orderHistoryQuery = (api) => ({
+  queryKey: queryKeys.orderList('history'),
+  queryFn: ({ pageParam }) => fetchPage(api, pageParam),
+  initialPageParam: { when: 'upcoming' },
+  getNextPageParam: (page) => page.next,
+});
 
 /** Upcoming orders and then past ones, as one list. The first of each part carries its heading. */
 export function useOrderHistory() {
-  const api = useApi();
-  const history = useInfiniteQuery({
-    queryKey: queryKeys.orderList('history'),
-    queryFn: ({ pageParam }) => fetchPage(api, pageParam),
-    initialPageParam: { when: 'upcoming' },
-    getNextPageParam: (page) => page.next,
-    subscribed: useIsFocused(),
-  });
+  const history = useInfiniteQuery({ ...orderHistoryQuery(useApi()), subscribed: useIsFocused() });
 
   // A payment that ends while the list is open has just joined it.
   const { refetch } = history;

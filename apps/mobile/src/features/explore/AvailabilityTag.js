@@ -9,6 +9,7 @@ export function AvailabilityTag({ establishment, date, today }) {
   const formats = useFormats();
   const { freeSpots: count, seasonStart } = establishment;
 
+  if (count === null) return null;
   if (count === 0) {
     const opening = formats.date(seasonStart, 'dayLongMonth');
     return <Tag tone="mute">{t(whyNothingIsFree(establishment, today), { date: opening })}</Tag>;

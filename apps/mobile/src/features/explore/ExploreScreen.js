@@ -3,6 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '../../connection';
 import { PagedList, Screen, TabHeader } from '../../ui';
 import { DateFilter } from './DateFilter';
 import { EstablishmentCard } from './EstablishmentCard';
@@ -25,6 +26,7 @@ export function ExploreScreen() {
 
   return (
     <Screen header={<TabHeader title={t('explore.title')} />}>
+      <OfflineBanner updatedAt={search.dataUpdatedAt} />
       <View style={styles.filters}>
         <SearchField text={text} busy={search.isPlaceholderData} onSearch={filter.setText} />
         <DateFilter date={date} today={today} onChange={filter.setDate} />

@@ -1,11 +1,13 @@
 import { queryKeys } from '@battigia/api';
 import { SECOND } from '@battigia/rules';
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../session';
+import { fromEarlierDay } from './fromEarlierDay';
 
-export function useSearch({ text, date }) {
+export function useSearch({ text, date, today }) {
   const api = useApi();
+  const queryClient = useQueryClient();
   const filter = { q: text.trim() || undefined, date };
   return useInfiniteQuery({
     queryKey: queryKeys.search(filter),
@@ -13,6 +15,7 @@ export function useSearch({ text, date }) {
       api.establishments.search({ ...filter, cursor }, signal),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
+    ...(date === today && fromEarlierDay(queryClient, filter)),
     placeholderData: keepPreviousData,
     staleTime: 30 * SECOND,
     // The list rests while another screen covers it, and catches up on the way back.

@@ -3,6 +3,7 @@ import { space } from '@battigia/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { OfflineHint, useIsOnline } from '../../connection';
 import { useServerNow } from '../../session';
 import { Button, Text } from '../../ui';
 import { useDeadlineWords } from '../booking/useDeadlineWords';
@@ -10,6 +11,7 @@ import { CancelDialog } from './CancelDialog';
 
 export function Cancellation({ order, shown }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const deadlineWords = useDeadlineWords(order.establishment.timeZone);
   const choices = cancellationChoices(order.bookings, shown, useServerNow());
 
@@ -20,7 +22,7 @@ export function Cancellation({ order, shown }) {
     <>
       {choices.length > 0 && (
         <View style={styles.offer}>
-          <Button kind="danger" onPress={() => setOffered(choices)}>
+          <Button kind="danger" disabled={!isOnline} onPress={() => setOffered(choices)}>
             {t('pass.cancel.action', { count: order.bookings.length })}
           </Button>
           <Text variant="note" color="mute" align="center">
@@ -29,6 +31,7 @@ export function Cancellation({ order, shown }) {
               ...deadlineWords(choices[0].bookings[0].cancellableUntil),
             })}
           </Text>
+          <OfflineHint style={styles.hint}>{t('connection.neededToCancel')}</OfflineHint>
         </View>
       )}
       {offered && <CancelDialog order={order} choices={offered} onClose={() => setOffered(null)} />}
@@ -38,4 +41,5 @@ export function Cancellation({ order, shown }) {
 
 const styles = StyleSheet.create({
   offer: { alignItems: 'center', paddingBottom: space.md },
+  hint: { marginTop: space.sm },
 });

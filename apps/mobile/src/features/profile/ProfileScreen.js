@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../session';
 import { BackHeader, QueryView, Screen } from '../../ui';
+import { NotificationSetting } from '../notifications/NotificationSetting';
 import { AccountCard } from './AccountCard';
 import { ProfileBanner } from './ProfileBanner';
 import { SignOutButton } from './SignOutButton';
@@ -14,6 +15,7 @@ export function ProfileScreen() {
           <>
             <ProfileBanner name={profile.displayName} />
             <AccountCard profile={profile} />
+            <NotificationSetting profile={profile} />
           </>
         )}
       </QueryView>

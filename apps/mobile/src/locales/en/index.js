@@ -1,6 +1,7 @@
 export { default as booking } from './booking.json';
 export { default as bookings } from './bookings.json';
 export { default as calendar } from './calendar.json';
+export { default as checkIn } from './checkIn.json';
 export { default as common } from './common.json';
 export { default as connection } from './connection.json';
 export { default as credit } from './credit.json';
@@ -16,6 +17,8 @@ export { default as pass } from './pass.json';
 export { default as payment } from './payment.json';
 export { default as plan } from './plan.json';
 export { default as profile } from './profile.json';
+export { default as redeem } from './redeem.json';
 export { default as requests } from './requests.json';
+export { default as scanner } from './scanner.json';
 export { default as signIn } from './signIn.json';
 export { default as subscriptions } from './subscriptions.json';
