@@ -44,7 +44,12 @@ const FORGIVEN = {
   'an unfinished word': ['Sabbia d’Oro', 'sabb', 'sabbia d', 'montes sab'],
   'a typo': ['Sabbia d’Oro', 'sabbua', 'sabia', 'sabbbia', 'asbbia', 'sabbia dorro'],
   'a typo in a short word': ['Bagno Laura', 'psia', 'piza', 'psa', 'pissa'],
-  'a typo in a little word among others': ['Bagno Eden', 'santa el bagno', 'santa all bagno'],
+  'a typo in a little word among others': [
+    'Bagno Eden',
+    'santa el bagno',
+    'santa all bagno',
+    'santa l bagno',
+  ],
   'a typo in an unfinished word': ['Sabbia d’Oro', 'motnesil', 'mntesi'],
   'a space too many or too few': ['mareblu', 'mare blu', 'sanremo'],
 };

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 // `search_text` leaves only letters and digits, so nothing typed can be read as an operator.
 
 // Two letters with a typo could be anything, unless other words narrow it down: "forte di marmi".
-const SHORTEST_WITH_TYPO = sql`case when word = phrase then 3 else 2 end`;
+const SHORTEST_ALONE_WITH_TYPO = sql.lit(3);
 const SHORTEST_UNFINISHED_WITH_TYPO = sql.lit(5);
 const LONGEST_WITH_TYPO = sql.lit(30);
 
@@ -18,8 +18,8 @@ const corrections = sql`(
       overlay(word placing '' from place for 1),
       overlay(word placing reverse(substr(word, place, 2)) from place)
     ]) as correction
-  where length(word) between ${SHORTEST_WITH_TYPO} and ${LONGEST_WITH_TYPO} and word ~ '[^0-9]'
-    and length(correction) >= ${SHORTEST_WITH_TYPO}
+  where length(word) <= ${LONGEST_WITH_TYPO} and word ~ '[^0-9]' and length(correction) > 1
+    and (word <> phrase or least(length(word), length(correction)) >= ${SHORTEST_ALONE_WITH_TYPO})
 )`;
 
 /**
