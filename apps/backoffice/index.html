@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Battigia</title>
-    <link rel="icon" href="/src/favicon.png" />
+    <link rel="icon" href="/favicon.png" />
     <script type="module" src="/src/main.jsx"></script>
   </head>
   <body>

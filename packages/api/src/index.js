@@ -3,7 +3,12 @@ import { bookingCalls } from './calls/bookings.js';
 import { creditCalls } from './calls/credit.js';
 import { deskCalls } from './calls/desk.js';
 import { establishmentCalls } from './calls/establishments.js';
+import { networkCalls } from './calls/network.js';
 import { notificationCalls } from './calls/notifications.js';
+import { settingsCalls } from './calls/settings.js';
+import { staffCalls } from './calls/staff.js';
+import { reportCalls } from './calls/reports.js';
+import { subscriberCalls } from './calls/subscribers.js';
 import { subscriptionCalls } from './calls/subscriptions.js';
 import { createClient } from './client.js';
 
@@ -22,7 +27,12 @@ export function createApi(options) {
     credit: creditCalls(http),
     desk: deskCalls(http),
     establishments: establishmentCalls(http),
+    network: networkCalls(http),
     notifications: notificationCalls(http),
+    settings: settingsCalls(http),
+    staff: staffCalls(http),
+    reports: reportCalls(http),
+    subscribers: subscriberCalls(http),
     subscriptions: subscriptionCalls(http),
   };
 }

@@ -56,4 +56,9 @@ export const queryKeys = {
   deskAvailability: (id, range) => ['desk', id, 'any-date', 'availability', range],
   deskOrder: (id, orderId) => ['desk', id, 'any-date', 'order', orderId],
   subscribers: (id, filter) => ['desk', id, 'any-date', 'subscribers', filter],
+  subscriberCounts: (id) => ['desk', id, 'subscriber-counts'],
+  subscriber: ({ establishmentId, id }, part) => ['desk', establishmentId, 'any-date', id, part],
+  renewals: (id) => ['desk', id, 'renewals'],
+  takings: (id, range) => ['desk', id, 'any-date', 'takings', range],
+  importPreview: (uploadId, choice) => ['import-preview', uploadId, choice],
 };

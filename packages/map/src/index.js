@@ -25,7 +25,13 @@ const asHtml = (text) =>
  */
 export function createBaseMap(element, { mapTilesUrl, mapTilesCredit = '', ...options } = {}) {
   const maxZoom = CLOSEST_ZOOM[mapTilesUrl ? 'tiles' : 'coast'];
-  const map = L.map(element, { minZoom: 3, maxZoom, zoomControl: false, ...options });
+  const map = L.map(element, {
+    minZoom: 3,
+    maxZoom,
+    zoomSnap: 0.5,
+    zoomControl: false,
+    ...options,
+  });
   map.fitBounds(ITALY).attributionControl.setPrefix(false);
   element.style.background = colors.shallows;
 

@@ -87,3 +87,8 @@ export const layoutSpotField = z.object({
   dayPriceCents: dayPriceField,
   soldOnline: z.boolean(),
 });
+
+export const payoutAccountField = z
+  .string()
+  .trim()
+  .regex(/^[\w-]{1,64}$/, 'must be the id of a profile at the gateway');

@@ -42,8 +42,8 @@ function Links({ label, base, pages }) {
   const { t } = useTranslation();
   return (
     <nav aria-label={label} className={classes.links}>
-      {pages.map(({ path, icon }) => (
-        <NavLink key={path} end to={`${base}/${path}`} className={classes.item}>
+      {pages.map(({ path, icon, subPages }) => (
+        <NavLink key={path} end={!subPages} to={`${base}/${path}`} className={classes.item}>
           <Icon path={icon} />
           {t(`nav.${path}`)}
         </NavLink>

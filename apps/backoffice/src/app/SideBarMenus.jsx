@@ -14,7 +14,7 @@ const tickIf = (isChosen) =>
 
 function BarMenu({ icon, label, title, note, children }) {
   return (
-    <Menu position="right-end" width={280} withInitialFocusPlaceholder={false}>
+    <Menu position="right-end" width={280}>
       <Menu.Target>
         <UnstyledButton className={classes.item} aria-label={`${label}: ${title}`}>
           <Icon path={icon} size={22} />

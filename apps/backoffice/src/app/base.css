@@ -18,3 +18,8 @@ body {
     display: none !important;
   }
 }
+
+/* A field that takes the focus must not end up beneath a bar pinned to the bottom. */
+html:has([data-pinned-bar]) {
+  scroll-padding-bottom: 120px;
+}

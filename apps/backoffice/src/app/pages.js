@@ -1,9 +1,39 @@
-import { mdiAccountKeyOutline, mdiStorefrontOutline } from '@mdi/js';
+import {
+  mdiAccountGroupOutline,
+  mdiAccountKeyOutline,
+  mdiChartBar,
+  mdiCreditCardOutline,
+  mdiMapMarkerMultipleOutline,
+  mdiStorefrontOutline,
+} from '@mdi/js';
 
 // Each list gives the routes and, in this order, the side bar. A page is named by `nav.<path>`, and
 // is shown to `role` and the roles above it.
 
 export const ESTABLISHMENT_PAGES = [
+  {
+    path: 'subscriptions',
+    icon: mdiAccountGroupOutline,
+    role: 'manager',
+    load: async () =>
+      (await import('../features/subscriptions/SubscriptionsPage')).SubscriptionsPage,
+    subPages: [
+      {
+        path: 'subscriptions/import',
+        load: async () => (await import('../features/import/ImportPage')).ImportPage,
+      },
+      {
+        path: 'subscriptions/:subscriptionId',
+        load: async () => (await import('../features/subscriptions/SubscriberPage')).SubscriberPage,
+      },
+    ],
+  },
+  {
+    path: 'takings',
+    icon: mdiChartBar,
+    role: 'manager',
+    load: async () => (await import('../features/takings/TakingsPage')).TakingsPage,
+  },
   {
     path: 'establishment',
     icon: mdiStorefrontOutline,
@@ -19,4 +49,15 @@ export const ESTABLISHMENT_PAGES = [
   },
 ];
 
-export const OPERATOR_PAGES = [];
+export const OPERATOR_PAGES = [
+  {
+    path: 'network',
+    icon: mdiMapMarkerMultipleOutline,
+    load: async () => (await import('../features/network/NetworkPage')).NetworkPage,
+  },
+  {
+    path: 'network/payments',
+    icon: mdiCreditCardOutline,
+    load: async () => (await import('../features/network/PaymentsPage')).PaymentsPage,
+  },
+];

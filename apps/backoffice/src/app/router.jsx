@@ -9,6 +9,7 @@ const routeTo = ({ path, load }) => ({ path, lazy: { Component: load } });
 
 const PAGES = [
   { index: true, Component: Home },
+  routeTo({ path: 'join', load: async () => (await import('../features/join/JoinPage')).JoinPage }),
   { Component: OperatorGate, children: OPERATOR_PAGES.map(routeTo) },
   {
     path: ':establishmentId',
@@ -17,7 +18,7 @@ const PAGES = [
       { index: true, Component: FirstPage },
       ...ESTABLISHMENT_PAGES.map((page) => ({
         element: <RoleGate lowestRole={page.role} />,
-        children: [routeTo(page)],
+        children: [page, ...(page.subPages ?? [])].map(routeTo),
       })),
     ],
   },

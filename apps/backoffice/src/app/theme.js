@@ -73,7 +73,10 @@ export const theme = createTheme({
       defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
       classNames: { label: classes.label, description: classes.hint, error: classes.hint },
     },
-    Menu: { defaultProps: { shadow: 'md' }, classNames: { item: classes.menuItem } },
+    Menu: {
+      defaultProps: { shadow: 'md', withInitialFocusPlaceholder: false },
+      classNames: { item: classes.menuItem },
+    },
     Modal: {
       defaultProps: { centered: true, radius: 'lg', padding: 'xl', overlayProps: OVERLAY },
       classNames: { title: classes.dialogTitle },

@@ -50,7 +50,7 @@ export function PagedTable({ query, label, columns, empty, onOpen, keyOf = (item
               </Table.Tbody>
             </Table>
           </Table.ScrollContainer>
-          {query.hasNextPage && <More query={query} />}
+          {query.hasNextPage && <ShowMore query={query} />}
         </>
       )}
     </QueryView>
@@ -74,7 +74,7 @@ function Row({ item, columns, onOpen }) {
   );
 }
 
-function More({ query }) {
+export function ShowMore({ query }) {
   const { t } = useTranslation();
   return (
     <Stack align="center" p="lg">

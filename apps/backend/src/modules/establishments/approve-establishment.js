@@ -1,4 +1,5 @@
 import { inTransaction } from '../../db/database.js';
+import { cuePlan } from '../../live/cues.js';
 import { Refusal, brokenRule, found } from '../../refusal.js';
 import { logChange } from './change-log.js';
 
@@ -30,6 +31,7 @@ export async function approveEstablishment(services, userId, { establishmentId, 
       .executeTakeFirst();
     found(approved, 'establishment');
     await logChange(tx, { userId, establishmentId }, 'establishment_approved', { payoutAccount });
+    cuePlan(tx, { establishmentId });
     return approved;
   });
 }

@@ -1,3 +1,4 @@
+import { payoutAccountField } from '@battigia/rules';
 import { z } from 'zod';
 import {
   date,
@@ -25,11 +26,6 @@ const member = z.object({
   spots: z.int32(),
   createdAt: instant,
 });
-
-const payoutAccountField = z
-  .string()
-  .trim()
-  .regex(/^[\w-]{1,64}$/, 'must be the id of a profile at the gateway');
 
 export async function networkRoutes(app, { services }) {
   app.get('/network', {

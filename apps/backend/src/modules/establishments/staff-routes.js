@@ -1,5 +1,6 @@
 import { LIMITS, blockField, establishmentDetailsField, layoutSpotField } from '@battigia/rules';
 import { z } from 'zod';
+import { idempotencyHeaders, onceInTransaction } from '../../http/idempotency.js';
 import {
   cents,
   date,
@@ -52,12 +53,15 @@ export async function establishmentStaffRoutes(app, { services }) {
     config: { audience: 'user' },
     schema: {
       summary: 'Join the network, as the owner of a new establishment',
+      headers: idempotencyHeaders,
       body: establishmentDetailsField,
       response: { 201: z.object({ id }) },
     },
-    handler({ user, body }, reply) {
+    handler(request, reply) {
       reply.status(201);
-      return createEstablishment(services, user.id, body);
+      return onceInTransaction(services, request, (tx) =>
+        createEstablishment(tx, request.user.id, request.body),
+      );
     },
   });
 

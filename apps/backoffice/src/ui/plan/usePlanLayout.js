@@ -3,7 +3,7 @@ import { space } from '@battigia/theme';
 import { clamp, useElementSize } from '@mantine/hooks';
 import { useMemo } from 'react';
 
-export const ROW_LABEL_WIDTH = 58;
+export const ROW_LABEL_WIDTH = 64;
 export const WALKWAY_SIZE = 22;
 
 const WIDEST_SPOT = 60;

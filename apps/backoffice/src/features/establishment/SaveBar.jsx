@@ -1,0 +1,32 @@
+import { Button, Group, Text } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { Card, Problem } from '../../ui';
+
+/** It stays in view wherever the long form is scrolled to, and so does a refusal. */
+export function SaveBar({ form }) {
+  const { t } = useTranslation();
+  return (
+    <Card
+      pos="sticky"
+      bottom="var(--space-lg)"
+      mt="lg"
+      py="md"
+      shadow="md"
+      style={{ zIndex: 2 }}
+      data-pinned-bar
+    >
+      <Problem error={form.problem} mb="md" />
+      <Group gap="sm">
+        <Text fw={600} mr="auto">
+          {t('establishment.unsaved')}
+        </Text>
+        <Button variant="outline" disabled={form.isSending} onClick={form.discard}>
+          {t('establishment.discard')}
+        </Button>
+        <Button type="submit" variant="main" loading={form.isSending}>
+          {t('establishment.save')}
+        </Button>
+      </Group>
+    </Card>
+  );
+}
