@@ -52,6 +52,7 @@ export function CreditStrip({ subscription: { id, balanceCents, owedCents } }) {
 }
 
 const styles = StyleSheet.create({
+  label: { flexDirection: 'row', alignItems: 'center' },
   strip: {
     flexDirection: 'row',
     flexWrap: 'wrap',
