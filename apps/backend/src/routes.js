@@ -21,7 +21,9 @@ import { gatewayRoutes } from './modules/payments/gateway-routes.js';
 import { paymentOperatorRoutes } from './modules/payments/operator-routes.js';
 import { paymentRoutes } from './modules/payments/routes.js';
 import { privacyRoutes } from './modules/privacy/routes.js';
+import { reportRoutes } from './modules/reports/routes.js';
 import { searchRoutes } from './modules/search/routes.js';
+import { importRoutes } from './modules/subscriptions/import/routes.js';
 import { subscriptionOfficeRoutes } from './modules/subscriptions/office-routes.js';
 import { onBehalfRoutes } from './modules/subscriptions/on-behalf-routes.js';
 import { subscriptionRoutes } from './modules/subscriptions/routes.js';
@@ -49,6 +51,7 @@ export const ROUTES = [
   subscriptionStaffRoutes,
   subscriptionOfficeRoutes,
   onBehalfRoutes,
+  importRoutes,
   creditRoutes,
   creditStaffRoutes,
   dayRoutes,
@@ -56,4 +59,5 @@ export const ROUTES = [
   deskOrderRoutes,
   deskListRoutes,
   closureRoutes,
+  reportRoutes,
 ];

@@ -9,6 +9,7 @@ export * from './establishment-fields.js';
 export * from './fields.js';
 export * from './first-layout.js';
 export * from './formats.js';
+export * from './geography.js';
 export * from './labels.js';
 export * from './languages.js';
 export * from './limits.js';

@@ -92,3 +92,20 @@ test('last season’s subscriptions are renewed in one step, and only once', asy
     ['confirmed', 'ended'],
   );
 });
+
+test('the list can follow the plan, page by page, and is counted by status', async () => {
+  for (const label of ['B2', 'A8', 'C1']) await ok(add(label));
+  await ok((await signIn(server)).post('/subscriptions', seasonOf(beach, 'A1')));
+
+  const first = await ok(owner.get(at('subscriptions?order=spot&limit=2')));
+  const rest = await ok(owner.get(at(`subscriptions?order=spot&cursor=${first.nextCursor}`)));
+  assert.deepEqual(
+    [...first.items, ...rest.items].map(({ spotLabel }) => spotLabel),
+    ['A1', 'A8', 'B2', 'C1'],
+  );
+  assertHas(await ok(owner.get(at('subscriptions/counts'))), {
+    pending: 1,
+    confirmed: 3,
+    ended: 0,
+  });
+});

@@ -22,15 +22,43 @@ const bookedDates = (now) => sql`(
     and b.date between greatest(subscriptions.season_start, ${today(now)}) and subscriptions.season_end
 )`;
 
+/** In the order of the plan, from the sea, after the subscription whose id is `cursor`. */
+function bySpotAfter(query, cursor) {
+  const place = sql`spots.row, spots.col, subscriptions.season_start, subscriptions.seq`;
+  const isLater = sql`(${place}) > (
+    select ${place} from subscriptions join spots on spots.id = subscriptions.spot_id
+    where subscriptions.id = ${cursor}
+  )`;
+  return query.$if(Boolean(cursor), (all) => all.where(isLater)).orderBy(place);
+}
+
 /** An establishment's subscriptions. Each pending one comes with what it would clash with. */
-export function listForStaff(services, establishmentId, { status, q, ...page }) {
+export function listForStaff(services, establishmentId, { status, q, order, ...page }) {
   const now = services.clock.now();
   const query = selectSubscriptions(services)
     .select([rivals.as('rivals'), bookedDates(now).as('bookedDates')])
     .where('subscriptions.establishmentId', '=', establishmentId)
     .$if(Boolean(status), (all) => all.where(presentStatus(now), '=', status))
     .$if(Boolean(q), (all) =>
-      all.where(containsWords(sql`coalesce(holder_name, display_name), label, number`, q)),
+      all.where(
+        containsWords(
+          sql`coalesce(holder_name, display_name), label, number, holder_email, holder_phone`,
+          q,
+        ),
+      ),
     );
-  return pageOfSubscriptions(services, query, page);
+  return order === 'spot'
+    ? pageOfSubscriptions(services, bySpotAfter(query, page.cursor), { limit: page.limit })
+    : pageOfSubscriptions(services, query, page);
+}
+
+export async function countByStatus({ db, clock }, establishmentId) {
+  const { rows } = await sql`
+    select ${presentStatus(clock.now())} as status, count(*)
+    from subscriptions join establishments e on e.id = subscriptions.establishment_id
+    where e.id = ${establishmentId}
+    group by 1
+  `.execute(db);
+  const counts = Object.fromEntries(rows.map(({ status, count }) => [status, count]));
+  return { pending: 0, confirmed: 0, rejected: 0, ended: 0, ...counts };
 }

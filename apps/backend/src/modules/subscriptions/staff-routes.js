@@ -4,7 +4,7 @@ import { inTransaction } from '../../db/database.js';
 import { date, idField, idParams, pageOf, searchedPageQuery } from '../../http/shapes.js';
 import { notFound } from '../../refusal.js';
 import { decideRequest, endSubscription } from './decide.js';
-import { listForStaff } from './list-for-staff.js';
+import { countByStatus, listForStaff } from './list-for-staff.js';
 import { readSubscription } from './read-subscriptions.js';
 import { subscription, subscriptionStatus } from './shapes.js';
 
@@ -19,6 +19,10 @@ const subscriptionWithClashes = subscription.extend({
   rivals: z.array(rival).describe('Confirmed subscriptions that rule a pending one out'),
   bookedDates: z.array(date).describe('Bookings that would stand if a pending one is confirmed'),
 });
+
+const counts = z.object(
+  Object.fromEntries(subscriptionStatus.options.map((status) => [status, z.int32()])),
+);
 
 const decisionBody = z.object({
   decision: z.enum(['confirm', 'reject']),
@@ -35,12 +39,25 @@ export async function subscriptionStaffRoutes(app, { services }) {
   app.get('/establishments/:establishmentId/subscriptions', {
     config: { audience: 'manager' },
     schema: {
-      summary: 'List an establishment’s subscriptions, newest first',
+      summary: 'List an establishment’s subscriptions',
       params: idParams('establishmentId'),
-      querystring: searchedPageQuery.extend({ status: subscriptionStatus.optional() }),
+      querystring: searchedPageQuery.extend({
+        status: subscriptionStatus.optional(),
+        order: z.enum(['newest', 'spot']).default('newest'),
+      }),
       response: { 200: pageOf(subscriptionWithClashes) },
     },
     handler: ({ staff, query }) => listForStaff(services, staff.establishmentId, query),
+  });
+
+  app.get('/establishments/:establishmentId/subscriptions/counts', {
+    config: { audience: 'manager' },
+    schema: {
+      summary: 'Count an establishment’s subscriptions by status',
+      params: idParams('establishmentId'),
+      response: { 200: counts },
+    },
+    handler: ({ staff }) => countByStatus(services, staff.establishmentId),
   });
 
   app.post('/subscriptions/:id/decision', {

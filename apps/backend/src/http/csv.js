@@ -1,0 +1,47 @@
+import { Readable, pipeline } from 'node:stream';
+import { LANGUAGES, pickLanguage } from '@battigia/rules';
+import { stringify } from 'csv-stringify';
+import { z } from 'zod';
+import { translator } from '../locales/index.js';
+
+// Excel splits a line and reads a number by the rules of its own language.
+const DIALECTS = {
+  en: { delimiter: ',', decimalMark: '.' },
+  it: { delimiter: ';', decimalMark: ',' },
+};
+
+export const csvQuery = z.object({
+  language: z
+    .enum(LANGUAGES)
+    .optional()
+    .describe('The language of the Excel that will open it; by default, Accept-Language'),
+});
+
+export const csvLanguageOf = ({ query, headers }) =>
+  query.language ?? pickLanguage((headers['accept-language'] ?? '').split(','));
+
+/**
+ * Streams `rows`, an iterable of objects, as fast as the caller reads them. `name` and `columns`
+ * are keys of the sheets' texts. Every number in a row is an amount in cents.
+ */
+export function sendCsv(reply, { language, name, range, columns, rows }) {
+  const t = translator(language);
+  const { delimiter, decimalMark } = DIALECTS[language];
+  const csv = stringify({
+    bom: true,
+    header: true,
+    columns: columns.map((key) => ({ key, header: t(`sheets.columns.${key}`) })),
+    delimiter,
+    record_delimiter: 'windows',
+    escape_formulas: true,
+    // The other language's Excel would start a new cell, and perhaps a formula, at these.
+    quoted_match: /[,;](?!\d\d$)/,
+    cast: { number: (cents) => (cents / 100).toFixed(2).replace('.', decimalMark) },
+  });
+  // A failure destroys `csv`, and Fastify then logs it and breaks off the reply.
+  pipeline(Readable.from(rows), csv, () => {});
+  return reply
+    .type('text/csv; charset=utf-8')
+    .header('content-disposition', `attachment; filename="${t(`sheets.files.${name}`, range)}.csv"`)
+    .send(csv);
+}

@@ -1,0 +1,46 @@
+import { text } from 'node:stream/consumers';
+import yauzl from 'yauzl';
+import { notASheet, workbookTooLarge } from './refusals.js';
+
+// The reader unpacks a whole workbook and fills every gap between its cells, so a small file could
+// take all the memory. These bounds are checked before it starts.
+const MAX_MEGABYTES = 20;
+const MAX_PARTS = 1000;
+const MAX_CELLS = 2_000_000;
+
+const ROW_OR_CELL = /<(?:[^\s<>:]+:)?(?:c|row)\s[^<]*/g;
+const ADDRESS = /\br\s*=\s*["']([^"']*)/g;
+
+const columnNumber = (letters) =>
+  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+
+/** How many cells the reader would make of a worksheet. A row that is only styled costs one. */
+function cellsSpanned(xml) {
+  const last = { row: 0, filledRow: 0, filledColumn: 0 };
+  for (const [tag] of xml.matchAll(ROW_OR_CELL)) {
+    for (const [, address] of tag.matchAll(ADDRESS)) {
+      const [, letters, row] = /^([A-Z]{0,3})(\d+)$/.exec(address) ?? [];
+      if (!row) throw notASheet();
+      last.row = Math.max(last.row, row);
+      if (!letters || /^[^>]*\/>/.test(tag)) continue;
+      last.filledRow = last.row;
+      last.filledColumn = Math.max(last.filledColumn, columnNumber(letters));
+    }
+  }
+  return last.row + last.filledRow * last.filledColumn;
+}
+
+export async function refuseIfHuge(bytes) {
+  const zip = await yauzl.fromBufferPromise(bytes);
+  if (zip.entryCount > MAX_PARTS) throw notASheet();
+
+  const total = { bytes: 0, cells: 0 };
+  for await (const entry of zip.eachEntry()) {
+    total.bytes += entry.uncompressedSize;
+    if (total.bytes > MAX_MEGABYTES * 1024 * 1024) throw workbookTooLarge(`${MAX_MEGABYTES} MB`);
+
+    // The stream fails as soon as it runs past the size that the entry declared.
+    total.cells += cellsSpanned(await text(await zip.openReadStreamPromise(entry)));
+    if (total.cells > MAX_CELLS) throw workbookTooLarge(`${MAX_CELLS.toLocaleString('en')} cells`);
+  }
+}
