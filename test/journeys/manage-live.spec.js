@@ -128,6 +128,20 @@ test('offline, the list is read and searched but not changed, and it catches up 
   await expectSpots(page, ['A1', 'A2', 'B1']);
 });
 
+test('the Live mark goes out while the day cannot be refreshed, even with the feed up', async ({
+  page,
+  sell,
+}) => {
+  await openManage(page);
+  await page.route('**/day?*', (route) => route.fulfill({ status: 500 }));
+  await sell('A1', 'Luca Neri');
+  await expect(text(page, /^Not live since 10:0\d$/)).toBeVisible();
+
+  await page.unrouteAll();
+  await expectSpots(page, ['A1']);
+  await expect(text(page, '● Live')).toBeVisible();
+});
+
 test('the plan shows each state, follows a released day, and a tap says who has the spot', async ({
   page,
   beach,

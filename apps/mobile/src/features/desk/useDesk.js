@@ -1,4 +1,5 @@
 import { queryKeys } from '@battigia/api';
+import { SECOND } from '@battigia/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../session';
@@ -15,6 +16,10 @@ function useRoleCheck() {
   };
 }
 
+// No further cue may come to mend a refresh that failed.
+const untilCaughtUp = ({ state: { data, error } }) =>
+  data && error && !error.isRefusal ? 5 * SECOND : false;
+
 function useDeskQuery(keyOf, read, subject, options) {
   const { id } = useWorkplace();
   const checkRole = useRoleCheck();
@@ -22,6 +27,7 @@ function useDeskQuery(keyOf, read, subject, options) {
     queryKey: keyOf(id, subject),
     queryFn: () => read(id, subject).catch(checkRole),
     subscribed: useIsFocused(),
+    refetchInterval: untilCaughtUp,
     ...options,
   });
 }

@@ -2,14 +2,25 @@ import { space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLiveStatus } from '../../connection';
+import { useApi } from '../../session';
 import { Tag, Text } from '../../ui';
+import { useDay } from '../desk/useDesk';
 import { useDeskWords } from '../desk/useDeskWords';
+
+/** On a weak signal the feed can stay up while the day itself fails to arrive. */
+function useDayIsLive(date) {
+  const api = useApi();
+  const feed = useLiveStatus();
+  const { isRefetchError, dataUpdatedAt } = useDay(date);
+  if (!feed.isLive || !isRefetchError) return feed;
+  return { isLive: false, since: dataUpdatedAt + api.clockOffset.get() };
+}
 
 /** The day shown and the Live mark. It keeps to one line, so a weak signal never moves the list. */
 export function DayLine({ date }) {
   const { t } = useTranslation();
   const words = useDeskWords();
-  const { isLive, since } = useLiveStatus();
+  const { isLive, since } = useDayIsLive(date);
   const down = since ? t('manage.live.since', { time: words.moment(since) }) : t('manage.live.off');
   return (
     <View style={styles.line}>

@@ -23,7 +23,7 @@ import { WeekStrip } from './WeekStrip';
 export function DayScreen({ header, date, view, opened, onDate, onView }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role } = useWorkplace();
+  const { role, today } = useWorkplace();
   const day = useDay(date);
   const [isSearching, setSearching] = useState(false);
   const Bookings = view === 'plan' ? StaffPlan : DayList;
@@ -33,7 +33,7 @@ export function DayScreen({ header, date, view, opened, onDate, onView }) {
       <DayFigures date={date} day={day.data} />
       <GateButtons date={date} onDate={onDate} />
       {runsBeach(role) && <WeekStrip date={date} onDate={onDate} />}
-      {runsBeach(role) && view === 'list' && <RequestsPreview />}
+      {runsBeach(role) && view === 'list' && date === today && <RequestsPreview />}
       <DayTools date={date} view={view} onView={onView} />
     </View>
   );
