@@ -1,12 +1,11 @@
 import { registerRootComponent } from 'expo';
 import { App } from './src/app/App';
 import { apiUrl } from './src/platform/apiUrl';
-import { keepAppOffline } from './src/platform/offlineShell';
+import { withOfflineShell } from './src/platform/offlineShell';
 import { pushChannel } from './src/platform/pushChannel';
 
 function Battigia() {
   return <App apiUrl={apiUrl} pushChannel={pushChannel} />;
 }
 
-keepAppOffline();
-registerRootComponent(Battigia);
+withOfflineShell(() => registerRootComponent(Battigia));

@@ -1,2 +1,2 @@
 /** On a phone the app's own files are on the device already. */
-export function keepAppOffline() {}
+export const withOfflineShell = (startApp) => startApp();

@@ -1,19 +1,26 @@
+import { SECOND } from '@battigia/rules';
 import { links } from './links';
+
+const LONGEST_HANDOVER = 3 * SECOND;
 
 const ignore = () => null;
 
-async function register(workers) {
+/** A new build downloads during one visit and takes over as the next begins, interrupting nothing. */
+async function switchToNewBuild(workers) {
   // A page must not outlive its build, whose files go when the next one takes over.
-  if (workers.controller) {
-    workers.addEventListener('controllerchange', () => window.location.reload());
-  }
+  workers.addEventListener('controllerchange', () => window.location.reload());
 
-  // A new build downloads during one visit and takes over as the next begins, interrupting nothing.
-  const { waiting } = await workers.register(`${links.basePath}/sw.js`);
-  waiting?.postMessage({ type: 'SKIP_WAITING' });
+  const { waiting } = await workers.getRegistration();
+  if (!waiting) return;
+  waiting.postMessage({ type: 'SKIP_WAITING' });
+  // The old worker steps down only when idle, so the app's own requests have to wait.
+  await new Promise((resolve) => setTimeout(resolve, LONGEST_HANDOVER));
 }
 
 /** Has the browser keep the app's own files. Where it will not, the app still works online. */
-export function keepAppOffline() {
-  if (navigator.serviceWorker) register(navigator.serviceWorker).catch(ignore);
+export async function withOfflineShell(startApp) {
+  const workers = navigator.serviceWorker;
+  if (workers?.controller) await switchToNewBuild(workers).catch(ignore);
+  startApp();
+  workers?.register(`${links.basePath}/sw.js`).catch(ignore);
 }

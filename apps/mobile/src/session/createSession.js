@@ -62,6 +62,8 @@ export function createSession({ apiUrl, httpAdapter, openSocket, pushChannel, ge
     // Where the token cannot be stored, the sign-in still lasts until the app is closed.
     async signIn(granted) {
       await tokenStore.write(granted.token).catch(ignore);
+      // A late answer to the last account may have reached the cache since it signed out.
+      queryClient.removeQueries();
       await savedCache.open(granted.token).catch(ignore);
       queryClient.setQueryData(queryKeys.me, granted.profile);
       become('signedIn', granted.token);

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 
 /** Further buttons for the header of every tab. */
 export const TabHeaderButtons = createContext(null);
@@ -12,9 +13,10 @@ export const TabHeaderButtons = createContext(null);
 export function TabHeader({ title }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="title" style={styles.title}>
+      <Text role="heading" variant={isNarrow ? 'large' : 'title'} style={styles.title}>
         {title}
       </Text>
       {use(TabHeaderButtons)}

@@ -1,4 +1,5 @@
 export { Divider } from 'react-native-paper';
+export { AmenityIcon } from './AmenityIcon';
 export { BackHeader } from './BackHeader';
 export { Badge } from './Badge';
 export { BeachPhoto, BeachScene } from './BeachPhoto';
@@ -31,4 +32,5 @@ export { Tag } from './Tag';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
 export { ToastProvider, useLowToasts, useToast } from './Toast';
+export { useIsNarrow } from './useIsNarrow';
 export { fontFiles, paperTheme, textStyles } from './theme';

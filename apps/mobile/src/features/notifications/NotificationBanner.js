@@ -1,5 +1,5 @@
 import { SECOND } from '@battigia/rules';
-import { colors, radii, shadows, space } from '@battigia/theme';
+import { colors, radii, shadows, sizes, space } from '@battigia/theme';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -36,15 +36,21 @@ export function NotificationBanner({ notification, onOpen, onDismiss }) {
       <Touchable onPress={open} style={styles.message}>
         <Badge icon={icon} tone={tone} />
         <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" color="white" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="note" color="mute" numberOfLines={3}>
+          <Text variant="note" color="seaSoft" numberOfLines={3}>
             {body}
           </Text>
         </View>
       </Touchable>
-      <IconButton icon="close" label={t('notifications.dismiss')} onPress={onDismiss} />
+      <IconButton
+        kind="onDark"
+        icon="close"
+        label={t('notifications.dismiss')}
+        onPress={onDismiss}
+        style={styles.dismiss}
+      />
     </View>
   );
 }
@@ -54,23 +60,19 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.sm,
     right: space.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: space.xs,
-    borderWidth: 1,
-    borderColor: colors.line,
+    justifyContent: 'center',
     borderRadius: radii.card,
-    backgroundColor: colors.white,
+    backgroundColor: colors.sea,
     boxShadow: shadows.raised,
   },
   message: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     padding: space.md,
-    paddingRight: 0,
+    paddingRight: sizes.touch + space.xs,
     borderRadius: radii.card,
   },
   words: { flex: 1 },
+  dismiss: { position: 'absolute', right: space.xs },
 });

@@ -1,14 +1,12 @@
 import { capitalise, fullAddress, hasLiveCode, passState } from '@battigia/rules';
 import { colors, radii, space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Line, Svg } from 'react-native-svg';
 import { useFormats } from '../../locales';
-import { Card, Icon, ScanCode, Text } from '../../ui';
+import { Card, Icon, ScanCode, Text, useIsNarrow } from '../../ui';
 import { StateTag } from '../bookings/StateTag';
 import { WorksOffline } from './WorksOffline';
-
-const NARROW_PHONE = 360;
 
 const NO_CODE_ICONS = {
   held: 'timer-sand',
@@ -53,13 +51,13 @@ export function Ticket({ establishment, booking, today, children }) {
 }
 
 function Fact({ label, children }) {
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
     <View accessible>
       <Text variant="note" color="mute">
         {label}
       </Text>
-      <Text variant={width < NARROW_PHONE ? 'heading' : 'large'}>{children}</Text>
+      <Text variant={isNarrow ? 'heading' : 'large'}>{children}</Text>
     </View>
   );
 }
