@@ -1,5 +1,5 @@
 import { createApi, createConnection, createObservable, queryKeys } from '@battigia/api';
-import { createQueryClient } from '@battigia/app-kit';
+import { createOneAttemptClient } from '@battigia/app-kit';
 import { i18n } from '../locales';
 import { forgetAccount, stored } from './stored';
 
@@ -7,7 +7,7 @@ import { forgetAccount, stored } from './stored';
 export function createSession(apiUrl) {
   let token = stored.token.read();
   const status = createObservable(token ? 'signedIn' : 'signedOut');
-  const queryClient = createQueryClient();
+  const queryClient = createOneAttemptClient();
   const account = { baseUrl: apiUrl, getToken: () => token, onSignedOut: expire };
   const api = createApi({ ...account, getLanguage: () => i18n.language });
   const connection = createConnection({ ...account, api, queryClient });

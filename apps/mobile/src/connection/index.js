@@ -1,6 +1,7 @@
+export { useLiveStatus } from '@battigia/app-kit';
 export { OfflineBanner } from './OfflineBanner';
 export { OfflineHint } from './OfflineHint';
 export { useIsOnline } from './useIsOnline';
 export { useIsSaved } from './useIsSaved';
-export { useLiveFeed, useLiveStatus, useWatchBeach } from './useLiveFeed';
+export { useLiveFeed, useWatchBeach } from './useLiveFeed';
 export { useNetworkWatch } from './useNetworkWatch';

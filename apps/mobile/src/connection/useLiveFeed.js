@@ -17,12 +17,6 @@ export function useLiveFeed() {
   }, [feed, isOnline, isInFront]);
 }
 
-/** `{ isLive, since }`. While it is not live, `since` is the Date it last was, or null. */
-export function useLiveStatus() {
-  const { subscribe, get } = useConnection().feed.status;
-  return useSyncExternalStore(subscribe, get);
-}
-
 /** While the calling screen is focused, whatever changes at this beach is fetched again. */
 export function useWatchBeach(establishmentId) {
   const { feed } = useConnection();

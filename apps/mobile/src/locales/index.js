@@ -1,3 +1,2 @@
+export { useErrorText, useFormats } from '@battigia/app-kit';
 export { i18n, useDeviceLanguage } from './i18n';
-export { useErrorText } from './useErrorText';
-export { useFormats } from './useFormats';

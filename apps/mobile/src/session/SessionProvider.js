@@ -1,14 +1,15 @@
+import { SessionContext } from '@battigia/app-kit';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
 import { i18n } from '../locales';
 import { createSession } from './createSession';
 
-const SessionContext = createContext(null);
-
 export function SessionProvider({ children, ...outsideWorld }) {
-  const [session] = useState(() =>
-    createSession({ ...outsideWorld, getLanguage: () => i18n.language }),
-  );
+  const [session] = useState(() => ({
+    ...createSession({ ...outsideWorld, getLanguage: () => i18n.language }),
+    newKey: randomUUID,
+  }));
 
   useEffect(() => {
     session.restore();
@@ -19,13 +20,4 @@ export function SessionProvider({ children, ...outsideWorld }) {
       <QueryClientProvider client={session.queryClient}>{children}</QueryClientProvider>
     </SessionContext>
   );
-}
-
-export const useApi = () => use(SessionContext).api;
-
-export const useConnection = () => use(SessionContext).connection;
-
-export function useSession() {
-  const { subscribe, getStatus, signIn, signOut } = use(SessionContext);
-  return { status: useSyncExternalStore(subscribe, getStatus), signIn, signOut };
 }

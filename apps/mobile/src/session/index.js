@@ -1,6 +1,12 @@
-export { SessionProvider, useApi, useConnection, useSession } from './SessionProvider';
-export { useClockReading } from './useClockReading';
-export { useProfile, useUpdateProfile } from './useProfile';
-export { useSendOnce } from './useSendOnce';
-export { useServerNow } from './useServerNow';
-export { useToday } from './useToday';
+export {
+  useApi,
+  useClockReading,
+  useConnection,
+  useProfile,
+  useSendOnce,
+  useServerNow,
+  useSession,
+  useToday,
+  useUpdateProfile,
+} from '@battigia/app-kit';
+export { SessionProvider } from './SessionProvider';

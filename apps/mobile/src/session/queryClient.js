@@ -1,4 +1,5 @@
-import { QueryClient, focusManager } from '@tanstack/react-query';
+import { createOneAttemptClient } from '@battigia/app-kit';
+import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { HANDY_FOR, KEPT_KEYS } from './keptQueries';
 
@@ -8,16 +9,8 @@ focusManager.setEventListener((setFocused) => {
   return () => listening.remove();
 });
 
-// A call is made once, at once: never repeated, and never held back until the network returns.
-const ONE_ATTEMPT = { retry: false, networkMode: 'always' };
-
 export function createQueryClient() {
-  const queryClient = new QueryClient({
-    defaultOptions: {
-      queries: { ...ONE_ATTEMPT, refetchOnReconnect: true },
-      mutations: ONE_ATTEMPT,
-    },
-  });
+  const queryClient = createOneAttemptClient();
   // What leaves the memory also leaves the device.
   for (const key of KEPT_KEYS) queryClient.setQueryDefaults(key, { gcTime: HANDY_FOR });
   return queryClient;
