@@ -14,10 +14,12 @@ export const LOGINS = {
     email: 'manager@battigia.test',
     name: 'Marta Lucchesi',
     about: 'Owns and runs Bagno Maestrale',
+    usesOffice: true,
   },
   operator: {
     email: 'operator@battigia.test',
     name: 'Davide Orsini',
     about: 'Approves establishments for the network',
+    usesOffice: true,
   },
 };

@@ -1,12 +1,13 @@
+import { tokenStore } from '@battigia/mobile/src/platform/tokenStore';
 import { Icon, IconButton, Text } from '@battigia/mobile/src/ui';
 import { colors, radii, shadows, sizes, space } from '@battigia/theme';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useArrivingMail } from './useArrivingMail';
+import { useArrivingMail } from '../front-ends/arriving-mail';
 
 export function MailBanner({ deskUrl }) {
   const { top } = useSafeAreaInsets();
-  const { mail, dismiss } = useArrivingMail(deskUrl);
+  const { mail, dismiss } = useArrivingMail(deskUrl, tokenStore);
   if (!mail) return null;
 
   return (

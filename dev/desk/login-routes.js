@@ -10,6 +10,7 @@ export async function loginRoutes(desk, { config, db, clock }) {
     const { email } = LOGINS[body.role];
     const userId = await findOrCreateProfile({ db, clock }, { email, language: 'en' });
     const token = await startSession({ db, clock }, userId);
-    return { token, url: `${config.appUrl}/#token=${token}` };
+    const signedIn = (frontEnd) => `${frontEnd}/#token=${token}`;
+    return { token, url: signedIn(config.appUrl), officeUrl: signedIn(config.officeUrl) };
   });
 }

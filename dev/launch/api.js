@@ -7,11 +7,12 @@ import { terminalLog } from './logs.js';
 import { NOT_ALLOWED, databaseProblem, portProblem } from './problems.js';
 
 /** Takes them all at once, so that two settings with the same port are found too. */
-async function checkPorts({ host, port, deskPort, appPort }) {
+async function checkPorts({ host, port, deskPort, appPort, officePort }) {
   const wanted = [
     ['PORT', port, host],
     ['DESK_PORT', deskPort],
     ['APP_PORT', appPort, host],
+    ['OFFICE_PORT', officePort, host],
   ];
   const reservations = [];
   for (const [setting, number, address = '127.0.0.1'] of wanted) {

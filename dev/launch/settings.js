@@ -12,6 +12,7 @@ const SERVER_SETTINGS = [
   'DATABASE_POOL_SIZE',
   'LOG_LEVEL',
   'OFFICE_DIR',
+  'OFFICE_URL',
   'WEB_APP_DIR',
 ];
 
@@ -28,6 +29,7 @@ const schema = z.object({
   PORT: port.default(4000),
   DESK_PORT: port.default(4001),
   APP_PORT: port.default(8081),
+  OFFICE_PORT: port.default(5173),
 });
 
 /** The environment, completed by the `.env` file at the root if there is one. */
@@ -48,6 +50,7 @@ export function readDevOptions() {
     port: data.PORT,
     deskPort: data.DESK_PORT,
     appPort: data.APP_PORT,
+    officePort: data.OFFICE_PORT,
     settings: Object.fromEntries(given.filter(([name]) => SERVER_SETTINGS.includes(name))),
   };
 }

@@ -15,8 +15,12 @@
     margin-block: var(--space-sm) var(--space-md);
   }
 
+  .button {
+    flex: 1;
+  }
+
   .primary {
-    flex: auto;
+    flex-basis: 100%;
   }
 }
 

@@ -1,4 +1,3 @@
-import { tokenStore } from '@battigia/mobile/src/platform/tokenStore';
 import { SECOND } from '@battigia/rules';
 import { QueryClient, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -15,7 +14,7 @@ async function fetchNewest(deskUrl) {
 }
 
 /** The message that has just reached the dev inbox, if any. A desk out of reach gives none. */
-export function useArrivingMail(deskUrl) {
+export function useArrivingMail(deskUrl, tokenStore) {
   const { data: newest } = useQuery(
     {
       queryKey: ['newest-mail', deskUrl],
