@@ -2,7 +2,7 @@ import { LANGUAGES } from '@battigia/rules';
 import { Menu, Text, UnstyledButton } from '@mantine/core';
 import { mdiAccountCircleOutline, mdiCheck, mdiLogout, mdiPlus, mdiSwapHorizontal } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
+import { Link, useNavigate } from 'react-router';
 import { chooseLanguage } from '../locales';
 import { useProfile, useSession, useUpdateProfile } from '../session';
 import { useWorkplace } from '../session/establishment';
@@ -16,7 +16,7 @@ function BarMenu({ icon, label, title, note, children }) {
   return (
     <Menu position="right-end" width={280}>
       <Menu.Target>
-        <UnstyledButton className={classes.item} aria-label={`${label}: ${title}`}>
+        <UnstyledButton className={classes.item} aria-label={`${label}: ${title} ${note}`}>
           <Icon path={icon} size={22} />
           <span className={classes.wideOnly}>
             <Text span display="block" truncate inherit c="white">
@@ -69,6 +69,7 @@ export function AccountMenu() {
   const { signOut } = useSession();
   const { displayName, email } = useProfile().data;
   const updateProfile = useUpdateProfile();
+  const navigate = useNavigate();
 
   // The account's language is the one that its e-mails are written in.
   function speak(language) {
@@ -96,7 +97,10 @@ export function AccountMenu() {
       ))}
       <Menu.Divider />
       <Menu.Label>{email}</Menu.Label>
-      <Menu.Item leftSection={<Icon path={mdiLogout} />} onClick={signOut}>
+      <Menu.Item
+        leftSection={<Icon path={mdiLogout} />}
+        onClick={() => signOut().then(() => navigate('/'))}
+      >
         {t('frame.signOut')}
       </Menu.Item>
     </BarMenu>

@@ -8,19 +8,16 @@ export function createSession(apiUrl) {
   let token = stored.token.read();
   const status = createObservable(token ? 'signedIn' : 'signedOut');
   const queryClient = createOneAttemptClient();
-  const account = { baseUrl: apiUrl, getToken: () => token, onSignedOut: expire };
+  const account = { baseUrl: apiUrl, getToken: () => token, onSignedOut: () => end('expired') };
   const api = createApi({ ...account, getLanguage: () => i18n.language });
   const connection = createConnection({ ...account, api, queryClient });
 
-  function forget() {
+  function end(nextStatus) {
     // Another tab may have signed in afresh meanwhile.
     if (stored.token.read() === token) forgetAccount();
     token = null;
-  }
-
-  function expire() {
-    forget();
-    status.set('expired');
+    status.set(nextStatus);
+    queryClient.clear();
   }
 
   return {
@@ -43,8 +40,7 @@ export function createSession(apiUrl) {
     async signOut() {
       connection.feed.stop();
       await Promise.allSettled([api.accounts.signOut()]);
-      forget();
-      status.set('signedOut');
+      end('signedOut');
     },
   };
 }
