@@ -1,14 +1,15 @@
+import { useDeskWords } from '@battigia/app-kit';
 import { SECOND, stayOf } from '@battigia/rules';
 import { useTranslation } from 'react-i18next';
 import { OfflineHint, useIsOnline } from '../../connection';
 import { Button } from '../../ui';
 import { PaymentDue } from '../desk-booking/PaymentDue';
 import { DeskProblem } from '../desk/DeskProblem';
-import { useDeskWords } from '../desk/useDeskWords';
 import { Verdict } from '../scanner/Verdict';
 
 // A green screen left standing would seem to let the next guest in.
 const SHOWN_FOR = 5 * SECOND;
+const WITH_COMPANIONS = 20 * SECOND;
 
 const spotsOf = (bookings) => stayOf(bookings).spotLabels.join(', ');
 
@@ -35,7 +36,7 @@ export function Admitted({ flow }) {
 
   const isDue = dueCents > 0;
   const hasCompanions = companions.length > 0;
-  const needsStaff = isDue || hasCompanions || change.isPending || change.isError;
+  const needsStaff = isDue || change.isPending || change.isError;
   const marking = (arrived) => ({
     disabled: !isOnline || change.isPending,
     loading: change.isPending && change.variables.arrived === arrived,
@@ -48,7 +49,7 @@ export function Admitted({ flow }) {
       icon="check-circle"
       title={t('checkIn.admitted')}
       spoken={isDue && t('desk.due.title', { amount: words.money(dueCents) })}
-      closesAfter={!needsStaff && SHOWN_FOR}
+      closesAfter={!needsStaff && (hasCompanions ? WITH_COMPANIONS : SHOWN_FOR)}
       isBusy={change.isPending}
       onNext={flow.next}
     >

@@ -1,8 +1,8 @@
+import { useDeskWords } from '@battigia/app-kit';
 import { stayOf } from '@battigia/rules';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../connection';
 import { Button } from '../../ui';
-import { useDeskWords } from '../desk/useDeskWords';
 import { Reminder } from '../scanner/Reminder';
 
 /** Keeps Undo at hand after the result has closed by itself. */

@@ -1,7 +1,6 @@
+import { useDeskWords, useWorkplace } from '@battigia/app-kit';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui';
-import { useDeskWords } from '../desk/useDeskWords';
-import { useWorkplace } from '../desk/Workplace';
 import { ScanProblem } from '../scanner/ScanProblem';
 import { Verdict } from '../scanner/Verdict';
 

@@ -1,7 +1,7 @@
+import { useWorkplace } from '@battigia/app-kit';
 import { bookingActions, hasPassed, readCode } from '@battigia/rules';
 import { useRef } from 'react';
 import { useApi } from '../../session';
-import { useWorkplace } from '../desk/Workplace';
 
 /**
  * Gives `admit(code)`, which checks a guest in. When an answer was lost, the next try hears

@@ -1,6 +1,5 @@
+import { useLookUp, useSaleChange } from '@battigia/app-kit';
 import { useState } from 'react';
-import { useSaleChange } from '../desk/useDesk';
-import { useLookUp } from '../scanner/useLookUp';
 import { useAdmit } from './useAdmit';
 
 /** The gate. `guest` is the last party let in: the `bookings` checked in here, and `companions`. */

@@ -9,8 +9,8 @@ import { OfflineHint, useIsOnline } from '../../connection';
 import { useFormats } from '../../locales';
 import { Button } from '../../ui';
 import { Fact } from '../desk/Fact';
-import { AimingFrame } from '../scanner/AimingFrame';
 import { AmountField } from './AmountField';
+import { Cancellable } from './Cancellable';
 import { Customer } from './Customer';
 import { SaleNotice } from './SaleNotice';
 
@@ -34,11 +34,8 @@ export function AmountPanel({ flow }) {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top }]}>
       <StatusBar style="light" />
-      <View style={[styles.picture, { minHeight: top + radii.sheet }]}>
-        <AimingFrame />
-      </View>
       <View style={[styles.panel, { paddingBottom: bottom }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
           <Customer sale={sale} canLeave={!isSending} onLeave={flow.next} />
@@ -50,9 +47,10 @@ export function AmountPanel({ flow }) {
             onType={flow.type}
             onSubmit={confirm}
           />
-          <Fact label={t('redeem.left')} value={cents ? money(sale.balanceCents - cents) : '–'} />
+          <Cancellable cents={Math.min(sale.cancellableCents, sale.balanceCents)} />
         </ScrollView>
         <View style={styles.footer}>
+          <Fact label={t('redeem.left')} value={cents ? money(sale.balanceCents - cents) : '–'} />
           <SaleNotice flow={flow} />
           {stage === 'ranOut' ? (
             <Button icon="qrcode-scan" onPress={flow.next}>
@@ -71,8 +69,7 @@ export function AmountPanel({ flow }) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  picture: { flex: 1, marginBottom: -radii.sheet, overflow: 'hidden' },
+  screen: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
@@ -80,6 +77,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
     overflow: 'hidden',
   },
-  form: { gap: space.md, padding: space.lg, paddingBottom: space.xs },
-  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
+  form: { gap: space.md, padding: space.lg, paddingBottom: space.md },
+  footer: {
+    gap: space.md,
+    padding: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
 });

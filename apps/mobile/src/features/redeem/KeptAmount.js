@@ -1,7 +1,7 @@
+import { useDeskWords } from '@battigia/app-kit';
 import { readAmount } from '@battigia/rules';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../ui';
-import { useDeskWords } from '../desk/useDeskWords';
 import { Reminder } from '../scanner/Reminder';
 
 export function KeptAmount({ sale, onDrop }) {

@@ -1,6 +1,6 @@
+import { useDeskWords } from '@battigia/app-kit';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui';
-import { useDeskWords } from '../desk/useDeskWords';
 import { Verdict } from '../scanner/Verdict';
 
 function Outcome({ flow, ...verdict }) {

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { ScanProblem } from '../scanner/ScanProblem';
 import { Viewfinder } from '../scanner/Viewfinder';
 import { AmountPanel } from './AmountPanel';
@@ -8,7 +9,12 @@ const OUTCOMES = { checking: Checking, done: Redeemed, void: CodeVoid, empty: No
 
 export function Redeem({ flow }) {
   const { lookUp, sale, kept, stage } = flow;
-  if (lookUp.isError) return <ScanProblem error={lookUp.error} onNext={flow.next} />;
+  // Leaving now would hide whether the money was taken.
+  usePreventRemove(stage === 'sending' || (stage === 'checking' && !flow.cannotFindOut), () => {});
+
+  if (lookUp.isError) {
+    return <ScanProblem key={lookUp.submittedAt} error={lookUp.error} onNext={flow.next} />;
+  }
   if (!sale) {
     return <Viewfinder>{kept && <KeptAmount sale={kept} onDrop={flow.dropKept} />}</Viewfinder>;
   }

@@ -1,4 +1,4 @@
-import { colors, space } from '@battigia/theme';
+import { colors, radii, space } from '@battigia/theme';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Animated, Easing, Platform, StyleSheet } from 'react-native';
 
@@ -19,5 +19,12 @@ export function ClosingBar({ color, duration, onEnd }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: space.xs, marginBottom: -space.xs, transformOrigin: 'left' },
+  bar: {
+    top: space.sm,
+    height: space.xs,
+    marginHorizontal: space.lg,
+    borderRadius: radii.pill,
+    marginBottom: -space.xs,
+    transformOrigin: 'left',
+  },
 });

@@ -1,3 +1,4 @@
+import { useRedeem } from '@battigia/app-kit';
 import { colors } from '@battigia/theme';
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
@@ -12,7 +13,6 @@ import { CheckIn } from '../check-in/CheckIn';
 import { useCheckIn } from '../check-in/useCheckIn';
 import { Workplace } from '../desk/Workplace';
 import { Redeem } from '../redeem/Redeem';
-import { useRedeem } from '../redeem/useRedeem';
 import { TypedCodeSheet } from './TypedCodeSheet';
 import { useOncePerCode } from './useOncePerCode';
 import { ScannerContext } from './useScanner';

@@ -5,11 +5,14 @@ import { Icon, Text } from '../../ui';
 // Of the font's size, for its widest capitals and digits.
 const GLYPH_WIDTH = 0.72;
 const SMALLEST_FIGURE = 30;
+const LARGEST_FIGURE = 112;
+const SHARE_OF_HEIGHT = 0.115;
+const SHORT_SCREEN = 700;
 
 /** The `figure`, a spot or an amount, is set as large as the screen allows. No `icon` means wait. */
 export function VerdictWords({ icon, title, figure, subject, detail, ink }) {
   const { width, height } = useWindowDimensions();
-  const largest = Math.min(112, height / 8.5);
+  const largest = Math.min(LARGEST_FIGURE, height * SHARE_OF_HEIGHT);
   const room = Math.min(width, sizes.column) - 2 * space.lg;
   const fitted = (text) => {
     const fontSize = Math.max(SMALLEST_FIGURE, Math.min(largest, room / text.length / GLYPH_WIDTH));
@@ -24,7 +27,7 @@ export function VerdictWords({ icon, title, figure, subject, detail, ink }) {
       ) : (
         <ActivityIndicator aria-hidden size="large" color={colors[ink]} style={styles.spinner} />
       )}
-      <Text {...look} role="heading" variant="title">
+      <Text {...look} role="heading" variant={figure || height < SHORT_SCREEN ? 'title' : 'figure'}>
         {title}
       </Text>
       {figure && (
@@ -48,7 +51,7 @@ export function VerdictWords({ icon, title, figure, subject, detail, ink }) {
 
 const styles = StyleSheet.create({
   words: { flexGrow: 1, justifyContent: 'center', gap: space.xs, paddingBottom: space.sm },
-  icon: { alignSelf: 'center' },
+  icon: { alignSelf: 'center', marginBottom: space.xs },
   spinner: { margin: space.lg },
   detail: { marginTop: space.sm, paddingHorizontal: space.sm, fontSize: 18, lineHeight: 26 },
 });

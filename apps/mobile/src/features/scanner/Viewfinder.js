@@ -1,3 +1,4 @@
+import { useWorkplace } from '@battigia/app-kit';
 import { colors, space } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
@@ -6,7 +7,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../connection';
 import { IconButton, Text } from '../../ui';
-import { useWorkplace } from '../desk/Workplace';
 import { AimingFrame } from './AimingFrame';
 import { AimingHint } from './AimingHint';
 import { CannotScan } from './CannotScan';
