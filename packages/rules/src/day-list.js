@@ -85,3 +85,17 @@ export function occupancyPercent({ spots, bookedSpots, seasonSpots }) {
   if (used === 0) return 0;
   return used >= spots ? 100 : Math.min(99, Math.max(1, Math.round((100 * used) / spots)));
 }
+
+/** What matters most about a booking at the gate, and its colour if it needs attention. */
+export function remarkOn(booking) {
+  if (booking.refundStatus === 'failed') return { remark: 'refundFailed', alert: 'danger' };
+  if (isUnpaid(booking)) return { remark: 'unpaid', alert: 'sunInk' };
+  if (booking.status === 'checked_in') return { remark: 'arrived' };
+  return { remark: booking.source === 'resale' ? 'resale' : booking.paidWith };
+}
+
+/** The bookings that were last made or checked in, newest first. */
+export function latestBookings(bookings, count) {
+  const lastEvent = ({ checkedInAt, createdAt }) => Date.parse(checkedInAt ?? createdAt);
+  return [...bookings].sort((one, other) => lastEvent(other) - lastEvent(one)).slice(0, count);
+}

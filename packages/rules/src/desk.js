@@ -1,4 +1,5 @@
-import { keptBookings, partsAround, stayOf } from './passes.js';
+import { sumCents } from './money.js';
+import { keptBookings, partsAround, refundState, stayOf } from './passes.js';
 import { hasRole } from './roles.js';
 
 // What an establishment's staff may do with its bookings and spots.
@@ -31,6 +32,16 @@ export function arrivesWithSale({ dates, paidWith }, today) {
   return paidWith !== 'later' && dates.includes(today);
 }
 
+/** What a sale asks the server for. Each spot's price is its total over the dates. */
+export function saleTerms({ spots, dates, paidWith }, today) {
+  return {
+    items: spots.flatMap(({ id }) => dates.map((date) => ({ spotId: id, date }))),
+    totalCents: sumCents(spots.map((spot) => spot.priceCents)),
+    paidWith,
+    arrived: arrivesWithSale({ dates, paidWith }, today),
+  };
+}
+
 /** A booking can move alone, or with the later days that the guest has on its spot. */
 export function moveChoices(bookings, shown) {
   const rest = keptBookings(bookings).filter(
@@ -55,4 +66,32 @@ export function paidCents(bookings) {
 export function staysBySpot(bookings) {
   const onSpot = (spotId) => bookings.filter((booking) => booking.spotId === spotId);
   return stayOf(bookings).spotIds.map((spotId) => stayOf(onSpot(spotId)));
+}
+
+/** A spot's states day by day, as runs of equal ones: `{ state, start, length }`. */
+export function stateRuns(states) {
+  const runs = [];
+  states.forEach((state, start) => {
+    if (runs.at(-1)?.state === state) runs.at(-1).length += 1;
+    else runs.push({ state, start, length: 1 });
+  });
+  return runs;
+}
+
+/** Whom a closure affects, a party for each sale. A booking is settled once no refund is pending. */
+export function closureImpact(bookings) {
+  const sales = new Map();
+  for (const booking of bookings) {
+    sales.set(booking.orderId, [...(sales.get(booking.orderId) ?? []), booking]);
+  }
+  const parties = [...sales.values()];
+  const isSettled = (booking) =>
+    booking.status === 'cancelled' && refundState(booking) !== 'pending';
+  return {
+    online: parties.filter(([first]) => first.paidWith === 'online'),
+    atDesk: parties.filter(([first]) => first.paidWith !== 'online'),
+    standing: keptBookings(bookings).length,
+    settled: bookings.filter(isSettled).length,
+    failedCents: paidCents(bookings.filter(({ refundStatus }) => refundStatus === 'failed')),
+  };
 }

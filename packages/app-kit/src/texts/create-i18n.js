@@ -1,5 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import deskEn from '../desk/en.json';
+import deskIt from '../desk/it.json';
 import en from './en.json';
 import it from './it.json';
 
@@ -7,7 +9,10 @@ import it from './it.json';
 export function createI18n(ownTexts, language) {
   const i18n = createInstance();
   i18n.use(initReactI18next).init({
-    resources: { en: { translation: en }, it: { translation: it } },
+    resources: {
+      en: { translation: { ...en, ...deskEn } },
+      it: { translation: { ...it, ...deskIt } },
+    },
     lng: language,
     fallbackLng: 'en',
     // React draws text as text, so there is nothing to escape.

@@ -1,4 +1,10 @@
-import { formatDate, formatDates, formatMoney, formatPrice } from '@battigia/rules';
+import {
+  formatDate,
+  formatDateRange,
+  formatDates,
+  formatMoney,
+  formatPrice,
+} from '@battigia/rules';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +15,7 @@ export function useFormats() {
       money: (cents) => formatMoney(cents, language),
       price: (cents) => formatPrice(cents, language),
       date: (date, style) => formatDate(date, language, style),
+      dateRange: (first, last) => formatDateRange(first, last, language),
       dates: (dates) => formatDates(dates, language),
     }),
     [language],

@@ -1,3 +1,4 @@
+import { useDayClose, useDeskWords, useWorkplace } from '@battigia/app-kit';
 import { space } from '@battigia/theme';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +7,7 @@ import { OfflineBanner } from '../../connection';
 import { BackHeader, Card, Divider, ListRow, QueryView, Screen, Text } from '../../ui';
 import { readDate } from '../desk/readDate';
 import { SectionTitle } from '../desk/SectionTitle';
-import { useDayClose } from '../desk/useDesk';
-import { useDeskWords } from '../desk/useDeskWords';
-import { Workplace, useWorkplace } from '../desk/Workplace';
+import { Workplace } from '../desk/Workplace';
 import { TakingsCard } from './TakingsCard';
 
 const TILL_ICONS = { cash: 'cash', card: 'credit-card-outline' };

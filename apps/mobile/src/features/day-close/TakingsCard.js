@@ -1,10 +1,10 @@
+import { useDeskWords } from '@battigia/app-kit';
 import { colors, space } from '@battigia/theme';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, Text } from '../../ui';
 import { Fact } from '../desk/Fact';
-import { useDeskWords } from '../desk/useDeskWords';
 
 export function TakingsCard({ close }) {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { useDeskWords, useSaleChange } from '@battigia/app-kit';
 import { stayOf } from '@battigia/rules';
 import { colors, radii, sizes, space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
@@ -5,8 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../connection';
 import { Button, Icon, Text } from '../../ui';
 import { DeskProblem } from '../desk/DeskProblem';
-import { useSaleChange } from '../desk/useDesk';
-import { useDeskWords } from '../desk/useDeskWords';
 
 /** Checks a guest in without a code, then the rest of their party, and undoes it. */
 export function Arrival({ booking, actions: { canCheckIn, companions } }) {

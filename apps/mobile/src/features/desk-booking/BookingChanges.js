@@ -1,9 +1,9 @@
+import { useWorkplace } from '@battigia/app-kit';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../connection';
 import { Button, ButtonRow } from '../../ui';
-import { useWorkplace } from '../desk/Workplace';
 import { CancelSheet } from './CancelSheet';
 
 export function BookingChanges({ sale, booking, canMove }) {

@@ -1,3 +1,4 @@
+import { useDeskWords, useSale, useWorkplace } from '@battigia/app-kit';
 import { bookingActions, formatShortCode, leadingBooking } from '@battigia/rules';
 import { space } from '@battigia/theme';
 import { useIsFocused } from '@react-navigation/native';
@@ -6,9 +7,6 @@ import { StyleSheet } from 'react-native';
 import { OfflineHint, useIsOnline } from '../../connection';
 import { ListRow, QueryView, Sheet } from '../../ui';
 import { StatusTag } from '../desk/StatusTag';
-import { useSale } from '../desk/useDesk';
-import { useDeskWords } from '../desk/useDeskWords';
-import { useWorkplace } from '../desk/Workplace';
 import { Arrival } from './Arrival';
 import { BookingChanges } from './BookingChanges';
 import { History } from './History';

@@ -1,10 +1,9 @@
-import { deskCancellationChoices, paidCents } from '@battigia/rules';
-import { useState } from 'react';
+import { useCancellation } from '@battigia/app-kit';
+import { paidCents } from '@battigia/rules';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
 import { Notice } from '../../ui';
 import { ReasonSheet } from '../desk/ReasonSheet';
-import { useSaleChange } from '../desk/useDesk';
 import { ScopeOptions } from './ScopeOptions';
 
 const USUAL_REASONS = ['guest', 'weather', 'mistake'];
@@ -12,11 +11,8 @@ const USUAL_REASONS = ['guest', 'weather', 'mistake'];
 export function CancelSheet({ sale, booking, onClose }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const cancel = useSaleChange(sale.id, 'cancel');
-  const [scope, setScope] = useState(null);
-  const choices = deskCancellationChoices(sale.bookings, booking, sale.today);
-  const chosen = choices.find((choice) => choice.scope === scope) ?? choices[0];
-  const amount = formats.money(paidCents(chosen.bookings));
+  const { cancel, scope } = useCancellation(sale, booking);
+  const amount = formats.money(paidCents(scope.chosen.bookings));
 
   return (
     <ReasonSheet
@@ -26,10 +22,10 @@ export function CancelSheet({ sale, booking, onClose }) {
       confirmLabel={t('desk.cancel.confirm')}
       cancelLabel={t('desk.cancel.keep')}
       mutation={cancel}
-      body={{ bookingIds: chosen.bookings.map(({ id }) => id) }}
+      body={{ bookingIds: scope.bookingIds }}
       onClose={onClose}
     >
-      <ScopeOptions choices={choices} chosen={chosen} onChoose={setScope} />
+      <ScopeOptions {...scope} />
       <Notice tone="sun" title={t(`desk.cancel.money.${sale.paidWith}`, { amount })} />
     </ReasonSheet>
   );

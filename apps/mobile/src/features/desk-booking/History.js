@@ -1,8 +1,8 @@
+import { useDeskWords } from '@battigia/app-kit';
 import { colors, radii, space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '../../ui';
-import { useDeskWords } from '../desk/useDeskWords';
 
 const ICONS = {
   booked_online: 'cellphone',
@@ -33,20 +33,12 @@ export function History({ entries }) {
 function Entry({ action, actorName, at, details }) {
   const { t } = useTranslation();
   const words = useDeskWords();
-  const { spotLabels = [], dates = [], amountCents = 0, toSpotLabel, paidWith, reason } = details;
+  const { reason } = details;
   return (
     <View role="listitem" style={styles.entry}>
       <Icon name={ICONS[action]} size={18} color="mute" />
       <View style={styles.words}>
-        <Text variant="label">
-          {t(`desk.history.${action}`, {
-            context: paidWith,
-            spots: spotLabels.join(', '),
-            dates: words.dates(dates),
-            amount: words.money(amountCents),
-            to: toSpotLabel,
-          })}
-        </Text>
+        <Text variant="label">{words.historyEntry(action, details)}</Text>
         {reason && <Text variant="note">{t('desk.history.reason', { reason })}</Text>}
         <Text variant="note" color="mute">
           {words.name(actorName)} · {words.moment(at)}

@@ -1,13 +1,11 @@
-import { leadingBooking, moveChoices, stayOf } from '@battigia/rules';
+import { useDeskWords, useMove, useSale } from '@battigia/app-kit';
+import { leadingBooking } from '@battigia/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineHint, useIsOnline } from '../../connection';
 import { BackHeader, Button, QueryView, Screen, Text } from '../../ui';
 import { DeskProblem } from '../desk/DeskProblem';
 import { SpotPicker } from '../desk/SpotPicker';
-import { useFreeSpots, useSale, useSaleChange } from '../desk/useDesk';
-import { useDeskWords } from '../desk/useDeskWords';
 import { Workplace } from '../desk/Workplace';
 import { ScopeOptions } from './ScopeOptions';
 
@@ -41,28 +39,9 @@ function Move({ header, sale, booking }) {
   const navigation = useNavigation();
   const words = useDeskWords();
   const isOnline = useIsOnline();
-  const move = useSaleChange(sale.id, 'move');
-  const [scope, setScope] = useState(null);
-  const [spotId, setSpotId] = useState(null);
-
-  const choices = moveChoices(sale.bookings, booking);
-  const chosen = choices.find((choice) => choice.scope === scope) ?? choices[0];
-  const plan = useFreeSpots(stayOf(chosen.bookings).dates);
-  const picked = plan.data?.spots.find((spot) => spot.id === spotId);
-  // A move takes the spot itself, so one that is under way or unanswered keeps its target.
-  const isUndecided = !move.isIdle && !move.error?.isRefusal;
-  const target = picked?.state === 'free' || isUndecided ? picked : null;
-
-  function pick(spot) {
-    if (move.isPending) return;
-    move.reset();
-    setSpotId(spot.id);
-  }
-
-  function confirm() {
-    const bookingIds = chosen.bookings.map(({ id }) => id);
-    move.mutate({ bookingIds, spotId }, { onSuccess: () => navigation.goBack() });
-  }
+  const { move, scope, plan, target, pick, confirm } = useMove(sale, booking, () =>
+    navigation.goBack(),
+  );
 
   const footer = (
     <>
@@ -82,7 +61,7 @@ function Move({ header, sale, booking }) {
   return (
     <Screen header={header} footer={footer}>
       <SpotPicker plan={plan} chosenIds={target ? [target.id] : []} onPick={pick}>
-        <ScopeOptions choices={choices} chosen={chosen} onChoose={setScope} />
+        <ScopeOptions {...scope} />
         <Text variant="note" color="mute">
           {t('desk.move.hint', { name: words.name(sale.customerName), context: sale.paidWith })}
         </Text>

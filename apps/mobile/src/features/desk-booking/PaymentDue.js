@@ -1,3 +1,4 @@
+import { useSaleChange } from '@battigia/app-kit';
 import { colors, radii, space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,7 +6,6 @@ import { useIsOnline } from '../../connection';
 import { useFormats } from '../../locales';
 import { Button, ButtonRow, Text } from '../../ui';
 import { DeskProblem } from '../desk/DeskProblem';
-import { useSaleChange } from '../desk/useDesk';
 
 export function PaymentDue({ sale, onPaid }) {
   const { t } = useTranslation();

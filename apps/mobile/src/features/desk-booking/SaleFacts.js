@@ -1,4 +1,4 @@
-import { keptBookings, paidCents, staysBySpot } from '@battigia/rules';
+import { keptBookings, paidCents, staysBySpot, dialLink } from '@battigia/rules';
 import { space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
@@ -9,7 +9,7 @@ import { Fact } from '../desk/Fact';
 export function SaleFacts({ sale: { bookings, paidWith, customerPhone, note } }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const call = () => Linking.openURL(`tel:${customerPhone.replace(/[^\d+]/g, '')}`);
+  const call = () => Linking.openURL(dialLink(customerPhone));
 
   return (
     <View style={styles.facts}>

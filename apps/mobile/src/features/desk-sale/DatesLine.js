@@ -1,11 +1,10 @@
+import { useDeskWords, useWorkplace } from '@battigia/app-kit';
 import { space } from '@battigia/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DatePicker } from '../../platform/DatePicker';
 import { Chip, Text } from '../../ui';
-import { useDeskWords } from '../desk/useDeskWords';
-import { useWorkplace } from '../desk/Workplace';
 
 export function DatesLine({ dates, plan, onChange }) {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { useDeskWords, useFreeSpots, useSell, useWorkplace } from '@battigia/app-kit';
 import { deskCustomerField, stayOf } from '@battigia/rules';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
@@ -8,12 +9,9 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { BackHeader, Screen, useToast } from '../../ui';
 import { readDate } from '../desk/readDate';
 import { SpotPicker } from '../desk/SpotPicker';
-import { useFreeSpots } from '../desk/useDesk';
-import { useDeskWords } from '../desk/useDeskWords';
-import { Workplace, useWorkplace } from '../desk/Workplace';
+import { Workplace } from '../desk/Workplace';
 import { DatesLine } from './DatesLine';
 import { SaleSheet } from './SaleSheet';
-import { useSell } from './useSell';
 
 const resolver = zodResolver(deskCustomerField.omit({ paidWith: true }));
 const defaultValues = { customerName: '', customerPhone: '', note: '' };

@@ -1,4 +1,5 @@
-import { LIMITS, arrivesWithSale, sumCents } from '@battigia/rules';
+import { useDeskWords, useWorkplace } from '@battigia/app-kit';
+import { LIMITS, saleTerms, sumCents } from '@battigia/rules';
 import { space } from '@battigia/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Chip, Notice, Sheet, Text } from '../../ui';
 import { AddDaysSheet } from '../booking/AddDaysSheet';
 import { DeskProblem } from '../desk/DeskProblem';
-import { useDeskWords } from '../desk/useDeskWords';
-import { useWorkplace } from '../desk/Workplace';
 import { CustomerFields } from './CustomerFields';
 import { PayButtons } from './PayButtons';
 
@@ -34,9 +33,7 @@ export function SaleSheet({
   const gone = isSent || !isPriced ? [] : spots.filter((spot) => spot.state !== 'free');
 
   function sell(paidWith) {
-    const items = spotIds.flatMap((spotId) => dates.map((date) => ({ spotId, date })));
-    const arrived = arrivesWithSale({ dates, paidWith }, workplace.today);
-    const terms = { items, totalCents, paidWith, arrived };
+    const terms = saleTerms({ spots, dates, paidWith }, workplace.today);
     return form.handleSubmit((customer) => selling.sell({ ...customer, ...terms }))();
   }
 

@@ -1,15 +1,12 @@
+import { WorkplaceContext } from '@battigia/app-kit';
 import { hasRole } from '@battigia/rules';
-import { createContext, use, useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWatchBeach } from '../../connection';
 import { useProfile, useToday } from '../../session';
 import { EmptyState, QueryView, Screen } from '../../ui';
 import { useEstablishment } from '../establishment/useEstablishment';
-
-const WorkplaceContext = createContext(null);
-
-/** The establishment, the account's `role` there, a `today` that keeps up and the `lastDay` to offer. */
-export const useWorkplace = () => use(WorkplaceContext);
 
 /** Draws its children while the account has the role there, and else `header` over why not. */
 export function Workplace({ establishmentId, lowestRole = 'staff', header, children }) {
@@ -44,10 +41,11 @@ function AtWork({ post: { establishmentId, role }, header, children }) {
   const query = useEstablishment(establishmentId);
   const establishment = query.data;
   const today = useToday(establishment?.timeZone);
+  const isCovered = !useIsFocused();
   const workplace = useMemo(() => {
     const lastDay = establishment?.seasonEnd > today ? establishment.seasonEnd : today;
-    return { ...establishment, role, today, lastDay };
-  }, [establishment, role, today]);
+    return { ...establishment, role, today, lastDay, isCovered };
+  }, [establishment, role, today, isCovered]);
   useWatchBeach(establishmentId);
 
   if (establishment) return <WorkplaceContext value={workplace}>{children}</WorkplaceContext>;

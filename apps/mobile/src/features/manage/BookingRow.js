@@ -1,4 +1,5 @@
-import { isUnpaid } from '@battigia/rules';
+import { useDeskWords } from '@battigia/app-kit';
+import { remarkOn } from '@battigia/rules';
 import { colors, radii, sizes, space, typeScale } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
@@ -6,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Badge, Glow, Text, Touchable } from '../../ui';
 import { StatusTag } from '../desk/StatusTag';
-import { useDeskWords } from '../desk/useDeskWords';
 
 // On a screen narrower than this, a status in words would crowd the name out.
 const ROOM_FOR_WORDS = 360;
@@ -15,14 +15,6 @@ const ROOM_FOR_WORDS = 360;
 export function useRowHeight() {
   const lines = typeScale.strong.lineHeight + typeScale.note.lineHeight;
   return Math.max(sizes.touch, Math.ceil(lines * useWindowDimensions().fontScale)) + space.xl;
-}
-
-/** What matters most about a booking at the gate, and its colour if it needs attention. */
-function remarkOn(booking) {
-  if (booking.refundStatus === 'failed') return { remark: 'refundFailed', alert: 'danger' };
-  if (isUnpaid(booking)) return { remark: 'unpaid', alert: 'sunInk' };
-  if (booking.status === 'checked_in') return { remark: 'arrived' };
-  return { remark: booking.source === 'resale' ? 'resale' : booking.paidWith };
 }
 
 /** It glows afresh each time `change` takes a new value. */

@@ -1,3 +1,4 @@
+import { useWorkplace } from '@battigia/app-kit';
 import { countDay, runsBeach } from '@battigia/rules';
 import { space } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
@@ -6,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
 import { Card, Glow, Icon, Text } from '../../ui';
-import { useWorkplace } from '../desk/Workplace';
 
 export function DayFigures({ date, day }) {
   const { t } = useTranslation();

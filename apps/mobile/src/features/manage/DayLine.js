@@ -1,11 +1,10 @@
+import { useDay, useDeskWords } from '@battigia/app-kit';
 import { space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLiveStatus } from '../../connection';
 import { useApi } from '../../session';
 import { Tag, Text } from '../../ui';
-import { useDay } from '../desk/useDesk';
-import { useDeskWords } from '../desk/useDeskWords';
 
 /** On a weak signal the feed can stay up while the day itself fails to arrive. */
 function useDayIsLive(date) {

@@ -1,3 +1,4 @@
+import { useDay, useWorkplace } from '@battigia/app-kit';
 import { runsBeach } from '@battigia/rules';
 import { colors, space } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
@@ -6,8 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner, OfflineHint } from '../../connection';
 import { Screen } from '../../ui';
-import { useDay } from '../desk/useDesk';
-import { useWorkplace } from '../desk/Workplace';
 import { BookingSheet } from '../desk-booking/BookingSheet';
 import { RequestsPreview } from '../requests/RequestsPreview';
 import { DayFigures } from './DayFigures';

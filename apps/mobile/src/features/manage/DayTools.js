@@ -1,8 +1,8 @@
+import { useWorkplace } from '@battigia/app-kit';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
 import { Button } from '../../ui';
 import { SectionTitle } from '../desk/SectionTitle';
-import { useWorkplace } from '../desk/Workplace';
 
 const VIEW_ICONS = { list: 'format-list-bulleted', plan: 'view-grid-outline' };
 

@@ -1,8 +1,8 @@
+import { useWorkplace } from '@battigia/app-kit';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../connection';
 import { Button, ButtonRow } from '../../ui';
-import { useWorkplace } from '../desk/Workplace';
 
 /** The gate only ever works on today, so on another date its place leads back there. */
 export function GateButtons({ date, onDate }) {

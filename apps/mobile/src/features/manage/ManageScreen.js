@@ -1,9 +1,10 @@
+import { useWorkplace } from '@battigia/app-kit';
 import { runsBeach } from '@battigia/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Loading } from '../../ui';
 import { readDate } from '../desk/readDate';
-import { Workplace, useWorkplace } from '../desk/Workplace';
+import { Workplace } from '../desk/Workplace';
 import { DayLine } from './DayLine';
 import { DayScreen } from './DayScreen';
 import { HomeHeader } from './HomeHeader';

@@ -1,3 +1,4 @@
+import { useDeskWords, useWorkplace } from '@battigia/app-kit';
 import { canSellSpot } from '@battigia/rules';
 import { space } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
@@ -6,8 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { OfflineHint, useIsOnline } from '../../connection';
 import { Button, Sheet, Text } from '../../ui';
 import { Fact } from '../desk/Fact';
-import { useDeskWords } from '../desk/useDeskWords';
-import { useWorkplace } from '../desk/Workplace';
 import { Umbrella } from '../plan/Umbrella';
 
 /** A spot that had no booking when it was tapped. It follows the plan while it is open. */

@@ -1,9 +1,9 @@
+import { useStaffPlan } from '@battigia/app-kit';
 import { sizes, space } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStaffPlan } from '../desk/useDesk';
 import { BeachPlan } from '../plan/BeachPlan';
 import { PlanPage } from '../plan/PlanPage';
 import { PlanQueryView } from '../plan/PlanQueryView';

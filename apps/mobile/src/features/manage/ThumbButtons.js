@@ -1,10 +1,10 @@
+import { useWorkplace } from '@battigia/app-kit';
 import { shadows, sizes, space } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../connection';
 import { Button, IconButton } from '../../ui';
-import { useWorkplace } from '../desk/Workplace';
 
 /** Search and Sell float within the thumb's reach, however far the day is scrolled. */
 export function ThumbButtons({ date, canSell, onSearch }) {

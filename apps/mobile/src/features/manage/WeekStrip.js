@@ -1,3 +1,4 @@
+import { useWeek, useWorkplace } from '@battigia/app-kit';
 import { addDays, capitalise, datesFrom, daysBetween, occupancyPercent } from '@battigia/rules';
 import { colors, radii, sizes, space } from '@battigia/theme';
 import { useState } from 'react';
@@ -6,8 +7,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
 import { DatePicker } from '../../platform/DatePicker';
 import { Card, IconButton, Text, Touchable } from '../../ui';
-import { useWeek } from '../desk/useDesk';
-import { useWorkplace } from '../desk/Workplace';
 
 const WEEK = 7;
 const YEAR = 366;

@@ -1,7 +1,7 @@
+import { useDeskWords } from '@battigia/app-kit';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../ui';
 import { ReasonSheet } from '../desk/ReasonSheet';
-import { useDeskWords } from '../desk/useDeskWords';
 import { useDecision } from './useRequests';
 
 const USUAL_REASONS = ['spot', 'dates', 'unknown'];

@@ -1,3 +1,4 @@
+import { useDeskWords } from '@battigia/app-kit';
 import { space } from '@battigia/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../connection';
 import { Button, ButtonRow, Card, ListRow, Notice, Option } from '../../ui';
 import { DeskProblem } from '../desk/DeskProblem';
-import { useDeskWords } from '../desk/useDeskWords';
 import { RejectSheet } from './RejectSheet';
 import { useDecision } from './useRequests';
 

@@ -1,11 +1,9 @@
 import { queryKeys } from '@battigia/api';
+import { useDeskMutation, useDeskWords, useWorkplace } from '@battigia/app-kit';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../session';
 import { useToast } from '../../ui';
-import { useDeskMutation } from '../desk/useDesk';
-import { useDeskWords } from '../desk/useDeskWords';
-import { useWorkplace } from '../desk/Workplace';
 
 const PENDING = { status: 'pending' };
 

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useApi, useSendOnce } from '../../session';
-import { useDeskMutation } from '../desk/useDesk';
-import { useWorkplace } from '../desk/Workplace';
+import { useApi } from '../session/context.js';
+import { useSendOnce } from '../session/send-once.js';
+import { useDeskMutation } from './queries.js';
+import { useWorkplace } from './workplace.js';
 
 const mutationKey = ['desk-sale'];
 

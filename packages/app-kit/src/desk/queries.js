@@ -1,9 +1,8 @@
 import { queryKeys } from '@battigia/api';
 import { SECOND } from '@battigia/rules';
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useApi } from '../../session';
-import { useWorkplace } from './Workplace';
+import { useApi } from '../session/context.js';
+import { useWorkplace } from './workplace.js';
 
 /** Being turned away suggests that the account's role has changed, which its profile will tell. */
 function useRoleCheck() {
@@ -20,13 +19,13 @@ function useRoleCheck() {
 const untilCaughtUp = ({ state: { data, error } }) =>
   data && error && !error.isRefusal ? 5 * SECOND : false;
 
-function useDeskQuery(keyOf, read, subject, options) {
-  const { id } = useWorkplace();
+export function useDeskQuery(keyOf, read, subject, options) {
+  const { id, isCovered } = useWorkplace();
   const checkRole = useRoleCheck();
   return useQuery({
     queryKey: keyOf(id, subject),
     queryFn: () => read(id, subject).catch(checkRole),
-    subscribed: useIsFocused(),
+    subscribed: !isCovered,
     refetchInterval: untilCaughtUp,
     ...options,
   });
