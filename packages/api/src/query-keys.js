@@ -1,8 +1,10 @@
 // Keys nest, so invalidating a shorter one refreshes everything beneath it.
 export const queryKeys = {
   me: ['me'],
+  options: ['options'],
 
   establishments: ['establishments'],
+  searches: ['establishments', 'search'],
   search: (filter) => ['establishments', 'search', filter],
   establishment: (id) => ['establishments', id],
   plan: (id, date) => ['establishments', id, 'plan', date],
@@ -12,6 +14,10 @@ export const queryKeys = {
   availability: (id, range) => ['establishments', id, 'availability', range],
 
   settings: (id) => ['establishments', id, 'settings'],
+  layout: (id) => ['establishments', id, 'layout'],
+  blocks: (id) => ['establishments', id, 'blocks'],
+  pricePeriods: (id) => ['establishments', id, 'price-periods'],
+  prices: (id, range) => ['establishments', id, 'prices', range],
   staff: (id) => ['staff', id],
   changes: (id) => ['desk', id, 'any-date', 'changes'],
 
@@ -28,6 +34,9 @@ export const queryKeys = {
   paymentProgress: (orderId) => ['payments', orderId, 'progress'],
 
   favourites: ['favourites'],
+  map: (filter) => ['map', filter],
+  mapCode: ['map-code'],
+  position: ['position'],
 
   notifications: ['notifications'],
   inbox: (language) => ['notifications', language],
@@ -49,12 +58,16 @@ export const queryKeys = {
   deskDate: (id, date) => ['desk', id, 'date', date],
   day: (id, date) => ['desk', id, 'date', date, 'list'],
   dayPlan: (id, date) => ['desk', id, 'date', date, 'plan'],
+  beachDay: (id, date) => ['desk', id, 'date', date, 'list-and-plan'],
   dayClose: (id, date) => ['desk', id, 'any-date', 'close', date],
   deskAnyDate: (id) => ['desk', id, 'any-date'],
   week: (id, from) => ['desk', id, 'any-date', 'week', from],
   deskStayPlan: (id, dates) => ['desk', id, 'any-date', 'stay-plan', dates],
   deskAvailability: (id, range) => ['desk', id, 'any-date', 'availability', range],
   deskOrder: (id, orderId) => ['desk', id, 'any-date', 'order', orderId],
+  deskBookings: (id, filter) => ['desk', id, 'any-date', 'bookings', filter],
+  occupancy: (id, range) => ['desk', id, 'any-date', 'occupancy', range],
+  closure: (id, date) => ['desk', id, 'date', date, 'closure'],
   subscribers: (id, filter) => ['desk', id, 'any-date', 'subscribers', filter],
   subscriberCounts: (id) => ['desk', id, 'subscriber-counts'],
   subscriber: ({ establishmentId, id }, part) => ['desk', establishmentId, 'any-date', id, part],

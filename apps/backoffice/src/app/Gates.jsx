@@ -5,7 +5,14 @@ import { useEffect } from 'react';
 import { Navigate, Outlet, useParams } from 'react-router';
 import { NamePage } from '../features/sign-in/NamePage';
 import { SignInPage } from '../features/sign-in/SignInPage';
-import { useApi, useConnection, useEstablishment, useProfile, useSession } from '../session';
+import {
+  useApi,
+  useConnection,
+  useEstablishment,
+  useProfile,
+  useSession,
+  useToday,
+} from '../session';
 import { EstablishmentContext, useWorkplace } from '../session/establishment';
 import { stored } from '../session/stored';
 import { QueryView } from '../ui';
@@ -47,6 +54,7 @@ function AtEstablishment({ id, role }) {
     queryKey: queryKeys.establishment(id),
     queryFn: () => api.establishments.get(id),
   });
+  const today = useToday(details.data?.timeZone);
 
   useEffect(() => {
     stored.establishmentId.write(id);
@@ -56,7 +64,7 @@ function AtEstablishment({ id, role }) {
   return (
     <QueryView query={details}>
       {(establishment) => (
-        <EstablishmentContext value={{ ...establishment, role }}>
+        <EstablishmentContext value={{ ...establishment, role, today }}>
           <Outlet />
         </EstablishmentContext>
       )}

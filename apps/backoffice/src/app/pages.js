@@ -5,12 +5,34 @@ import {
   mdiCreditCardOutline,
   mdiMapMarkerMultipleOutline,
   mdiStorefrontOutline,
+  mdiTagOutline,
+  mdiViewGridOutline,
+  mdiTicketConfirmationOutline,
+  mdiUmbrellaBeachOutline,
 } from '@mdi/js';
 
 // Each list gives the routes and, in this order, the side bar. A page is named by `nav.<path>`, and
 // is shown to `role` and the roles above it.
 
 export const ESTABLISHMENT_PAGES = [
+  {
+    path: 'today',
+    icon: mdiUmbrellaBeachOutline,
+    role: 'staff',
+    load: async () => (await import('../features/today/TodayPage')).TodayPage,
+  },
+  {
+    path: 'bookings',
+    icon: mdiTicketConfirmationOutline,
+    role: 'manager',
+    load: async () => (await import('../features/bookings/BookingsPage')).BookingsPage,
+    subPages: [
+      {
+        path: 'bookings/close',
+        load: async () => (await import('../features/closure/ClosurePage')).ClosurePage,
+      },
+    ],
+  },
   {
     path: 'subscriptions',
     icon: mdiAccountGroupOutline,
@@ -27,6 +49,18 @@ export const ESTABLISHMENT_PAGES = [
         load: async () => (await import('../features/subscriptions/SubscriberPage')).SubscriberPage,
       },
     ],
+  },
+  {
+    path: 'layout',
+    icon: mdiViewGridOutline,
+    role: 'manager',
+    load: async () => (await import('../features/layout/LayoutPage')).LayoutPage,
+  },
+  {
+    path: 'prices',
+    icon: mdiTagOutline,
+    role: 'manager',
+    load: async () => (await import('../features/prices/PricesPage')).PricesPage,
   },
   {
     path: 'takings',

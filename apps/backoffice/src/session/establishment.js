@@ -1,15 +1,12 @@
-import { useProfile, useToday } from '@battigia/app-kit';
-import { createContext, use } from 'react';
+import { useProfile } from '@battigia/app-kit';
 import { useParams } from 'react-router';
 import { stored } from './stored';
 
-export const EstablishmentContext = createContext(null);
-
-/** The establishment whose page is open, with the user's `role` there and its running `today`. */
-export function useEstablishment() {
-  const establishment = use(EstablishmentContext);
-  return { ...establishment, today: useToday(establishment.timeZone) };
-}
+// The establishment whose page is open, with the user's `role` there and its running `today`.
+export {
+  WorkplaceContext as EstablishmentContext,
+  useWorkplace as useEstablishment,
+} from '@battigia/app-kit';
 
 /** Among the account's roles: the one in the address, else the one last used, else the first. */
 export function useWorkplace() {

@@ -47,6 +47,7 @@ export function useToast() {
         onUndo,
         autoClose: (onUndo ? 8 : 4) * SECOND,
       }),
+    warn: (text) => show(text, { color: 'sunInk', icon: mdiAlertCircleOutline, autoClose: false }),
     failed: (error, values) =>
       show(errorText(error, { ...error.details, ...values }), {
         color: 'danger',

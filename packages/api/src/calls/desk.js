@@ -14,6 +14,9 @@ export function deskCalls(http) {
     availability: (id, { spotIds, from, to }) =>
       read(id, 'desk-availability', { spotIds: spotIds.join(), from, to }),
     order: (id, orderId) => read(id, `orders/${orderId}`),
+    bookings: (id, filter) => read(id, 'bookings', filter),
+    occupancy: (id, range) => read(id, 'occupancy', range),
+    closure: (id, date) => read(id, `closures/${date}`),
 
     checkIn: (establishmentId, code) => http.post('/check-ins', { establishmentId, code }),
     sell: (id, sale, key) => http.post(`/establishments/${id}/desk-sales`, sale, once(key)),
@@ -21,5 +24,7 @@ export function deskCalls(http) {
     takePayment: change('payment'),
     move: change('move'),
     cancel: change('cancel'),
+    closeDay: (id, date, reason) => http.put(`/establishments/${id}/closures/${date}`, { reason }),
+    reopenDay: (id, date) => http.delete(`/establishments/${id}/closures/${date}`),
   };
 }

@@ -15,7 +15,9 @@ const closure = z.object({
   date,
   isClosed: z.boolean(),
   reason: z.string().nullable(),
-  bookings: z.array(deskBooking.extend({ customerPhone: z.string().nullable() })),
+  bookings: z.array(
+    deskBooking.extend({ customerPhone: z.string().nullable(), refundDeferred: z.boolean() }),
+  ),
 });
 
 export async function closureRoutes(app, { services }) {

@@ -18,6 +18,7 @@ const day = takings.extend({
   spots: count,
   freeSpots: count.describe('What the desk can still sell, online or not'),
   occupiedSpots: count.describe('Booked, being paid for, or used by their subscribers'),
+  creditEarnedCents: cents.describe('What subscribers earn from the day’s resales'),
   bookings: z.array(deskBooking),
 });
 

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { findClosure } from './closures.js';
 import { selectDeskBookings } from './desk-bookings.js';
 
@@ -5,7 +6,7 @@ import { selectDeskBookings } from './desk-bookings.js';
 export async function readClosure(services, establishmentId, date) {
   const closure = await findClosure(services, establishmentId, date);
   const bookings = await selectDeskBookings(services, establishmentId)
-    .select('customerPhone')
+    .select(['customerPhone', sql`refunds.deferred is true`.as('refundDeferred')])
     .where('date', '=', date)
     .execute();
 

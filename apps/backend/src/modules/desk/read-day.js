@@ -10,7 +10,11 @@ export async function readDay(services, staff, date) {
   const wanted = date ?? today(now);
   const { rows } = await sql`
     select ${wanted}::date as date, ${today(now)} as today, ${dayState(wanted, now)} as day_state,
-      e.time_zone, stock.*
+      e.time_zone, stock.*, (
+        select coalesce(sum(c.amount_cents), 0)
+        from bookings b join credit_entries c on c.booking_id = b.id
+        where b.establishment_id = e.id and b.date = ${wanted}::date and b.source = 'resale'
+      ) as credit_earned_cents
     from establishments e
     cross join lateral (
       select count(*) as spots, count(*) filter (where ${freeAtDesk}) as free_spots,

@@ -43,6 +43,8 @@ export function useSendForm({ schema, send, onSent, messages = {}, refusals = {}
 
   return {
     ...form,
+    /** For a form with several ways to send: gives a handler that runs `act` if all is well. */
+    onValid: (act) => form.onSubmit(act, focusFirst),
     /** Spread on the `<form>` element. */
     formProps: { noValidate: true, onSubmit: form.onSubmit(sendUnlessBusy, focusFirst) },
     isSending: sending.isPending,

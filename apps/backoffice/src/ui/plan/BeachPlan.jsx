@@ -1,6 +1,6 @@
 import { rowName, spotBeside } from '@battigia/rules';
 import { sizes } from '@battigia/theme';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
 import classes from './BeachPlan.module.css';
@@ -19,13 +19,15 @@ const MEASURES = { '--row-label': `${ROW_LABEL_WIDTH}px`, '--walkway': `${WALKWA
 /**
  * Spots are `{ id, label, row, col, priceCents? }`. `lookOf(spot)` names an umbrella of the theme,
  * and `describe(spot)` may add to what a screen reader says. With `onSelect(spot, event)` the plan
- * is one stop for Tab, and the arrow keys walk it; without, it is a picture.
+ * is one stop for Tab, and the arrow keys walk it; without, it is a picture. The spot with
+ * `revealedId` is scrolled into view.
  */
 export function BeachPlan({
   spots,
   lookOf,
   describe,
   selectedIds = [],
+  revealedId,
   onSelect,
   isDisabled,
   minSpotWidth = sizes.touch,
@@ -34,6 +36,7 @@ export function BeachPlan({
 }) {
   const { t } = useTranslation();
   const { ref, plan, ...spotLook } = usePlanLayout(spots, minSpotWidth);
+  const sand = useRef(null);
   const [visitedId, setVisitedId] = useState();
   const spotsById = useMemo(() => new Map(spots.map((spot) => [spot.id, spot])), [spots]);
 
@@ -41,6 +44,12 @@ export function BeachPlan({
   const lookNames = t('plan.looks', { returnObjects: true });
   const tabStop = spotsById.get(visitedId) ?? spotsById.get([...selected][0]) ?? spots[0];
   const spotAt = ({ target }) => spotsById.get(target.closest('[data-spot]')?.dataset.spot);
+
+  useEffect(() => {
+    sand.current
+      .querySelector(`[data-spot="${revealedId}"]`)
+      ?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  }, [revealedId]);
 
   function select(event) {
     const spot = spotAt(event);
@@ -95,6 +104,7 @@ export function BeachPlan({
         {...behaviour}
       >
         <div
+          ref={sand}
           className={classes.sand}
           style={{ width: ROW_LABEL_WIDTH + plan.width, height: plan.height }}
         >

@@ -1,0 +1,108 @@
+import { queryKeys } from '@battigia/api';
+import { useDeskWords } from '@battigia/app-kit';
+import { formatShortCode, remarkOn } from '@battigia/rules';
+import { Button, Text } from '@mantine/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi, useEstablishment } from '../../session';
+import { Card, EmptyState, PagedTable, usePagedQuery } from '../../ui';
+import { BookingPanel } from '../desk/BookingPanel';
+import { PanelDrawer } from '../desk/Panel';
+import { Guest, StatusTag } from '../desk/parts';
+import { useAddress } from '../desk/useAddress';
+import { BookingFilters, FILTER_FIELDS } from './BookingFilters';
+
+const NO_FILTER = Object.fromEntries(Object.keys(FILTER_FIELDS).map((name) => [name, '']));
+
+function Payment({ booking }) {
+  const { t } = useTranslation();
+  const { remark, alert } = remarkOn(booking);
+  return (
+    <Text c={alert} fw={alert && 600}>
+      {t(`manage.remarks.${alert ? remark : booking.paidWith}`)}
+    </Text>
+  );
+}
+
+function useColumns() {
+  const { t } = useTranslation();
+  const words = useDeskWords();
+  const noteOf = ({ shortCode, source }) =>
+    formatShortCode(shortCode) + (source === 'resale' ? ` · ${t('manage.remarks.resale')}` : '');
+  return [
+    {
+      title: t('desk.guest'),
+      width: '38%',
+      cell: (each) => <Guest label={each.spotLabel} name={each.customerName} note={noteOf(each)} />,
+    },
+    {
+      title: t('desk.day'),
+      cell: ({ date }) => words.shortDay(date),
+    },
+    { title: t('desk.payment'), cell: (each) => <Payment booking={each} /> },
+    { title: t('bookings.status'), cell: ({ status }) => <StatusTag status={status} /> },
+    {
+      title: t('desk.amount'),
+      align: 'right',
+      cell: ({ amountCents }) => <b>{words.money(amountCents)}</b>,
+    },
+  ];
+}
+
+export function BookingTable() {
+  const { t } = useTranslation();
+  const api = useApi();
+  const { id } = useEstablishment();
+  const columns = useColumns();
+  const [filter, changeFilter] = useAddress(FILTER_FIELDS);
+  const [clearings, setClearings] = useState(0);
+  const [opened, setOpened] = useState(null);
+  const query = usePagedQuery(queryKeys.deskBookings(id, filter), (cursor) =>
+    api.desk.bookings(id, { ...filter, cursor }),
+  );
+  const close = () => setOpened(null);
+
+  function clear() {
+    changeFilter(NO_FILTER);
+    setClearings(clearings + 1);
+  }
+
+  const empty = Object.values(filter).some(Boolean) ? (
+    <EmptyState
+      title={t('manage.search.none.title')}
+      body={t('bookings.noMatch')}
+      action={
+        <Button variant="light" onClick={clear}>
+          {t('bookings.clear')}
+        </Button>
+      }
+    />
+  ) : (
+    <EmptyState
+      illustration="bookings"
+      title={t('manage.empty.open.title')}
+      body={t('manage.empty.open.body')}
+    />
+  );
+
+  return (
+    <Card flush>
+      <BookingFilters
+        key={clearings}
+        filter={filter}
+        typed={clearings === 0 ? filter : {}}
+        onChange={changeFilter}
+      />
+      <PagedTable
+        query={query}
+        label={t('nav.bookings')}
+        columns={columns}
+        empty={empty}
+        onOpen={setOpened}
+      />
+      <PanelDrawer onClose={close}>
+        {opened && <BookingPanel orderId={opened.orderId} bookingId={opened.id} onClose={close} />}
+      </PanelDrawer>
+    </Card>
+  );
+}

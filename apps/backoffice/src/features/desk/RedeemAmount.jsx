@@ -1,0 +1,75 @@
+import { quickDebits, readDebit } from '@battigia/rules';
+import { Button, Group, Stack, Text } from '@mantine/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorText, useFormats } from '../../locales';
+import { DialogActions, MoneyInput, Notice, amountText } from '../../ui';
+import { Fact, Guest } from './parts';
+
+export function RedeemAmount({ flow, isWaiting, onClose }) {
+  const { t } = useTranslation();
+  const { money, price } = useFormats();
+  const errorText = useErrorText();
+  const [tried, setTried] = useState(null);
+  const { typed, balanceCents, cancellableCents, spotLabel, customerName } = flow.sale;
+  const { error } = flow.attempt;
+  const { cents, problem } = readDebit(typed, balanceCents);
+  const isWrong = problem && (tried === typed || problem === 'aboveBalance');
+
+  function submit(event) {
+    event.preventDefault();
+    setTried(typed);
+    if (cents && !isWaiting) flow.confirm(cents);
+  }
+
+  return (
+    <Stack component="form" onSubmit={submit}>
+      <Group wrap="nowrap">
+        <Guest label={spotLabel} tone="season" name={customerName} />
+        <Stack gap={0} ta="right">
+          <Text size="sm" c="mute">
+            {t('redeem.balance')}
+          </Text>
+          <Text size="xl" fw={700} lh={1.2}>
+            {money(balanceCents)}
+          </Text>
+        </Stack>
+      </Group>
+      <MoneyInput
+        autoFocus
+        label={t('redeem.amount')}
+        description={
+          cancellableCents > 0 &&
+          t('redeem.cancellable', { amount: money(Math.min(cancellableCents, balanceCents)) })
+        }
+        readOnly={isWaiting}
+        value={typed}
+        error={isWrong && t(`redeem.problems.${problem}`, { balance: money(balanceCents) })}
+        onChange={(event) => flow.type(event.target.value)}
+      />
+      <Group gap="sm">
+        {quickDebits(balanceCents).map((each) => (
+          <Button
+            key={each}
+            variant="light"
+            disabled={isWaiting}
+            onClick={() => flow.type(amountText(each))}
+          >
+            {each === balanceCents ? t('redeem.all', { amount: price(each) }) : price(each)}
+          </Button>
+        ))}
+      </Group>
+      <Fact label={t('redeem.left')}>{cents ? money(balanceCents - cents) : '–'}</Fact>
+      {error && error.code !== 'balance_too_low' && (
+        <Notice tone="danger" title={t('redeem.notTaken.title')}>
+          {error.isRefusal ? errorText(error) : t('redeem.notTaken.body')}
+        </Notice>
+      )}
+      <DialogActions onCancel={onClose}>
+        <Button type="submit" loading={isWaiting}>
+          {cents ? t('redeem.confirmAmount', { amount: money(cents) }) : t('redeem.confirm')}
+        </Button>
+      </DialogActions>
+    </Stack>
+  );
+}
