@@ -15,6 +15,7 @@ export function Dialog({ children, ...props }) {
       opened
       size={500}
       returnFocus={false}
+      closeOnClickOutside={false}
       closeButtonProps={{ 'aria-label': t('common.close'), size: 'xl', iconSize: 22 }}
       {...props}
     >

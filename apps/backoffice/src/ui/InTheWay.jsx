@@ -5,7 +5,7 @@ import { useFormats } from '../locales';
 /** The bookings and subscriptions that an edit would orphan. */
 export function InTheWay({ uses }) {
   const { t } = useTranslation();
-  const { date } = useFormats();
+  const { date, dateRange } = useFormats();
   return (
     <List
       aria-label={t('form.inTheWay')}
@@ -19,11 +19,7 @@ export function InTheWay({ uses }) {
         <List.Item key={id}>
           <b>{spotLabel}</b>
           {' · '}
-          {t(`form.use.${kind}`, {
-            day: date(from),
-            from: date(from, 'dayMonth'),
-            to: date(to, 'dayMonthYear'),
-          })}
+          {t(`form.use.${kind}`, { day: date(from), range: dateRange(from, to) })}
         </List.Item>
       ))}
     </List>

@@ -5,7 +5,6 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 // All but `create` resolve to the settings as they then are.
 export const settingsCalls = (http) => ({
   create: (details, key) => http.post('/establishments', details, once(key)),
-  layOut: (id, layout) => http.put(`/establishments/${id}/layout`, layout),
   get: (id) => http.get(`/establishments/${id}/settings`),
   save: (id, settings) => http.put(`/establishments/${id}/settings`, settings),
   addPhoto: (id, file) =>

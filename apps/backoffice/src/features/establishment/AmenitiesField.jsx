@@ -1,6 +1,8 @@
 import { AMENITIES } from '@battigia/rules';
+import { amenitySvg } from '@battigia/theme';
 import { Chip, Group, Input } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import { Drawing } from '../../ui';
 
 export function AmenitiesField({ value, onChange }) {
   const { t } = useTranslation();
@@ -17,7 +19,12 @@ export function AmenitiesField({ value, onChange }) {
         <Group gap="sm" mb="sm">
           {AMENITIES.map((amenity) => (
             <Chip key={amenity} value={amenity}>
-              {t(`amenities.${amenity}`)}
+              <Group component="span" gap="xs" wrap="nowrap">
+                {!value.includes(amenity) && (
+                  <Drawing svg={amenitySvg(amenity)} width={18} height={18} />
+                )}
+                {t(`amenities.${amenity}`)}
+              </Group>
             </Chip>
           ))}
         </Group>

@@ -48,7 +48,7 @@ export function PayoutCard({ settings: { status, payoutAccount } }) {
         </Badge>
         <Stack gap={2} flex="1 1 280px">
           <Title order={2}>{t('establishment.payout.title')}</Title>
-          <Text c="mute">{t(`establishment.payout.${status}`)}</Text>
+          <Text c="mute">{t(`establishment.payout.${status}`, { payoutAccount })}</Text>
         </Stack>
         <NetworkStatusTag status={status} />
       </Group>

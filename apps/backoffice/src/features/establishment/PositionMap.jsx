@@ -4,13 +4,14 @@ import { L, createBaseMap } from '@battigia/map';
 import { logoSvg } from '@battigia/theme';
 import { ActionIcon } from '@mantine/core';
 import { mdiMinus, mdiPlus } from '@mdi/js';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../ui';
 import classes from './PositionMap.module.css';
 
 const PIN = L.divIcon({ html: logoSvg(), iconSize: 36, className: classes.pin });
 const ZOOM_AT_PIN = { coast: 8, tiles: 15 };
+const ZOOM_PER_CLICK = 2;
 
 export function PositionMap(props) {
   const { data, isLoading } = usePublicOptions();
@@ -20,7 +21,11 @@ export function PositionMap(props) {
 function PinnedMap({ lat, lng, onPick, mapTilesUrl, mapTilesCredit }) {
   const { t } = useTranslation();
   const [map, setMap] = useState(null);
-  const pick = useEffectEvent(({ latlng }) => onPick(latlng.wrap()));
+  const wasClicked = useRef(false);
+  const pick = useEffectEvent(({ latlng }) => {
+    wasClicked.current = true;
+    onPick(latlng.wrap());
+  });
 
   const mount = useCallback(
     (element) => {
@@ -44,7 +49,11 @@ function PinnedMap({ lat, lng, onPick, mapTilesUrl, mapTilesCredit }) {
   useEffect(() => {
     if (!map || lat === undefined) return;
     const pin = L.marker([lat, lng], { icon: PIN, interactive: false, keyboard: false }).addTo(map);
-    map.setView([lat, lng], Math.max(map.getZoom(), ZOOM_AT_PIN[mapTilesUrl ? 'tiles' : 'coast']));
+    // A click from afar is rough, so the map closes in by steps and lets the next click refine it.
+    const reach = wasClicked.current ? map.getZoom() + ZOOM_PER_CLICK : Infinity;
+    const zoom = Math.min(reach, ZOOM_AT_PIN[mapTilesUrl ? 'tiles' : 'coast']);
+    wasClicked.current = false;
+    map.setView([lat, lng], Math.max(map.getZoom(), zoom));
     return () => pin.remove();
   }, [map, lat, lng, mapTilesUrl]);
 

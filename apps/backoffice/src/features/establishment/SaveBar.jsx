@@ -12,6 +12,7 @@ export function SaveBar({ form }) {
       mt="lg"
       py="md"
       shadow="md"
+      bd="2px solid sea"
       style={{ zIndex: 2 }}
       data-pinned-bar
     >

@@ -17,6 +17,8 @@ export function JoinPage() {
   const { details, grid, pricing } = forms;
   const name = STEPS[step];
   const form = forms[name];
+  // On a tablet the map stays beside its fields, while the plan needs the whole width.
+  const sm = form === details ? 6 : 12;
 
   return (
     <>
@@ -40,7 +42,7 @@ export function JoinPage() {
         ))}
       </Stepper>
       <Grid gap="lg">
-        <Grid.Col span={{ base: 12, md: 5, lg: 4.5 }}>
+        <Grid.Col span={{ base: 12, sm, md: 5, lg: 4.5 }}>
           <Card
             component="form"
             title={t(`join.${name}.title`)}
@@ -71,7 +73,7 @@ export function JoinPage() {
             </Stack>
           </Card>
         </Grid.Col>
-        <Grid.Col span={{ base: 12, md: 7, lg: 7.5 }}>
+        <Grid.Col span={{ base: 12, sm, md: 7, lg: 7.5 }}>
           {form === details ? (
             <Card p="sm" h="100%">
               <MapField form={details} h="100%" mih={380} />

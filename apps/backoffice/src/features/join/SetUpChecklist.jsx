@@ -60,14 +60,11 @@ export function SetUpChecklist() {
 
 function Step({ name, state, count, page, role: lowestRole, settings }) {
   const { t } = useTranslation();
-  const { date } = useFormats();
+  const { dateRange } = useFormats();
   const { id, role } = useEstablishment();
   const { color, icon } = MARKS[state];
-  const season = {
-    from: date(settings.seasonStart, 'dayMonth'),
-    to: date(settings.seasonEnd, 'dayMonthYear'),
-  };
-  const text = t(`join.checklist.${name}.${state}`, { count, ...season });
+  const range = dateRange(settings.seasonStart, settings.seasonEnd);
+  const text = t(`join.checklist.${name}.${state}`, { count, range });
   const leadsOn = state === 'open' && page && hasRole(role, lowestRole);
 
   return (

@@ -31,7 +31,7 @@ export function useJoin() {
 
   return async (details, spots) => {
     const id = await establish(details);
-    await api.settings.layOut(id, { spots });
+    await api.layout.save(id, { spots });
     queryClient.setQueryData(queryKeys.me, await api.accounts.me());
     return id;
   };

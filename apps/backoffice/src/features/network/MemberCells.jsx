@@ -8,7 +8,7 @@ import { NetworkStatusTag } from './NetworkStatusTag';
 
 export function Member({ name, spots, seasonStart, seasonEnd, ...place }) {
   const { t } = useTranslation();
-  const { date } = useFormats();
+  const { dateRange } = useFormats();
   return (
     <>
       <Text fw={700}>{name}</Text>
@@ -16,11 +16,7 @@ export function Member({ name, spots, seasonStart, seasonEnd, ...place }) {
         {fullAddress(place)}
       </Text>
       <Text size="sm" c="mute">
-        {t('network.size', {
-          count: spots,
-          from: date(seasonStart, 'dayMonth'),
-          to: date(seasonEnd, 'dayMonthYear'),
-        })}
+        {t('network.size', { count: spots, range: dateRange(seasonStart, seasonEnd) })}
       </Text>
     </>
   );

@@ -51,8 +51,7 @@ export function ChangeLog() {
 
 function Sentence({ action, subjectEmail, details }) {
   const { t } = useTranslation();
-  const { money, date, dates } = useFormats();
-  const day = (value) => value && date(value, 'dayMonthYear');
+  const { money, dates, dateRange } = useFormats();
 
   const sentence = t([`changes.actions.${action}`, 'changes.other'], {
     ...details,
@@ -61,8 +60,7 @@ function Sentence({ action, subjectEmail, details }) {
     labels: details.spotLabels?.join(', '),
     dates: details.dates && dates(details.dates.toSorted()),
     amount: money(details.amountCents ?? 0),
-    from: day(details.from),
-    to: day(details.to),
+    range: details.from && dateRange(details.from, details.to),
     email: subjectEmail ?? t('changes.deletedAccount'),
     role: details.role && t(`common.roles.${details.role}`),
   });
