@@ -25,6 +25,7 @@ export const LIMITS = {
   pendingSubscriptions: 10,
   subscriptionDays: 3660,
   subscriptionNumberLength: 30,
+  favourites: 100,
   calendarDays: 366,
   defaultPageSize: 30,
   pageSize: 100,

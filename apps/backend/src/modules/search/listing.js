@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once.js';
 import { dayState, offers, today } from '../establishments/offers.js';
+import { withPhotoUrls } from '../establishments/photos.js';
 
 /**
  * A lateral subquery with what a list shows of establishment `id`. With a date it is empty unless
@@ -22,3 +24,17 @@ export const listingOf = (id, { date, now }) => sql`(
     ${date ? sql`and ${dayState(date, now)} = 'open' and stock.free_spots > 0` : sql``}
   offset 0
 )`;
+
+const selectByIds = compiledOnce(
+  ({ ids, ...day }) => sql`
+    select listing.*
+    from unnest((select ${ids}::uuid[])) with ordinality as wanted(id, place)
+    cross join lateral ${listingOf(sql`wanted.id`, day)} listing
+    order by wanted.place`,
+);
+
+/** The listings of a few establishments, in the order given. */
+export async function readListings(services, ids, date) {
+  const rows = await selectByIds(services.db, { ids, date, now: services.clock.now() });
+  return rows.map((row) => withPhotoUrls(services, row));
+}

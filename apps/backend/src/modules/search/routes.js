@@ -1,29 +1,50 @@
-import { LIMITS, dateField, lineField } from '@battigia/rules';
-import { z } from 'zod';
-import { cents, date, pageOf, pageQuery } from '../../http/shapes.js';
-import { establishmentSummary } from '../establishments/shapes.js';
-import { cursorField } from './cursor.js';
+import { idParams, noContent, pageOf, wholeList } from '../../http/shapes.js';
+import { listFavourites, removeFavourite, saveFavourite } from './favourites.js';
+import { readMap } from './read-map.js';
 import { searchEstablishments } from './search-establishments.js';
-
-const listing = establishmentSummary.omit({ address: true, timeZone: true }).extend({
-  seasonStart: date,
-  seasonEnd: date,
-  priceFromCents: cents.nullable(),
-  freeSpots: z.int32(),
-});
+import { listing, mapQuery, mapView, searchPage, searchQuery } from './shapes.js';
 
 export async function searchRoutes(app, { services }) {
   app.get('/establishments', {
     config: { audience: 'user' },
     schema: {
       summary: 'Find establishments by name and town; with a date, those with a free spot',
-      querystring: pageQuery.extend({
-        q: lineField(LIMITS.textLength, { minLength: 0 }).default(''),
-        date: dateField.optional(),
-        cursor: cursorField.optional(),
-      }),
-      response: { 200: pageOf(listing).extend({ nextFreeDate: date.nullable() }) },
+      querystring: searchQuery,
+      response: { 200: searchPage },
     },
     handler: ({ query }) => searchEstablishments(services, query),
   });
+
+  app.get('/map', {
+    config: { audience: 'user' },
+    schema: {
+      summary: 'Find the establishments in an area: as pins, or in groups where they are many',
+      querystring: mapQuery,
+      response: { 200: mapView },
+    },
+    handler: ({ query }) => readMap(services, query),
+  });
+
+  app.get('/favourites', {
+    config: { audience: 'user' },
+    schema: {
+      summary: 'List all of the account’s favourites by name, with today’s free spots',
+      response: { 200: pageOf(listing) },
+    },
+    handler: async ({ user }) => wholeList(await listFavourites(services, user.id)),
+  });
+
+  for (const [method, summary, change] of [
+    ['put', 'Save an establishment as a favourite', saveFavourite],
+    ['delete', 'Remove an establishment from the favourites', removeFavourite],
+  ]) {
+    app[method]('/favourites/:id', {
+      config: { audience: 'user' },
+      schema: { summary, params: idParams('id'), response: { 204: noContent } },
+      async handler({ user, params }, reply) {
+        await change(services, user.id, params.id);
+        reply.status(204);
+      },
+    });
+  }
 }

@@ -1,46 +1,59 @@
+import { coarsePosition } from '@battigia/rules';
 import { sql } from 'kysely';
 import { compiledOnce } from '../../db/compiled-once.js';
 import { inSeason } from '../establishments/offers.js';
 import { withPhotoUrls } from '../establishments/photos.js';
 import { cursorAfter } from './cursor.js';
 import { listingOf } from './listing.js';
-import { sortedMatches } from './matches.js';
+import { outwardMatches, searchOf, sortedMatches } from './matches.js';
 import { findNextFreeDate } from './next-free-date.js';
-import { textRank } from './text-match.js';
+import { gradeOf, gradeRank, textRank } from './text-match.js';
 
-/** A whole number that orders the matches before their names do, if the search has one. */
-const rankOf = ({ text }) => text && textRank;
-
-const afterCursor = (rank, { lastRank, lastName, lastId }) =>
-  rank
-    ? sql`(${rank}, e.sort_name, e.id) > (${lastRank}, ${lastName}, ${lastId})`
-    : sql`(e.sort_name, e.id) > (${lastName}, ${lastId})`;
+/** What orders the matches before their names do: a `rank` for the text, then a `distance`. */
+function orderOf({ text, lat, lng }) {
+  if (!lat) return { rank: text && textRank, sorted: sortedMatches };
+  const distance = sql`(e.on_globe <-> (select globe_point(${lat}, ${lng})))`;
+  return { rank: text && gradeRank, distance, sorted: text ? sortedMatches : outwardMatches };
+}
 
 const selectListings = compiledOnce((search) => {
-  const rank = rankOf(search);
-  const matches = sortedMatches(
+  const { rank, distance, sorted } = orderOf(search);
+  const place = (byRank, byDistance, ...byName) =>
+    sql.join([rank && byRank, distance && byDistance, ...byName].filter(Boolean));
+
+  const { lastRank, lastDistance, lastName, lastId } = search;
+  const matches = sorted(
     search,
-    [sql`${rank ?? sql.lit(0)} as rank`, sql`e.sort_name`, sql`e.id`],
+    [
+      rank && sql`${rank} as rank`,
+      distance && sql`${distance} as distance`,
+      sql`e.sort_name`,
+      sql`e.id`,
+    ].filter(Boolean),
     search.date && inSeason(search.date),
-    search.lastId && afterCursor(rank, search),
+    lastId &&
+      sql`(${place(rank, distance, sql`e.sort_name, e.id`)})
+        > (${place(lastRank, lastDistance, lastName, lastId)})`,
   );
   // Given a limit that it can see, PostgreSQL plans the statement anew at every call.
   return sql`
-    select listing.*, found.rank, found.sort_name
+    select found.*, listing.*
     from ${matches} found
     cross join lateral ${listingOf(sql`found.id`, search)} listing
-    order by ${rank ? sql`found.rank,` : sql``} found.sort_name, found.id
+    order by ${place(sql`found.rank`, sql`found.distance`, sql`found.sort_name, found.id`)}
     limit (select ${search.count}::int)`;
 });
 
-async function readPage(services, { q, date, cursor, limit }) {
+async function readPage(services, { near, cursor, limit, ...query }) {
   const { db, clock } = services;
-  const search = { text: q || undefined, date, now: clock.now() };
-  const rows = await selectListings(db, { ...search, ...cursor, count: limit + 1 });
+  const search = searchOf(query, clock);
+  const position = near && coarsePosition(near);
+  const rows = await selectListings(db, { ...search, ...position, ...cursor, count: limit + 1 });
 
-  const hasNothingFree = date && !cursor && rows.length === 0;
+  const toItem = (row) => ({ ...withPhotoUrls(services, row), matchGrade: gradeOf(row.rank) });
+  const hasNothingFree = search.date && !cursor && rows.length === 0;
   return {
-    items: rows.slice(0, limit).map((row) => withPhotoUrls(services, row)),
+    items: rows.slice(0, limit).map(toItem),
     nextCursor: rows.length > limit ? cursorAfter(rows[limit - 1]) : null,
     nextFreeDate: hasNothingFree ? await findNextFreeDate(db, search) : null,
   };

@@ -8,6 +8,8 @@ const SHORTEST_ALONE_WITH_TYPO = sql.lit(3);
 const SHORTEST_UNFINISHED_WITH_TYPO = sql.lit(5);
 const LONGEST_WITH_TYPO = sql.lit(30);
 
+const RANKS_PER_GRADE = 1000;
+
 /** What `word` may have meant: a letter wrong, missing, extra or swapped. Numbers mean themselves. */
 const corrections = sql`(
   select correction
@@ -57,7 +59,7 @@ export const matchesTypedWords = sql`
  */
 export const textRank = sql`
   case when e.sort_name = (select phrase from typed limit 1) then -1 else (
-    select 1000 * sum(
+    select ${sql.lit(RANKS_PER_GRADE)} * sum(
       case
         when e.name_keys @@ whole then 0
         when e.town_keys @@ whole then 1
@@ -70,3 +72,10 @@ export const textRank = sql`
     ) + max(case when e.town_keys @@ begun then 0 else octet_length(e.sort_name) end)
     from typed
   ) end`;
+
+/** How well a rank's words match, whatever the length of the name. */
+export const gradeOf = (rank = 0) => Math.floor(rank / RANKS_PER_GRADE);
+
+/** The same rank for all of a grade, which leaves their order to the distance. */
+export const gradeRank = sql`
+  floor((${textRank})::float8 / ${sql.lit(RANKS_PER_GRADE)})::int * ${sql.lit(RANKS_PER_GRADE)}`;
