@@ -47,6 +47,16 @@ module.exports = {
     ],
     ['expo-localization', { supportedLocales: ['en', 'it'] }],
     [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Battigia shows the nearest beaches first. Your exact location stays on this device.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: colors.sea, defaultChannel: 'default' },
     ],

@@ -2,6 +2,7 @@ import { DEFAULT_TIME_ZONE, labelKey, rowLetters } from '@battigia/rules';
 import { beachSceneSvg } from '@battigia/theme';
 import sharp from 'sharp';
 import { demoId } from './chance.js';
+import { detailsOf } from './details.js';
 import { ownerOf } from './people.js';
 import { seasonAround } from './season.js';
 import { subscriptionRows } from './subscribers.js';
@@ -55,6 +56,7 @@ export async function establishmentRows(beach, { today, createdAt }) {
     id,
     name,
     ...place,
+    ...detailsOf(key),
     ...seasonAround(today, beach),
     timeZone: DEFAULT_TIME_ZONE,
     photos: photos.map((photo) => photo.id),

@@ -1,13 +1,10 @@
+import { ITALY, cornersOf } from '@battigia/rules';
 import { colors } from '@battigia/theme';
 import L from 'leaflet';
 import coast from '../dist/coast.json';
 
 export { L };
 
-const ITALY = [
-  [36.5, 6.6],
-  [46.2, 18.6],
-];
 const COAST_CREDIT = 'Natural Earth';
 const BENEATH_TILES = 150;
 
@@ -32,7 +29,7 @@ export function createBaseMap(element, { mapTilesUrl, mapTilesCredit = '', ...op
     zoomControl: false,
     ...options,
   });
-  map.fitBounds(ITALY).attributionControl.setPrefix(false);
+  map.fitBounds(cornersOf(ITALY)).attributionControl.setPrefix(false);
   element.style.background = colors.shallows;
 
   map.createPane('coast').style.zIndex = BENEATH_TILES;

@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { SECOND } from './dates.js';
+import { SECOND, yearOf } from './dates.js';
 import { CURRENCY } from './money.js';
 
 const DATE_PATTERNS = {
@@ -13,6 +13,7 @@ const DATE_PATTERNS = {
   weekdayInitial: 'ccccc',
   day: 'd',
   month: 'LLL',
+  longMonth: 'LLLL',
   monthYear: 'LLLL yyyy',
 };
 
@@ -39,8 +40,23 @@ export function formatPrice(cents, language) {
   return moneyFormat(language, cents % 100 === 0 ? 0 : 2).format(cents / 100);
 }
 
+/** `300 m`, `1.2 km` or `48 km`: no finer than a phone's rough position deserves. */
+export function formatDistance(km, language) {
+  const metres = Math.max(1, Math.round(km * 10)) * 100;
+  if (metres < 1000) return `${metres}\u00a0m`;
+  return `${km.toLocaleString(language, { maximumFractionDigits: km < 10 ? 1 : 0 })}\u00a0km`;
+}
+
 export function formatDate(date, language, style = 'long') {
   return DateTime.fromISO(date, { zone: 'utc', locale: language }).toFormat(DATE_PATTERNS[style]);
+}
+
+/** `1 Jun – 15 Sep 2027`. */
+export function formatDateRange(first, last, language) {
+  const end = formatDate(last, language, 'dayMonthYear');
+  if (first === last) return end;
+  const startStyle = yearOf(first) === yearOf(last) ? 'dayMonth' : 'dayMonthYear';
+  return `${formatDate(first, language, startStyle)} – ${end}`;
 }
 
 /** `18:00`, by the clocks of `timeZone`. */

@@ -1,3 +1,4 @@
+export * from './amenities.js';
 export * from './css-variables.js';
 export * from './illustrations/index.js';
 export * from './logo.js';

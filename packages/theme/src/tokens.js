@@ -16,6 +16,7 @@ export const colors = {
   okSoft: '#E0F4E8',
   danger: '#B3261E',
   dangerSoft: '#FCE8E6',
+  heart: '#D92D3A',
   season: '#7A5AC8',
   seasonSoft: '#E9E1FA',
   ink: '#17212F',
@@ -49,6 +50,7 @@ export const typeScale = {
   label: { size: 13, lineHeight: 18, weight: 600 },
   note: { size: 13, lineHeight: 18, weight: 400 },
   tag: { size: 12, lineHeight: 16, weight: 700 },
+  tight: { size: 11, lineHeight: 16, weight: 600 },
 };
 
 /** For pages and e-mails, where Inter may be missing. */

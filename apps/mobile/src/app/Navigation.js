@@ -13,6 +13,7 @@ import { MoveBookingScreen } from '../features/desk-booking/MoveBookingScreen';
 import { DeskSaleScreen } from '../features/desk-sale/DeskSaleScreen';
 import { EstablishmentScreen } from '../features/establishment/EstablishmentScreen';
 import { ExploreScreen } from '../features/explore/ExploreScreen';
+import { FavouritesScreen } from '../features/favourites/FavouritesScreen';
 import { ManageScreen } from '../features/manage/ManageScreen';
 import { useWorksAtBeach } from '../features/manage/useWorksAtBeach';
 import { Arrivals } from '../features/notifications/Arrivals';
@@ -148,6 +149,11 @@ function Tabs() {
         name="Bookings"
         component={BookingsScreen}
         options={{ title: t('bookings.title'), icon: 'ticket-confirmation-outline' }}
+      />
+      <Tab.Screen
+        name="Favourites"
+        component={FavouritesScreen}
+        options={{ title: t('favourites.title'), icon: 'heart-outline' }}
       />
       <Tab.Screen
         name="Subscriptions"

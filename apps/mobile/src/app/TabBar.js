@@ -1,9 +1,16 @@
-import { colors, radii, space } from '@battigia/theme';
-import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, space } from '@battigia/theme';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Icon, Text, Touchable } from '../ui';
+
+// The longest label needs this much. With less, each tab takes the room that its own label needs.
+const ROOMY_TAB = 88;
 
 /** Material 3's navigation bar. Each tab's options give its `title` and `icon`, or have it `hidden`. */
 export function TabBar({ state, descriptors, navigation, insets }) {
+  const { width, fontScale } = useWindowDimensions();
+  const shown = state.routes.filter((route) => !descriptors[route.key].options.hidden);
+  const isCrowded = Math.min(width, sizes.column) / shown.length < ROOMY_TAB * fontScale;
+
   function open(route) {
     const press = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (!press.defaultPrevented) navigation.navigate(route.name, route.params);
@@ -11,10 +18,9 @@ export function TabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const { title, icon, hidden } = descriptors[route.key].options;
-        if (hidden) return null;
-        const selected = index === state.index;
+      {shown.map((route) => {
+        const { title, icon } = descriptors[route.key].options;
+        const selected = route === state.routes[state.index];
         const ink = selected ? 'sea' : 'mute';
         return (
           <Touchable
@@ -22,12 +28,12 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             role="tab"
             aria-selected={selected}
             onPress={() => open(route)}
-            style={styles.tab}
+            style={[styles.tab, isCrowded ? styles.fitted : styles.even]}
           >
-            <View style={[styles.pill, selected && styles.selected]}>
+            <View style={[styles.pill, isCrowded && styles.shortPill, selected && styles.selected]}>
               <Icon name={icon} color={ink} />
             </View>
-            <Text variant="tag" color={ink} align="center">
+            <Text variant={isCrowded ? 'tight' : 'tag'} color={ink} align="center">
               {title}
             </Text>
           </Touchable>
@@ -44,7 +50,9 @@ const styles = StyleSheet.create({
     borderTopColor: colors.line,
     backgroundColor: colors.white,
   },
-  tab: { flex: 1, alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
+  even: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
+  tab: { alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
   pill: {
     width: 56,
     height: 30,
@@ -53,5 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.white,
   },
+  shortPill: { width: 48 },
   selected: { backgroundColor: colors.seaSoft },
 });

@@ -12,6 +12,7 @@ export const linking = {
         screens: {
           Explore: '',
           Bookings: 'bookings',
+          Favourites: 'favourites',
           Subscriptions: 'subscriptions',
           Manage: 'manage',
         },

@@ -28,6 +28,7 @@ export function BeachPhoto({ establishment, index = 0, style }) {
         <Image
           source={url}
           accessibilityLabel=""
+          draggable={false}
           recyclingKey={url}
           style={StyleSheet.absoluteFill}
           onError={() => setBrokenUrl(url)}

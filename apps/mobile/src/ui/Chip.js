@@ -4,10 +4,11 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Chip({ icon, trailingIcon, selected, style, children, ...props }) {
+export function Chip({ icon, leading, trailingIcon, selected, style, children, ...props }) {
   const ink = selected ? 'white' : 'ink';
   return (
     <Touchable {...props} style={[styles.chip, selected && styles.selected, style]}>
+      {leading}
       {icon && <Icon name={icon} size={18} color={ink} />}
       <Text variant="label" color={ink} style={styles.label}>
         {children}

@@ -5,7 +5,15 @@ import { Touchable } from './Touchable';
 
 const INKS = { plain: 'ink', soft: 'sea', floating: 'ink', onDark: 'white' };
 
-export function IconButton({ icon, label, kind = 'plain', disabled, style, ...props }) {
+export function IconButton({
+  icon,
+  label,
+  kind = 'plain',
+  color = INKS[kind],
+  disabled,
+  style,
+  ...props
+}) {
   return (
     <Touchable
       {...props}
@@ -13,7 +21,7 @@ export function IconButton({ icon, label, kind = 'plain', disabled, style, ...pr
       disabled={disabled}
       style={[styles.button, styles[kind], style]}
     >
-      <Icon name={icon} size={24} color={disabled ? 'outline' : INKS[kind]} />
+      <Icon name={icon} size={24} color={disabled ? 'outline' : color} />
     </Touchable>
   );
 }

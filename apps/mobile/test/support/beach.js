@@ -3,12 +3,17 @@ export const ESTABLISHMENT = {
   name: 'Bagno Maestrale',
   town: 'Viareggio',
   address: 'Lungomare 48',
+  lat: 43.8742,
+  lng: 10.2372,
+  amenities: [],
   timeZone: 'Europe/Rome',
   seasonStart: '2027-05-15',
   seasonEnd: '2027-09-20',
   today: '2027-07-13',
   photos: ['https://api.battigia.test/photos/1', 'https://api.battigia.test/photos/2'],
 };
+
+export const LISTING = { ...ESTABLISHMENT, priceFromCents: 1800, freeSpots: 42, matchGrade: 0 };
 
 const SPOTS = ['free', 'free', 'taken'].map((state, index) => ({
   id: `c${index + 4}`,

@@ -44,6 +44,20 @@ jest.mock('expo-camera', () => {
   };
 });
 
+jest.mock('expo-location', () => ({
+  Accuracy: {},
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false, status: 'undetermined' })),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true, status: 'granted' })),
+  getLastKnownPositionAsync: jest.fn(async () => null),
+  getCurrentPositionAsync: jest.fn(async () => ({
+    coords: { latitude: 43.86731, longitude: 10.24917 },
+  })),
+}));
+
+jest.mock('react-native-maps', () => require('./systemMap'));
+
+require('react-native-gesture-handler/jestSetup');
+
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 beforeEach(async () => {

@@ -33,6 +33,7 @@ const USUAL_ROUTES = {
   'GET /me': () => PROFILE,
   'PATCH /me': ({ body }) => ({ ...PROFILE, ...body }),
   'GET /establishments': () => pageOf([]),
+  'GET /favourites': () => pageOf([]),
   'GET /orders': () => pageOf([]),
   'GET /subscriptions': () => pageOf([]),
   'GET /notifications': () => pageOf([], { unread: 0 }),

@@ -1,5 +1,6 @@
 export const establishmentCalls = (http) => ({
   search: (params, signal) => http.get('/establishments', { params, signal }),
+  map: (params, signal) => http.get('/map', { params, signal }),
   get: (id) => http.get(`/establishments/${id}`),
   plan: (id, date) => http.get(`/establishments/${id}/spots`, { params: { date } }),
   stayPlan: (id, dates) =>

@@ -17,7 +17,7 @@ export function DayPlan({ query, ...props }) {
   );
 }
 
-function Spots({ establishmentId, plan, markedIds }) {
+function Spots({ establishmentId, plan, markedIds, againIds }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useNavigation();
@@ -29,9 +29,19 @@ function Spots({ establishmentId, plan, markedIds }) {
     .flatMap((order) => order.bookings)
     .filter((booking) => booking.date === date && booking.establishmentId === establishmentId);
   const ownIds = [...markedIds, ...ownHolds.map((booking) => booking.spotId)];
-  const legend = useTravellerLegend(ownIds.length > 0 && t('establishment.yours'));
+  // Spots of an earlier booking are marked where they are free, unless the mark already means "yours".
+  const isOffered = (spot) =>
+    ownIds.length === 0 && againIds.includes(spot.id) && spot.state === 'free';
+  const offeredIds = spots.filter(isOffered).map((spot) => spot.id);
+  const legend = useTravellerLegend(
+    offeredIds.length > 0
+      ? t('establishment.again.legend')
+      : ownIds.length > 0 && t('establishment.yours'),
+  );
 
-  const lookOf = (spot) => (ownIds.includes(spot.id) ? 'selected' : spot.state);
+  const lookOf = (spot) => (ownIds.includes(spot.id) || isOffered(spot) ? 'selected' : spot.state);
+  const book = (ids) =>
+    navigation.navigate('BookingSummary', { establishmentId, spots: ids.join(), dates: date });
 
   function open(spot) {
     const look = lookOf(spot);
@@ -40,8 +50,9 @@ function Spots({ establishmentId, plan, markedIds }) {
 
     if (hold) navigation.navigate('PaymentReturn', { orderId: hold.orderId });
     else if (dayState !== 'open') toast(t(`establishment.day.${dayState}`, words));
+    else if (isOffered(spot)) book(offeredIds);
     else if (look !== 'free') toast(t(`establishment.spot.${look}`, words));
-    else navigation.navigate('BookingSummary', { establishmentId, spots: spot.id, dates: date });
+    else book([spot.id]);
   }
 
   return (

@@ -6,7 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormats } from '../../locales';
 import { Icon, IconButton, Text } from '../../ui';
+import { Heart } from '../favourites/Heart';
 import { PhotoPager } from './PhotoPager';
+import { ShareButton } from './ShareButton';
 
 export const PHOTO_HEIGHT = 168;
 
@@ -34,6 +36,10 @@ export function EstablishmentHead({ establishment, showsBack }) {
           style={[styles.back, { top: top + space.md }]}
         />
       )}
+      <View style={[styles.actions, { top: top + space.md }]}>
+        <ShareButton establishment={establishment} />
+        <Heart establishment={establishment} />
+      </View>
       <View style={styles.words}>
         <Text role="heading" variant="title">
           {name}
@@ -60,6 +66,7 @@ function Fact({ icon, children }) {
 
 const styles = StyleSheet.create({
   back: { position: 'absolute', left: space.lg },
+  actions: { position: 'absolute', right: space.lg, flexDirection: 'row', gap: space.sm },
   words: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.md },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs / 2 },
   fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },

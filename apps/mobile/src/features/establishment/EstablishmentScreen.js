@@ -6,17 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../connection';
 import { useFormats } from '../../locales';
-import { BackHeader, EmptyState, Icon, QueryView, Screen, Text } from '../../ui';
+import { BackHeader, EmptyState, QueryView, Screen } from '../../ui';
 import { PlanPage } from '../plan/PlanPage';
+import { About } from './About';
 import { DateStrip } from './DateStrip';
 import { DayNotice } from './DayNotice';
 import { DayPlan } from './DayPlan';
 import { EstablishmentHead, PHOTO_HEIGHT } from './EstablishmentHead';
 import { PinnedHeader } from './PinnedHeader';
+import { PlanHint } from './PlanHint';
 import { useDayPlan, useEstablishment } from './useEstablishment';
 
 export function EstablishmentScreen({ navigation, route }) {
-  const { establishmentId, date, marked } = route.params;
+  const { establishmentId, date, marked, again } = route.params;
   const query = useEstablishment(establishmentId);
   const establishment = query.data;
 
@@ -42,11 +44,12 @@ export function EstablishmentScreen({ navigation, route }) {
       range={range}
       date={clampDate(wanted, range.first, range.last)}
       markedIds={marked?.split(',') ?? []}
+      againIds={again?.split(',') ?? []}
     />
   );
 }
 
-function OpenBeach({ establishment, range, date, markedIds }) {
+function OpenBeach({ establishment, range, date, markedIds, againIds }) {
   const navigation = useNavigation();
   const plan = useDayPlan(establishment.id, date);
   const [isPastPhoto, setPastPhoto] = useState(false);
@@ -64,24 +67,18 @@ function OpenBeach({ establishment, range, date, markedIds }) {
   );
 
   return (
-    <Screen edgeToEdge footer={<Hint />}>
+    <Screen edgeToEdge footer={<PlanHint plan={plan.data} againIds={againIds} />}>
       <PlanPage header={header} onScroll={(offset) => setPastPhoto(offset > PHOTO_HEIGHT / 2)}>
-        <DayPlan establishmentId={establishment.id} query={plan} markedIds={markedIds} />
+        <DayPlan
+          establishmentId={establishment.id}
+          query={plan}
+          markedIds={markedIds}
+          againIds={againIds}
+        />
+        {!plan.isPending && <About establishment={establishment} />}
       </PlanPage>
       {isPastPhoto && <PinnedHeader name={establishment.name} date={date} />}
     </Screen>
-  );
-}
-
-function Hint() {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.hint}>
-      <Icon name="gesture-tap" color="sea" />
-      <Text variant="note" color="mute" style={styles.hintWords}>
-        {t('establishment.hint')}
-      </Text>
-    </View>
   );
 }
 
@@ -99,13 +96,13 @@ function SeasonOver({ establishment }) {
         body={t('establishment.seasonOver.body', { date })}
         action={{ label: t('establishment.seasonOver.action'), onPress: explore }}
       />
+      <About establishment={establishment} style={styles.about} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   day: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
-  hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
-  hintWords: { flexShrink: 1 },
+  about: { paddingHorizontal: space.lg },
   toTheEdges: { paddingTop: 0, paddingHorizontal: 0 },
 });

@@ -33,7 +33,7 @@ export function DateFilter({ date, today, onChange }) {
       <Chip
         selected={kind !== 'any'}
         icon="calendar-check-outline"
-        trailingIcon="chevron-down"
+        style={styles.chip}
         onPress={() => setOpen('choices')}
       >
         {t(`explore.filter.${kind}`, { date: date && formats.date(date, 'short') })}
@@ -91,5 +91,6 @@ function Choice({ chosen, ...row }) {
 }
 
 const styles = StyleSheet.create({
+  chip: { flexShrink: 1 },
   choices: { marginHorizontal: -space.lg },
 });

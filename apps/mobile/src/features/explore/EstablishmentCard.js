@@ -1,35 +1,46 @@
 import { space } from '@battigia/theme';
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
 import { BeachPhoto, Card, Text } from '../../ui';
+import { Heart } from '../favourites/Heart';
+import { useWithDistance } from '../location/useWithDistance';
 import { AvailabilityTag } from './AvailabilityTag';
+import { useOpenEstablishment } from './useOpenEstablishment';
 
 /** Opens the establishment on `date`. Without a date, its free spots are today's. */
-export const EstablishmentCard = memo(function EstablishmentCard({ establishment, date, today }) {
-  const navigation = useNavigation();
+export const EstablishmentCard = memo(function EstablishmentCard({
+  establishment,
+  date,
+  today,
+  style,
+  onOpen,
+  onRemove,
+}) {
   const { id, name, town, priceFromCents } = establishment;
-  const open = () =>
-    navigation.navigate('Establishment', { establishmentId: id, ...(date && { date }) });
+  const open = useOpenEstablishment(id, date, onOpen);
+  const place = useWithDistance(town, establishment);
 
   return (
-    <Card onPress={open}>
-      <BeachPhoto establishment={establishment} style={styles.photo} />
-      <View style={styles.facts}>
-        <View style={styles.place}>
-          <Text variant="heading">{name}</Text>
-          <Text variant="note" color="mute">
-            {town}
-          </Text>
-          <View style={styles.availability}>
-            <AvailabilityTag establishment={establishment} date={date} today={today} />
+    <View>
+      <Card onPress={open} style={style}>
+        <BeachPhoto establishment={establishment} style={styles.photo} />
+        <View style={styles.facts}>
+          <View style={styles.place}>
+            <Text variant="heading">{name}</Text>
+            <Text variant="note" color="mute">
+              {place}
+            </Text>
+            <View style={styles.availability}>
+              <AvailabilityTag establishment={establishment} date={date} today={today} />
+            </View>
           </View>
+          {priceFromCents !== null && <PriceFrom cents={priceFromCents} />}
         </View>
-        {priceFromCents !== null && <PriceFrom cents={priceFromCents} />}
-      </View>
-    </Card>
+      </Card>
+      <Heart establishment={establishment} onRemove={onRemove} style={styles.heart} />
+    </View>
   );
 });
 
@@ -51,6 +62,7 @@ function PriceFrom({ cents }) {
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 2.45 },
+  heart: { position: 'absolute', top: space.sm, right: space.sm },
   facts: {
     flexDirection: 'row',
     gap: space.md,

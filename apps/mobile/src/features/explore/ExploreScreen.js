@@ -1,48 +1,62 @@
-import { space } from '@battigia/theme';
-import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { radii, space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../connection';
-import { PagedList, Screen, TabHeader } from '../../ui';
+import { Screen, TabHeader } from '../../ui';
+import { WithMaps } from '../map/WithMaps';
+import { AmenityFilter } from './AmenityFilter';
 import { DateFilter } from './DateFilter';
-import { EstablishmentCard } from './EstablishmentCard';
-import { NoResults } from './NoResults';
+import { ResultList } from './ResultList';
 import { SearchField } from './SearchField';
 import { useSearch } from './useSearch';
 import { useSearchFilter } from './useSearchFilter';
+import { ViewToggle } from './ViewToggle';
 
 export function ExploreScreen() {
   const { t } = useTranslation();
   const filter = useSearchFilter();
-  const { text, date, today } = filter;
+  const { text, date, today, amenities, view } = filter;
   const search = useSearch(filter);
-
-  const list = useRef(null);
-  useScrollToTop(list);
-  useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [text, date]);
+  // With nothing to pin anywhere, the list's empty state says why and offers a way on.
+  const showsMap = view === 'map' && search.data?.pages[0].items.length !== 0;
 
   return (
     <Screen header={<TabHeader title={t('explore.title')} />}>
       <OfflineBanner updatedAt={search.dataUpdatedAt} />
       <View style={styles.filters}>
-        <SearchField text={text} busy={search.isPlaceholderData} onSearch={filter.setText} />
-        <DateFilter date={date} today={today} onChange={filter.setDate} />
+        <View style={styles.search}>
+          <SearchField text={text} busy={search.isPlaceholderData} onSearch={filter.setText} />
+        </View>
+        <AmenityFilter amenities={amenities} onChange={filter.setAmenities} />
       </View>
-      <PagedList
-        ref={list}
-        query={search}
-        renderItem={({ item }) => (
-          <EstablishmentCard establishment={item} date={date} today={today} />
-        )}
-        empty={<NoResults filter={filter} nextFreeDate={search.data?.pages[0].nextFreeDate} />}
-      />
+      <View style={styles.filters}>
+        <DateFilter date={date} today={today} onChange={filter.setDate} />
+        <ViewToggle view={view} onChange={filter.setView} />
+      </View>
+      {showsMap ? (
+        <WithMaps style={styles.map}>
+          {({ SearchMap }) => <SearchMap filter={filter} search={search} />}
+        </WithMaps>
+      ) : (
+        <ResultList filter={filter} search={search} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  filters: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+  },
+  search: { flex: 1 },
+  map: {
+    flex: 1,
+    marginTop: space.xs,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
 });

@@ -23,8 +23,9 @@ export function PassActions({ order, booking, today }) {
   }
 
   if (!hasLiveCode(booking, today)) {
+    const again = stayOf(order.bookings).spotIds.join();
     return (
-      <Button kind="outline" icon="umbrella-beach-outline" onPress={() => openBeach()}>
+      <Button kind="outline" icon="umbrella-beach-outline" onPress={() => openBeach({ again })}>
         {t('pass.bookAgain')}
       </Button>
     );

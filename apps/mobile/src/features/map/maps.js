@@ -1,0 +1,2 @@
+export { PlaceMap } from './PlaceMap';
+export { SearchMap } from './SearchMap';

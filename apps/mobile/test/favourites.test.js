@@ -1,0 +1,79 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking, Platform, Share } from 'react-native';
+import { BEACH_ROUTES, ESTABLISHMENT, LISTING } from './support/beach';
+import { openApp, pageOf, unreachable } from './support/openApp';
+
+const button = (name) => screen.findByRole('button', { name });
+const heart = (checked) => screen.findByRole('checkbox', { name: /Bagno Maestrale/, checked });
+
+function favouriteRoutes(saved) {
+  return {
+    ...BEACH_ROUTES,
+    'GET /favourites': () => pageOf(saved),
+    'PUT /favourites/maestrale': () => (saved = [LISTING]),
+    'DELETE /favourites/maestrale': () => (saved = []),
+  };
+}
+
+test('a heart on the establishment lists it in Favourites', async () => {
+  const { user } = await openApp({ routes: favouriteRoutes([]), link: 'beach/maestrale' });
+  await user.press(await heart(false));
+  await heart(true);
+
+  await user.press(await button('Back'));
+  await user.press(await screen.findByRole('tab', { name: 'Favourites' }));
+  expect(await screen.findByText('42 free today')).toBeOnTheScreen();
+});
+
+test('a swipe removes a favourite, and Undo brings it back', async () => {
+  const { user, requests } = await openApp({
+    routes: favouriteRoutes([LISTING]),
+    link: 'favourites',
+  });
+  fireEvent(await button(/Bagno Maestrale/), 'swipeableOpen', 'right', { close: jest.fn() });
+  await screen.findByText('No favourites yet');
+
+  await user.press(await button('Undo'));
+  expect(await heart(true)).toBeOnTheScreen();
+  expect(requests('PUT /favourites/maestrale')).toHaveLength(1);
+});
+
+test('a removal that fails puts the card back, and says so', async () => {
+  const routes = { ...favouriteRoutes([LISTING]), 'DELETE /favourites/maestrale': unreachable };
+  const { user } = await openApp({ routes, link: 'favourites' });
+  await user.press(await heart(true));
+
+  expect(await screen.findByText(/Bagno Maestrale wasn’t removed/)).toBeOnTheScreen();
+  expect(await heart(true)).toBeOnTheScreen();
+});
+
+test('yesterday’s free spots are not shown as today’s', async () => {
+  const list = jest.fn(() => pageOf([LISTING]));
+  await openApp({ routes: { 'GET /favourites': list }, link: 'favourites' });
+  await screen.findByText('42 free today');
+
+  list.mockImplementation(unreachable);
+  jest.setSystemTime(new Date('2027-07-14T06:00:00Z'));
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(await button(/Bagno Maestrale/)).not.toHaveTextContent(/free/);
+});
+
+test('Share and the phone number go to the system', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const routes = {
+    ...BEACH_ROUTES,
+    'GET /auth/options': () => ({ appUrl: 'https://battigia.test/app' }),
+    'GET /establishments/maestrale': () => ({ ...ESTABLISHMENT, phone: '+39 (000) 12-34' }),
+  };
+  const { user } = await openApp({ routes, link: 'beach/maestrale' });
+
+  await user.press(await button('Share'));
+  const [{ url, message }] = share.mock.lastCall;
+  expect(Platform.OS === 'ios' ? url : message).toContain(
+    'https://battigia.test/app/beach/maestrale',
+  );
+
+  await user.press(await screen.findByRole('link', { name: /Call the beach/ }));
+  expect(openURL).toHaveBeenCalledWith('tel:+390001234');
+});

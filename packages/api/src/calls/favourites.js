@@ -1,0 +1,5 @@
+export const favouriteCalls = (http) => ({
+  list: () => http.get('/favourites'),
+  save: (establishmentId) => http.put(`/favourites/${establishmentId}`),
+  remove: (establishmentId) => http.delete(`/favourites/${establishmentId}`),
+});
