@@ -1,0 +1,81 @@
+import { quickDebits } from '@battigia/rules';
+import { Button, Group, Stack } from '@mantine/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useFormats } from '../../locales';
+import { useApi, useSendOnce } from '../../session';
+import {
+  Dialog,
+  DialogActions,
+  MoneyInput,
+  Problem,
+  amountText,
+  typedAmount,
+  useSendForm,
+  useToast,
+} from '../../ui';
+import { Subscriber } from './parts';
+import { useThenRefresh } from './useSubscribers';
+
+export function RedeemDialog({ subscription, onClose }) {
+  const { t } = useTranslation();
+  const { money, price } = useFormats();
+  const toast = useToast();
+  const api = useApi();
+  const thenRefresh = useThenRefresh();
+  // As it was on opening, so that a debit whose answer was lost can be sent again.
+  const [balanceCents] = useState(subscription.balanceCents);
+  const form = useSendForm({
+    schema: z.object({ amountCents: typedAmount(z.int().max(balanceCents)) }),
+    initialValues: { amountCents: '' },
+    send: useSendOnce((debit, key) =>
+      thenRefresh(api.subscribers.redeem(subscription, debit, key)),
+    ),
+    onSent(debit) {
+      toast.done(
+        t('subscriptions.redeem.done', {
+          amount: money(debit.amountCents),
+          left: money(debit.balanceCents),
+        }),
+      );
+      onClose();
+    },
+  });
+
+  return (
+    <Dialog title={t('subscriptions.redeem.title')} onClose={onClose}>
+      <Stack component="form" {...form.formProps}>
+        <Subscriber
+          subscription={subscription}
+          note={t('subscriptions.redeem.balance', { amount: money(subscription.balanceCents) })}
+        />
+        <MoneyInput
+          data-autofocus
+          label={t('subscriptions.redeem.amount')}
+          description={t('subscriptions.redeem.note')}
+          {...form.getInputProps('amountCents')}
+        />
+        <Group gap="sm">
+          {quickDebits(balanceCents).map((cents) => (
+            <Button
+              key={cents}
+              variant="light"
+              onClick={() => form.setFieldValue('amountCents', amountText(cents))}
+            >
+              {cents === balanceCents
+                ? t('subscriptions.redeem.all', { amount: price(cents) })
+                : price(cents)}
+            </Button>
+          ))}
+        </Group>
+        <Problem error={form.problem} values={{ context: 'subscriber' }} />
+        <DialogActions onCancel={onClose}>
+          <Button type="submit" loading={form.isSending}>
+            {t('subscriptions.redeem.action')}
+          </Button>
+        </DialogActions>
+      </Stack>
+    </Dialog>
+  );
+}

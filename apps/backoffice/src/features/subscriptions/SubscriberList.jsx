@@ -1,0 +1,120 @@
+import { LIMITS } from '@battigia/rules';
+import { Group, SegmentedControl, Text, TextInput } from '@mantine/core';
+import { useDebouncedCallback } from '@mantine/hooks';
+import { mdiMagnify } from '@mdi/js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNavigate, useSearchParams } from 'react-router';
+import { useFormats } from '../../locales';
+import { Card, EmptyState, Icon, PagedTable } from '../../ui';
+import { STATUSES, StatusTag, Subscriber, usePeriodText } from './parts';
+import { RequestDialog } from './RequestDialog';
+import { useSubscriberCounts, useSubscribers } from './useSubscribers';
+
+const TYPING_PAUSE_MS = 250;
+
+/** The filter lives in the address, so that it is still there on the way back from a subscriber. */
+function useFilter() {
+  const [params, setParams] = useSearchParams();
+  const filter = {
+    status: STATUSES.find((status) => status === params.get('status')),
+    q: params.get('q') || undefined,
+  };
+  return [
+    filter,
+    (change) => setParams({ ...Object.fromEntries(params), ...change }, { replace: true }),
+  ];
+}
+
+function Credit({ balanceCents, owedCents, customerName }) {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  if (owedCents > 0)
+    return (
+      <Text c="sunInk" fw={600}>
+        {t('subscriptions.credit.owed', { amount: money(owedCents) })}
+      </Text>
+    );
+  return balanceCents > 0 && customerName ? (
+    <Text fw={700}>{money(balanceCents)}</Text>
+  ) : (
+    <Text c="mute">–</Text>
+  );
+}
+
+export function SubscriberList() {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const periodText = usePeriodText();
+  const [filter, changeFilter] = useFilter();
+  const search = useDebouncedCallback(
+    (typed) => changeFilter({ q: typed.trim() }),
+    TYPING_PAUSE_MS,
+  );
+  const query = useSubscribers(filter);
+  const counts = useSubscriberCounts().data;
+  const [request, setRequest] = useState(null);
+
+  const noteOf = ({ number, holderEmail, holderPhone }) =>
+    [number && t('subscriptions.numbered', { number }), holderEmail ?? holderPhone]
+      .filter(Boolean)
+      .join(' · ');
+  const columns = [
+    {
+      title: t('subscriptions.subscriber'),
+      cell: (each) => <Subscriber subscription={each} note={noteOf(each)} />,
+    },
+    { title: t('subscriptions.dates'), cell: periodText },
+    { title: t('subscriptions.statusTitle'), cell: ({ status }) => <StatusTag status={status} /> },
+    {
+      title: t('subscriptions.credit.title'),
+      align: 'right',
+      cell: (each) => <Credit {...each} />,
+    },
+  ];
+  const emptiness = `subscriptions.empty.${filter.q ? 'search' : (filter.status ?? 'all')}`;
+
+  return (
+    <Card flush>
+      <Group justify="space-between" p="lg" pb="xs">
+        <SegmentedControl
+          aria-label={t('subscriptions.statusTitle')}
+          data={['all', ...STATUSES].map((value) => ({
+            value,
+            label: `${t(`subscriptions.filter.${value}`)} ${counts?.[value] || ''}`,
+          }))}
+          value={filter.status ?? 'all'}
+          onChange={(status) => changeFilter({ status })}
+        />
+        <TextInput
+          type="search"
+          flex="0 1 300px"
+          aria-label={t('subscriptions.search')}
+          placeholder={t('subscriptions.search')}
+          leftSection={<Icon path={mdiMagnify} />}
+          maxLength={LIMITS.textLength}
+          defaultValue={filter.q}
+          onChange={(event) => search(event.target.value)}
+        />
+      </Group>
+      <PagedTable
+        query={query}
+        label={t('nav.subscriptions')}
+        columns={columns}
+        onOpen={(each) =>
+          each.status === 'pending'
+            ? setRequest(each)
+            : navigate(each.id, { state: { listSearch: location.search } })
+        }
+        empty={
+          <EmptyState
+            illustration={filter.q ? 'search' : 'subscriptions'}
+            title={t(`${emptiness}.title`)}
+            body={t(`${emptiness}.body`)}
+          />
+        }
+      />
+      {request && <RequestDialog request={request} onClose={() => setRequest(null)} />}
+    </Card>
+  );
+}
