@@ -22,7 +22,7 @@ test('the browser finds the app fit for the home screen', async ({ openDevice, b
   for (const { url } of manifest.icons) await expect(await page.request.get(url)).toBeOK();
 });
 
-test('a new build downloads during one visit and takes over at the next', async ({
+test('a new build downloads during one visit and takes over once the app is closed', async ({
   openDevice,
   stack,
 }) => {
@@ -31,7 +31,8 @@ test('a new build downloads during one visit and takes over at the next', async 
   await cp(webAppDir, folder, { recursive: true });
   const site = await startStack({ databaseUrl, sweep: false, settings: { WEB_APP_DIR: folder } });
   const page = await openDevice(null, INSTALLED);
-  const isWaiting = async () => Boolean((await navigator.serviceWorker.ready).waiting);
+  const isWaiting = async () =>
+    Boolean((await navigator.serviceWorker.getRegistration('/app/')).waiting);
 
   try {
     await page.goto(`${site.apiUrl}/app/`);
@@ -43,7 +44,9 @@ test('a new build downloads during one visit and takes over at the next', async 
     await expect.poll(() => page.evaluate(isWaiting)).toBe(true);
     await expect(page.locator('#new-build')).toHaveCount(0);
 
-    await page.reload({ waitUntil: 'commit' });
+    await page.goto(`${site.apiUrl}/health`);
+    await expect.poll(() => page.evaluate(isWaiting)).toBe(false);
+    await page.goto(`${site.apiUrl}/app/`);
     await expect(page.locator('#new-build').getByLabel('E-mail address')).toBeVisible();
   } finally {
     await page.context().close();

@@ -60,6 +60,8 @@ async function writeServiceWorker() {
     maximumFileSizeToCacheInBytes: LARGEST_FILE_BYTES,
     navigateFallback: 'index.html',
     clientsClaim: true,
+    // A new build waits until the app is closed, so an open page never loses its own files.
+    skipWaiting: false,
     inlineWorkboxRuntime: true,
     sourcemap: false,
     mode: 'production',

@@ -1,2 +1,2 @@
 /** On a phone the app's own files are on the device already. */
-export const withOfflineShell = (startApp) => startApp();
+export function keepAppOffline() {}
