@@ -3,8 +3,11 @@ import { bookingCalls } from './calls/bookings.js';
 import { creditCalls } from './calls/credit.js';
 import { deskCalls } from './calls/desk.js';
 import { establishmentCalls } from './calls/establishments.js';
+import { favouriteCalls } from './calls/favourites.js';
+import { layoutCalls } from './calls/layout.js';
 import { networkCalls } from './calls/network.js';
 import { notificationCalls } from './calls/notifications.js';
+import { priceCalls } from './calls/prices.js';
 import { settingsCalls } from './calls/settings.js';
 import { staffCalls } from './calls/staff.js';
 import { reportCalls } from './calls/reports.js';
@@ -27,8 +30,11 @@ export function createApi(options) {
     credit: creditCalls(http),
     desk: deskCalls(http),
     establishments: establishmentCalls(http),
+    favourites: favouriteCalls(http),
+    layout: layoutCalls(http),
     network: networkCalls(http),
     notifications: notificationCalls(http),
+    prices: priceCalls(http),
     settings: settingsCalls(http),
     staff: staffCalls(http),
     reports: reportCalls(http),

@@ -37,6 +37,14 @@ export function yearOf(date) {
   return date.slice(0, 4);
 }
 
+/** The first and last day of the month of `date`, or of one some months before it. */
+export function monthOf(date, monthsBack = 0) {
+  const first = DateTime.fromISO(date, { zone: 'utc' })
+    .startOf('month')
+    .minus({ months: monthsBack });
+  return { from: first.toISODate(), to: first.endOf('month').toISODate() };
+}
+
 export function addDays(date, days) {
   return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
 }

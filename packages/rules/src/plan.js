@@ -1,4 +1,4 @@
-function groupByRow(spots) {
+export function groupByRow(spots) {
   const rows = new Map();
   for (const spot of spots) {
     if (!rows.has(spot.row)) rows.set(spot.row, []);

@@ -1,13 +1,5 @@
-import { DateTime } from 'luxon';
-import { addDays, clampDate } from './dates.js';
+import { addDays, clampDate, monthOf } from './dates.js';
 import { LIMITS } from './limits.js';
-
-function monthOf(date, monthsBack) {
-  const first = DateTime.fromISO(date, { zone: 'utc' })
-    .startOf('month')
-    .minus({ months: monthsBack });
-  return { from: first.toISODate(), to: first.endOf('month').toISODate() };
-}
 
 /** The ranges that takings are usually read for. A season longer than a year is cut around today. */
 export function takingsRanges({ today, seasonStart, seasonEnd }) {

@@ -95,3 +95,26 @@ test('a beach has at most 5,000 spots', async () => {
     message: 'spots: must have at most 5000 spots',
   });
 });
+
+test('a spot with a null id is new, and takes over no booking of a removed namesake', async () => {
+  const [a1, a2, a3] = beach.spots;
+  await book(server, anna, a1, DATE);
+
+  await assertRefused(save([{ ...a1, id: null, row: 5 }, a2, a3]), 422, 'spots_in_use');
+  const { spots } = await ok(save([a1, a2, { ...a3, id: null }]));
+  assert.notEqual(spots[2].id, a3.id);
+});
+
+test('a period’s price follows its row when a new row is put in front', async () => {
+  const period = { name: 'July', from: DATE, to: DATE, rowPricesCents: [4000] };
+  await ok(beach.owner.post(`/establishments/${beach.id}/price-periods`, period));
+
+  const inFront = { ...beach.spots[0], id: null, label: 'Z1', dayPriceCents: 6000 };
+  await ok(save([inFront, ...beach.spots.map((spot) => ({ ...spot, row: 2 }))]));
+
+  const { spots } = await ok(anna.get(`/establishments/${beach.id}/spots?date=${DATE}`));
+  assert.deepEqual(
+    spots.map((spot) => spot.priceCents),
+    [6000, 4000, 4000, 4000],
+  );
+});

@@ -6,6 +6,7 @@ export { FileDrop } from './FileDrop';
 export { DateField, DayPicker } from './forms/DateField';
 export { MoneyInput, amountText, typedAmount } from './forms/MoneyInput';
 export { UnsavedGuard } from './forms/UnsavedGuard';
+export { useIssueText } from './forms/useIssueText';
 export { useSendForm } from './forms/useSendForm';
 export { InTheWay } from './InTheWay';
 export { LiveMark } from './LiveMark';

@@ -6,7 +6,7 @@ import { anyId } from '../../db/any-id.js';
 
 async function lockWhere({ db }, condition) {
   const { rows } = await sql`
-    select id, establishment_id, label from spots
+    select id, establishment_id, label, row from spots
     where ${condition} and retired_at is null
     order by id
     for no key update

@@ -1,4 +1,4 @@
-import { datesFrom } from '@battigia/rules';
+import { datesFrom, followRows } from '@battigia/rules';
 import { sql } from 'kysely';
 import { inTransaction } from '../../db/database.js';
 import { cuePlan } from '../../live/cues.js';
@@ -74,6 +74,18 @@ export function removePeriod(services, staff, id) {
     );
     cuePlan(tx, staff);
   });
+}
+
+/** Periods price rows by number, so when rows move on the plan their prices must go with them. */
+export async function movePeriodPrices(tx, establishmentId, origins) {
+  if ([...origins].every(([row, origin]) => row === origin)) return;
+  for (const { id, rowPricesCents } of await listPeriods(tx, establishmentId)) {
+    await tx.db
+      .updateTable('pricePeriods')
+      .set({ rowPricesCents: followRows(rowPricesCents, origins) })
+      .where('id', '=', id)
+      .execute();
+  }
 }
 
 /** What each row costs on each date, worked out by the same rule that charges the traveller. */

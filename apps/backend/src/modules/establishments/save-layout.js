@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { labelKey } from '@battigia/rules';
+import { labelKey, rowOrigins } from '@battigia/rules';
 import { sql } from 'kysely';
 import { inTransaction } from '../../db/database.js';
 import { cuePlan } from '../../live/cues.js';
 import { brokenRule } from '../../refusal.js';
 import { logChange } from './change-log.js';
 import { lockAllSpots } from './lock-spots.js';
+import { movePeriodPrices } from './price-periods.js';
 import { refuseIfInUse } from './spot-uses.js';
 
 function refuseRepeats(spots, keyOf, code, problem) {
@@ -18,7 +19,7 @@ function refuseRepeats(spots, keyOf, code, problem) {
   }
 }
 
-/** A spot sent without an id is the present one with its label, if there is one, or else new. */
+/** A spot sent without an id is the present one with its label, if any. A null id is always new. */
 function identify(spots, present) {
   const unclaimed = new Map(present.map((spot) => [spot.id, spot]));
   for (const { id, label } of spots) {
@@ -31,7 +32,8 @@ function identify(spots, present) {
   const idsByLabel = new Map([...unclaimed.values()].map(({ id, label }) => [labelKey(label), id]));
   return spots.map((spot) => {
     const key = labelKey(spot.label);
-    return { ...spot, labelKey: key, id: spot.id ?? idsByLabel.get(key) ?? randomUUID() };
+    const { id = idsByLabel.get(key) } = spot;
+    return { ...spot, labelKey: key, id: id ?? randomUUID() };
   });
 }
 
@@ -88,6 +90,7 @@ export function saveLayout(services, staff, layout) {
     const removed = present.map((spot) => spot.id).filter((id) => !kept.has(id));
     await retire(tx, establishmentId, removed);
     await writeSpots(tx, establishmentId, spots);
+    await movePeriodPrices(tx, establishmentId, rowOrigins(present, spots));
 
     await logChange(tx, staff, 'layout_saved', { spots: spots.length, removed: removed.length });
     cuePlan(tx, staff);

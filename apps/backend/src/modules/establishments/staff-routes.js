@@ -21,7 +21,13 @@ import { spot } from './shapes.js';
 const layoutBody = z.object({
   version: z.int().describe('The version that was edited. A newer one is not replaced.').optional(),
   spots: listField(
-    layoutSpotField.extend({ id: idField.optional() }),
+    layoutSpotField.extend({
+      id: idField
+        .nullish()
+        .describe(
+          'Null for a new spot. Left out, it is the unlisted spot with this label, if any.',
+        ),
+    }),
     LIMITS.spotsPerEstablishment,
     'spots',
   ),

@@ -1,0 +1,40 @@
+.table tr {
+  background: var(--color-white);
+
+  & > :not(:first-child) {
+    padding-inline: var(--space-md);
+    text-align: right;
+    white-space: nowrap;
+  }
+
+  & > :first-child,
+  & > :last-child {
+    position: sticky;
+    width: 1px;
+    background: inherit;
+  }
+
+  & > :first-child {
+    left: 0;
+  }
+
+  & > :last-child {
+    right: 0;
+    padding-inline: var(--space-lg);
+  }
+
+  &.line {
+    font-weight: 700;
+    cursor: pointer;
+
+    &:hover {
+      background: var(--color-bg);
+    }
+  }
+}
+
+.name {
+  width: max-content;
+  max-width: 22vw;
+  overflow-wrap: anywhere;
+}
