@@ -7,6 +7,7 @@
     z-index: 0;
     inset: 0;
     border-radius: var(--radius-field);
+    outline-color: var(--color-sea);
     font-family: inherit;
     cursor: crosshair;
   }
