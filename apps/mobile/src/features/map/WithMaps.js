@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSeen } from '../../platform/useSeen';
 import { Button, Loading, Text } from '../../ui';
+import { loadMaps } from './loadMaps';
 
 /** A frame that loads the maps' code once it is seen, and then draws `children(maps)`. */
 export function WithMaps({ style, children }) {
@@ -17,7 +18,7 @@ export function WithMaps({ style, children }) {
     refetch,
   } = useQuery({
     queryKey: queryKeys.mapCode,
-    queryFn: async () => import('./maps'),
+    queryFn: loadMaps,
     enabled: isSeen,
     staleTime: Infinity,
   });

@@ -1,0 +1,1 @@
+export const loadMaps = async () => import('./maps');
