@@ -1,10 +1,13 @@
 import { DateTime, Info } from 'luxon';
 import { LANGUAGES } from './languages.js';
 
-const namesIn = (list) => LANGUAGES.flatMap((locale) => Info[list]('long', { locale }));
 const plain = (text) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+// Looking the names up is slow, and an imported sheet has thousands of dates.
+const names = {};
+const namesIn = (list) =>
+  (names[list] ??= LANGUAGES.flatMap((locale) => Info[list]('long', { locale })).map(plain));
 const indexAmong = (list, word) =>
-  word.length < 3 ? -1 : namesIn(list).findIndex((name) => plain(name).startsWith(word));
+  word.length < 3 ? -1 : namesIn(list).findIndex((name) => name.startsWith(word));
 const isNumber = (word) => /^\d+$/.test(word);
 
 function wordsOf(typed) {

@@ -95,6 +95,10 @@ test('month-first dates are never guessed, and are read once the caller says so'
     [2, 'month_first_date', '8/31/2027'],
     [3, 'ambiguous_date', '6/7/2027'],
   ]);
+  const bySeason = await ok(send(sheet.replace('8/31/2027', '9/1/2027')));
+  assert.deepEqual(new Set(bySeason.problems.map(({ code }) => code)), new Set(['ambiguous_date']));
+  assert.equal(bySeason.imported, 0);
+
   const { rows } = await ok(send(sheet, '?dateOrder=month_first'));
   assertHas(rows[1], { status: 'new', seasonStart: '2027-06-07', seasonEnd: '2027-08-09' });
 });
@@ -103,13 +107,14 @@ test('columns that are unclear stop the import until they are matched', async ()
   await assertRefused(send('Chi;Dove\nAda;A1'), 422, 'missing_column');
   await assertRefused(send('Nome;Posto;Posto\nAda;A1;A2'), 422, 'column_twice');
   await assertRefused(send('Nome;Posto;Entra\nAda;A1;1/7/27'), 422, 'unmatched_dates');
+  await assertRefused(send('Nome;Posto;Mese\nAda;A1;Luglio'), 422, 'unmatched_dates');
 
   const { rows } = await ok(send('Chi;Note;Dove\nAda;A5;A1', '?columns=name,,spot'));
   assert.deepEqual(
     rows.map(({ name, spotLabel }) => [name, spotLabel]),
     [['Ada', 'A1']],
   );
-  assertHas(await ok(send('A2;Bice\nA3;Ciro', '?columns=spot,name')), { imported: 2 });
+  assertHas(await ok(send('A2;Cliente 1\nA3;Ciro', '?columns=spot,name')), { imported: 2 });
 });
 
 test('a workbook with two lists needs its sheet named', async () => {
@@ -120,6 +125,16 @@ test('a workbook with two lists needs its sheet named', async () => {
   const book = workbook({ Prima: list('Ada'), Dopo: list('Bice') });
   await assertRefused(send(book), 422, 'several_sheets');
   assertHas((await ok(send(book, '?sheet=Dopo'))).rows[0], { name: 'Bice' });
+});
+
+test('a formula’s error is not taken for an empty cell', async () => {
+  const error = (address) => `<c r="${address}" t="e"><v>#N/A</v></c>`;
+  const row = `<row r="2">${error('A2')}${cellXml('A1', 'B2')}${error('C2')}</row>`;
+  const outcome = await ok(send(workbook({ A: [['name', 'spot', 'to'], row] })));
+  assert.deepEqual(briefly(outcome), [
+    [2, 'formula_error', '#N/A'],
+    [2, 'bad_date', '#N/A'],
+  ]);
 });
 
 test('the template is read back in either language', async () => {

@@ -1,9 +1,11 @@
 import {
+  dateAt,
   formatDate,
   formatDateRange,
   formatDates,
   formatMoney,
   formatPrice,
+  formatTime,
 } from '@battigia/rules';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +18,9 @@ export function useFormats() {
       price: (cents) => formatPrice(cents, language),
       date: (date, style) => formatDate(date, language, style),
       dateRange: (first, last) => formatDateRange(first, last, language),
+      moment: (instant, timeZone) =>
+        `${formatDate(dateAt(instant, timeZone), language, 'dayMonth')}, ${formatTime(instant, timeZone)}`,
+      percent: (share) => share.toLocaleString(language, { style: 'percent' }),
       dates: (dates) => formatDates(dates, language),
     }),
     [language],

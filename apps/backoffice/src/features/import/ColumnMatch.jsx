@@ -6,6 +6,8 @@ import { useProblemText } from './useProblemText';
 
 // These ask a question, to which what is on the screen may already be the answer.
 const DOUBTS = ['unmatched_dates', 'several_sheets'];
+const DATE_DOUBTS = ['month_first_date', 'ambiguous_date'];
+const LEFT_OUT = { color: 'var(--color-mute)', background: 'var(--color-bg)' };
 const ONE_LINE = {
   display: 'block',
   overflow: 'hidden',
@@ -23,8 +25,7 @@ export function ColumnMatch({ preview: { columns, problems, sheet, sheets }, cho
   ];
   const accept = (code) =>
     onChoice(code === 'several_sheets' ? { ...choice, sheet } : { ...choice, columns: fields });
-  const asksDateOrder =
-    choice.dateOrder || problems.some(({ code }) => code === 'month_first_date');
+  const asksDateOrder = choice.dateOrder || problems.some(({ code }) => DATE_DOUBTS.includes(code));
 
   const sheetPicker = sheets.length > 1 && (
     <NativeSelect
@@ -49,9 +50,7 @@ export function ColumnMatch({ preview: { columns, problems, sheet, sheets }, cho
                   styles={{
                     label: ONE_LINE,
                     description: ONE_LINE,
-                    input: fields[index]
-                      ? { fontWeight: 600 }
-                      : { color: 'var(--color-mute)', background: 'var(--color-bg)' },
+                    input: fields[index] ? { fontWeight: 600 } : LEFT_OUT,
                   }}
                   rightSectionWidth={30}
                   data={options}
@@ -85,7 +84,12 @@ export function ColumnMatch({ preview: { columns, problems, sheet, sheets }, cho
             >
               <Group gap="xl" mt="sm">
                 {DATE_ORDERS.map((order) => (
-                  <Radio key={order} value={order} label={t(`import.dateOrder.${order}`)} />
+                  <Radio
+                    styles={{ radio: { borderColor: 'var(--color-mute)' } }}
+                    key={order}
+                    value={order}
+                    label={t(`import.dateOrder.${order}`)}
+                  />
                 ))}
               </Group>
             </Radio.Group>

@@ -89,7 +89,7 @@ function Summary({ tone, icon, title, note, onDiscard, children }) {
             {note}
           </Text>
         </Box>
-        <Group gap="sm">
+        <Group gap="sm" ml="auto">
           <Button variant="subtle" onClick={onDiscard}>
             {t('import.anotherFile')}
           </Button>

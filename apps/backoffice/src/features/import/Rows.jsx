@@ -1,5 +1,5 @@
 import { Group, Pagination, SegmentedControl, Text } from '@mantine/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, PagedTable, Tag } from '../../ui';
 import { Subscriber, usePeriodText } from '../subscriptions/parts';
@@ -13,6 +13,7 @@ const TONES = { new: 'ok', present: 'mute', problem: 'danger' };
 export function Rows({ title, rows, problems, skippedLines = [] }) {
   const { t } = useTranslation();
   const periodText = usePeriodText();
+  const card = useRef();
   const [view, setView] = useState({ filter: 'all', page: 1 });
 
   const among = (filter) => rows.filter(({ status }) => filter === 'all' || status === filter);
@@ -20,6 +21,11 @@ export function Rows({ title, rows, problems, skippedLines = [] }) {
   const filter = filters.includes(view.filter) ? view.filter : 'all';
   const pageCount = Math.ceil(among(filter).length / PAGE_SIZE);
   const page = Math.min(view.page, pageCount);
+
+  function turnTo(chosen) {
+    setView({ filter, page: chosen });
+    card.current.scrollIntoView();
+  }
 
   const noteOf = ({ number, email, phone }) =>
     [number && t('subscriptions.numbered', { number }), email, phone].filter(Boolean).join(' · ');
@@ -67,6 +73,7 @@ export function Rows({ title, rows, problems, skippedLines = [] }) {
   return (
     <Card
       flush
+      ref={card}
       title={title ?? t('import.rows.title')}
       note={lines && t('import.rows.skipped', { count: skippedLines.length, lines })}
       aside={filterControl}
@@ -85,7 +92,7 @@ export function Rows({ title, rows, problems, skippedLines = [] }) {
             total={pageCount}
             value={page}
             getControlProps={(control) => ({ 'aria-label': t(`import.rows.${control}`) })}
-            onChange={(chosen) => setView({ filter, page: chosen })}
+            onChange={turnTo}
           />
         </Group>
       )}

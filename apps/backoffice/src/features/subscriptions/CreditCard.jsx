@@ -1,5 +1,4 @@
 import { queryKeys } from '@battigia/api';
-import { dateAt, formatTime } from '@battigia/rules';
 import { Box, Button, Divider, Group, Text } from '@mantine/core';
 import { mdiArrowBottomLeft, mdiArrowTopRight, mdiArrowULeftTop } from '@mdi/js';
 import { useState } from 'react';
@@ -70,7 +69,7 @@ export function CreditCard({ subscription }) {
 
 function Entry({ kind, amountCents, date: resoldDate, createdAt }) {
   const { t } = useTranslation();
-  const { money, date } = useFormats();
+  const { money, date, moment } = useFormats();
   const { timeZone } = useEstablishment();
   const event = amountCents < 0 ? 'reversed' : kind;
   const { icon, sign, ink } = LOOKS[event];
@@ -86,10 +85,9 @@ function Entry({ kind, amountCents, date: resoldDate, createdAt }) {
               date: resoldDate && date(resoldDate, 'dayMonth'),
             })}
           </Text>
-          <Text
-            size="sm"
-            c="mute"
-          >{`${date(dateAt(createdAt, timeZone), 'dayMonth')}, ${formatTime(createdAt, timeZone)}`}</Text>
+          <Text size="sm" c="mute">
+            {moment(createdAt, timeZone)}
+          </Text>
         </Box>
         <Text fw={700} c={ink} flex="none">
           {sign + money(Math.abs(amountCents))}

@@ -13,8 +13,8 @@ const holderValues = (subscription = {}) =>
 
 function entrySchema({ seasonStart, seasonEnd }, period) {
   const params = { text: 'subscriptions.add.outsideSeason', period };
-  return subscriptionRequestField
-    .safeExtend(subscriptionHolderField.shape)
+  return subscriptionHolderField
+    .and(subscriptionRequestField)
     .refine((entry) => entry.seasonStart >= seasonStart, { path: ['seasonStart'], params })
     .refine((entry) => entry.seasonEnd <= seasonEnd, { path: ['seasonEnd'], params });
 }

@@ -88,7 +88,8 @@ export function SubscriberList() {
         />
         <TextInput
           type="search"
-          flex="0 1 300px"
+          flex="1 1 260px"
+          maw={{ md: 320 }}
           aria-label={t('subscriptions.search')}
           placeholder={t('subscriptions.search')}
           leftSection={<Icon path={mdiMagnify} />}

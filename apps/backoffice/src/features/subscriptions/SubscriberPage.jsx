@@ -113,7 +113,7 @@ function Facts({ subscription }) {
   ];
   return (
     <Card>
-      <Group component="dl" m={0} gap="12px 48px" align="start">
+      <Group component="dl" m={0} gap="12px 40px" align="start">
         {facts
           .filter(([, value]) => value)
           .map(([name, value]) => (

@@ -1,4 +1,3 @@
-import { yearOf } from '@battigia/rules';
 import { Group, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
@@ -15,11 +14,8 @@ export function StatusTag({ status }) {
 
 /** Gives `1 Jun – 15 Sep 2027` for anything with a season's two dates. */
 export function usePeriodText() {
-  const { date } = useFormats();
-  return ({ seasonStart, seasonEnd }) => {
-    const startStyle = yearOf(seasonStart) === yearOf(seasonEnd) ? 'dayMonth' : 'dayMonthYear';
-    return `${date(seasonStart, startStyle)} – ${date(seasonEnd, 'dayMonthYear')}`;
-  };
+  const { dateRange } = useFormats();
+  return ({ seasonStart, seasonEnd }) => dateRange(seasonStart, seasonEnd);
 }
 
 export function Subscriber({ subscription: { spotLabel, customerName }, note }) {

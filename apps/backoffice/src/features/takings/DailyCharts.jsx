@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
 import { useEstablishment } from '../../session';
 import { Card, EmptyState, PagedTable } from '../../ui';
-import { usePercent } from './usePercent';
 
+const MOST_BARS_WITH_GAPS = 62;
 const VIEWS = ['charts', 'table'];
 const MONEY_COLUMNS = {
   online: 'onlineCents',
@@ -60,8 +60,7 @@ export function DailyCharts({ days }) {
 
 function Charts({ data }) {
   const { t } = useTranslation();
-  const { price } = useFormats();
-  const percent = usePercent();
+  const { price, percent } = useFormats();
   const series = (name, text, color) => ({ name, color, label: t(`takings.daily.${text}`) });
   return (
     <>
@@ -88,6 +87,7 @@ function DayBars({ title, series, format, axis, ...props }) {
   const { t } = useTranslation();
   const { today } = useEstablishment();
   const { date } = useFormats();
+  const barCategoryGap = props.data.length > MOST_BARS_WITH_GAPS ? 0 : '16%';
   const tooltip = ({ label, payload }) =>
     label && (
       <ChartTooltip
@@ -129,7 +129,7 @@ function DayBars({ title, series, format, axis, ...props }) {
             strokeDasharray: '3 3',
           },
         ]}
-        barChartProps={{ margin: { top: 18, right: 16 }, barCategoryGap: '16%', title }}
+        barChartProps={{ margin: { top: 18, right: 16 }, barCategoryGap, title }}
         xAxisProps={{
           tickFormatter: (day) => date(day, 'dayMonth'),
           minTickGap: 28,
@@ -145,8 +145,7 @@ function DayBars({ title, series, format, axis, ...props }) {
 
 function DailyTable({ data }) {
   const { t } = useTranslation();
-  const { date, money } = useFormats();
-  const percent = usePercent();
+  const { date, money, percent } = useFormats();
   const figures = (name, cell) => ({ title: t(`takings.daily.${name}`), align: 'right', cell });
   const columns = [
     { title: t('takings.daily.day'), cell: (day) => capitalise(date(day.date, 'short')) },

@@ -1,4 +1,3 @@
-import { dateAt, formatTime } from '@battigia/rules';
 import { Anchor, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
@@ -28,10 +27,9 @@ function nextStepOf({ status, deferred, nextTryAt }) {
 
 export function OpenRefunds({ refunds }) {
   const { t } = useTranslation();
-  const { date, money } = useFormats();
+  const { moment, money } = useFormats();
   const { timeZone } = useEstablishment();
-  const when = (instant) =>
-    instant && `${date(dateAt(instant, timeZone), 'dayMonth')}, ${formatTime(instant, timeZone)}`;
+  const when = (instant) => instant && moment(instant, timeZone);
   const { count, items, totalCents } = refunds;
 
   const columns = [

@@ -2,12 +2,10 @@ import { occupancyOf } from '@battigia/rules';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
 import { FigureCard, Figures } from '../../ui';
-import { usePercent } from './usePercent';
 
 export function TakingsFigures({ totals, days }) {
   const { t } = useTranslation();
-  const { money, price } = useFormats();
-  const percent = usePercent();
+  const { money, price, percent } = useFormats();
   const { booked, season } = occupancyOf(days);
   const figure = (name, value, parts) => (
     <FigureCard

@@ -1,4 +1,4 @@
-import { LIMITS, SHEET_FIELDS } from '@battigia/rules';
+import { LIMITS, SHEET_FIELDS, readDate } from '@battigia/rules';
 import { found } from '../../../refusal.js';
 import { TOP_ROWS, findHeader, matchColumns } from './match-columns.js';
 import { problem } from './problems.js';
@@ -6,8 +6,10 @@ import { notASheet, tooManyRows } from './refusals.js';
 
 const TOTALS =
   /^(sub|grand )?tot(al[eis]?)?(\W+(abbona|client|ombrell|post|fila|righe|general|compless|subscri|spot|row).*|[\s\d.:=]*)$/i;
-const LOOKS_LIKE_A_DATE =
-  /\b\d\d?[/.-]\d\d?[/.-](20)?\d\d\b|\b20\d\d-\d\d-\d\d|^\d\d?[/ -](\d\d?$|\p{L}{3})/u;
+const DATE_IN_FIGURES = /\b\d\d?[/.-]\d\d?[/.-](20)?\d\d\b|\b20\d\d-\d\d-\d\d|^\d\d?\/\d\d?\b/;
+
+const namesMonth = (text) =>
+  /\p{L}{3}/u.test(text) && [text, `1 ${text}`].some((date) => readDate(date, '2000'));
 
 const filledCount = ({ cells }) => cells.filter(Boolean).length;
 
@@ -36,7 +38,9 @@ function columnProblems(columns, { isChosen }) {
   const missing = [count('name') + count('surname') === 0 && 'name', count('spot') === 0 && 'spot'];
   // Without this, a heading that is not understood would give everyone the whole season.
   const mayLoseDates = !isChosen && (count('from') === 0 || count('to') === 0);
-  const dated = columns.find(({ field, sample }) => !field && LOOKS_LIKE_A_DATE.test(sample));
+  const dated = columns.find(
+    ({ field, sample }) => !field && (DATE_IN_FIGURES.test(sample) || namesMonth(sample)),
+  );
   return [
     ...missing.filter(Boolean).map((field) => problem('missing_column', { field })),
     ...SHEET_FIELDS.filter((field) => count(field) > 1).map((field) =>

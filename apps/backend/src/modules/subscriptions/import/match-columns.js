@@ -37,7 +37,10 @@ const MEANINGS = new Map(
 
 const without = (words, unwanted) => words.filter((word) => !unwanted.includes(word));
 
+const SPOT_LABEL = /^[a-z]{1,2}\W?\d/i;
+
 function meaningOf(heading) {
+  if (SPOT_LABEL.test(heading)) return null;
   const plain = heading
     .slice(0, 100)
     .replace(/([a-z])([A-Z])/g, '$1 $2')

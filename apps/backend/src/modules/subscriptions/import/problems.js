@@ -11,13 +11,14 @@ const MESSAGES = {
   missing_value: ({ field }) => `The ${field} is missing`,
   bad_text: ({ field, value }) =>
     `The ${field} "${value}" is too long or has unreadable characters`,
+  formula_error: ({ field, value }) => `The ${field} is the spreadsheet’s error ${value}`,
   bad_email: ({ value }) => `"${value}" is not an e-mail address`,
   rounded_number: ({ value }) => `"${value}" has lost digits. Format the column as text`,
   unknown_spot: ({ value }) => `This beach has no spot "${value}"`,
   bad_date: ({ value }) => `"${value}" is not a date. Write its day, month and year`,
   month_first_date: ({ value }) => `"${value}" has the month first. Write the day first`,
   ambiguous_date: ({ value }) =>
-    `"${value}" is ambiguous, as other dates here have the month first. Write the day first in all`,
+    `"${value}" is ambiguous, as this sheet seems to put the month first. Write the day first`,
   date_in_other_zone: ({ value }) =>
     `"${value}" is another day by the beach’s clocks. Write the date without a time`,
   dates_out_of_order: ({ value }) => `The last day, "${value}", is before the first`,

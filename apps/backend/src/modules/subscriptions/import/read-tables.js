@@ -2,10 +2,9 @@ import { LIMITS } from '@battigia/rules';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
-import readWorkbook from 'read-excel-file/universal';
 import { Refusal } from '../../../refusal.js';
-import { refuseIfHuge } from './check-workbook.js';
 import { TOP_ROWS, findHeader } from './match-columns.js';
+import { openWorkbook } from './open-workbook.js';
 import { brokenQuotes, emptySheet, notASheet, oldExcelFile, tooManyRows } from './refusals.js';
 
 const ZIP_SIGNATURE = '504b0304';
@@ -21,14 +20,15 @@ const DETECTION = {
 const MAX_ROWS = 2 * LIMITS.sheetRows;
 const MAX_LINES = 10 * LIMITS.sheetRows;
 
-/** A cell as text, without the spaces and marks that only a spreadsheet needs. */
+/** A cell as text, without the spaces and marks that only a spreadsheet needs. A dash is nothing. */
 function textOf(cell) {
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '#';
   return String(cell ?? '')
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(/^=?"([^"]*)"$|^'(?=[\d+=])/, '$1');
+    .replace(/^=?"([^"]*)"$|^'(?=[\d+=])/, '$1')
+    .replace(/^[-–—]+$/, '');
 }
 
 function rowsOf(lines) {
@@ -64,8 +64,7 @@ function readCsv(bytes) {
 }
 
 async function readXlsx(bytes) {
-  await refuseIfHuge(bytes);
-  const sheets = await readWorkbook(bytes);
+  const sheets = await openWorkbook(bytes);
   return sheets.map(({ sheet, data }) => ({ name: sheet, rows: rowsOf(data ?? []) }));
 }
 

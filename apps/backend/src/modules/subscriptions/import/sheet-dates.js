@@ -1,4 +1,4 @@
-import { addDays, dateAt, readDate, yearOf } from '@battigia/rules';
+import { DATE_ORDERS, addDays, dateAt, readDate, yearOf } from '@battigia/rules';
 
 const MAX_LENGTH = 60;
 const EXCEL_DAY_ZERO = '1899-12-30';
@@ -11,8 +11,8 @@ const IN_FIGURES = /^(\d\d?)(\W+)(\d\d?)(?=\W+\d+$|$)/;
 
 /** A date without a year falls in the season, which may run over New Year. */
 function inSeason(text, { seasonStart, seasonEnd }) {
-  const [early, late] = [seasonStart, seasonEnd].map((date) => readDate(text, yearOf(date)));
-  return early >= seasonStart ? early : late;
+  const date = readDate(text, yearOf(seasonStart));
+  return date && date < seasonStart ? readDate(text, yearOf(seasonEnd)) : date;
 }
 
 /** What the text means in each order of day and month. Only plain figures have two meanings. */
@@ -41,26 +41,39 @@ function readingsOf(value, establishment) {
   };
 }
 
+/** The one order in which a date passes `test`, if it does so in just one. */
+function onlyOrder(reading, test = Boolean) {
+  const orders = DATE_ORDERS.filter((order) => test(reading[order]));
+  return orders.length === 1 ? orders[0] : null;
+}
+
+/** Some date exists only month first, or the season fits the dates only that way. */
+function suggestsMonthFirst(readings, { seasonStart, seasonEnd }) {
+  const ordersBy = (test) => new Set(readings.map((reading) => onlyOrder(reading, test)));
+  const existing = ordersBy(Boolean);
+  const fitting = ordersBy((date) => date >= seasonStart && date <= seasonEnd);
+  const hasDayFirst = existing.has('day_first') || fitting.has('day_first');
+  return existing.has('month_first') || (fitting.has('month_first') && !hasDayFirst);
+}
+
 /**
  * Gives a function from a row and `from` or `to` to `{ value }` or `{ problem }`. Dates are day
- * first. Once one in the sheet can only be month first, none that could be either is trusted until
- * the caller names the `dateOrder`.
+ * first. If the sheet suggests otherwise, none that could be either is trusted until the caller
+ * names the `dateOrder`.
  */
 export function dateReader(rows, establishment, dateOrder) {
   const texts = new Set(rows.flatMap(({ from, to }) => [from, to]));
   const readings = new Map([...texts].map((text) => [text, readingsOf(text, establishment)]));
-  const isOnly = (order, other) => (text) =>
-    readings.get(text)[order] && !readings.get(text)[other];
-  const isDoubtful = !dateOrder && [...texts].some(isOnly('month_first', 'day_first'));
+  const isDoubtful = !dateOrder && suggestsMonthFirst([...readings.values()], establishment);
+  const isDayFirst = (text) => onlyOrder(readings.get(text)) === 'day_first';
 
   return (row, field) => {
-    const { day_first: dayFirst, month_first: monthFirst, doubt } = readings.get(row[field]);
-    if (isDoubtful && monthFirst && dayFirst !== monthFirst) {
-      if (!dayFirst) return { problem: 'month_first_date' };
-      const isSettled = [row.from, row.to].some(isOnly('day_first', 'month_first'));
-      if (!isSettled) return { problem: 'ambiguous_date' };
+    const reading = readings.get(row[field]);
+    if (isDoubtful && reading.month_first && reading.month_first !== reading.day_first) {
+      if (!reading.day_first) return { problem: 'month_first_date' };
+      if (![row.from, row.to].some(isDayFirst)) return { problem: 'ambiguous_date' };
     }
-    const value = dateOrder === 'month_first' ? monthFirst : dayFirst;
-    return value ? { value } : { problem: doubt ?? 'bad_date' };
+    const value = reading[dateOrder ?? 'day_first'];
+    return value ? { value } : { problem: reading.doubt ?? 'bad_date' };
   };
 }

@@ -4,12 +4,14 @@ import { dateReader } from './sheet-dates.js';
 
 const { holderName, holderEmail, holderPhone, number } = subscriptionHolderField.shape;
 
+const FORMULA_ERROR = /^#(N\/[AD]|[A-Z/0]+[!?]|#+)$/;
 const EXPONENT = /^(\d)[.,]?(\d*)E\+(\d+)$/i;
 const THOUSANDS = /^[1-9]\d{0,2}([ .,'’]\d{3})+$/;
 
 const withoutDecimals = (text) => text.replace(/^(\d+|\d\d?[.,]\d{3})[.,]00?$/, '$1');
 
 function readText(rule, text, code = 'bad_text') {
+  if (FORMULA_ERROR.test(text)) return { problem: 'formula_error' };
   const { success, data } = rule.safeParse(text);
   return success && !text.includes('\ufffd') ? { value: data } : { problem: code };
 }

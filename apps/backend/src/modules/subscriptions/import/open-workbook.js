@@ -1,9 +1,11 @@
 import { text } from 'node:stream/consumers';
+import { zipSync } from 'fflate';
+import readWorkbook from 'read-excel-file/universal';
 import yauzl from 'yauzl';
 import { notASheet, workbookTooLarge } from './refusals.js';
 
 // The reader unpacks a whole workbook and fills every gap between its cells, so a small file could
-// take all the memory. These bounds are checked before it starts.
+// take all the memory. It is handed only parts that were found within these bounds.
 const MAX_MEGABYTES = 20;
 const MAX_PARTS = 1000;
 const MAX_CELLS = 2_000_000;
@@ -30,17 +32,30 @@ function cellsSpanned(xml) {
   return last.row + last.filledRow * last.filledColumn;
 }
 
-export async function refuseIfHuge(bytes) {
+async function* boundedParts(bytes) {
   const zip = await yauzl.fromBufferPromise(bytes);
   if (zip.entryCount > MAX_PARTS) throw notASheet();
 
   const total = { bytes: 0, cells: 0 };
   for await (const entry of zip.eachEntry()) {
+    if (!/\.(xml|rels)$/.test(entry.fileName)) continue;
     total.bytes += entry.uncompressedSize;
     if (total.bytes > MAX_MEGABYTES * 1024 * 1024) throw workbookTooLarge(`${MAX_MEGABYTES} MB`);
 
     // The stream fails as soon as it runs past the size that the entry declared.
-    total.cells += cellsSpanned(await text(await zip.openReadStreamPromise(entry)));
+    const xml = await text(await zip.openReadStreamPromise(entry));
+    total.cells += cellsSpanned(xml);
     if (total.cells > MAX_CELLS) throw workbookTooLarge(`${MAX_CELLS.toLocaleString('en')} cells`);
+    yield [entry.fileName, xml];
   }
+}
+
+/** Each sheet of an xlsx file, as `{ sheet, data }`. */
+export async function openWorkbook(bytes) {
+  const parts = {};
+  for await (const [name, xml] of boundedParts(bytes)) {
+    // The reader takes an error such as #N/A for an empty cell, and an empty date is the season's.
+    parts[name] = Buffer.from(xml.replaceAll(' t="e"', ' t="str"'));
+  }
+  return readWorkbook(zipSync(parts, { level: 0 }));
 }
