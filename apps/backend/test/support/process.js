@@ -4,12 +4,12 @@ import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
-const MAIN = fileURLToPath(new URL('../../src/main.js', import.meta.url));
+const ROOT = fileURLToPath(new URL('../../../..', import.meta.url));
 
 /** The production entry in a process of its own, until test `t` ends. Rejects with its complaint. */
-export async function startProcess(t, settings) {
+export async function startProcess(t, settings, cwd = ROOT) {
   const env = { ...process.env, ...settings, PORT: '0', LOG_LEVEL: 'info' };
-  const child = spawn(process.execPath, [MAIN], { env });
+  const child = spawn(process.execPath, ['apps/backend/src/main.js'], { env, cwd });
   const exited = once(child, 'exit').then(([code]) => code);
   const stop = () => {
     child.kill();
