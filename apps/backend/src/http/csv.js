@@ -1,6 +1,6 @@
-import { Readable, pipeline } from 'node:stream';
+import { Readable } from 'node:stream';
 import { LANGUAGES, pickLanguage } from '@battigia/rules';
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 import { z } from 'zod';
 import { translator } from '../locales/index.js';
 
@@ -20,16 +20,10 @@ export const csvQuery = z.object({
 export const csvLanguageOf = ({ query, headers }) =>
   query.language ?? pickLanguage((headers['accept-language'] ?? '').split(','));
 
-/**
- * Streams `rows`, an iterable of objects, as fast as the caller reads them. `name` and `columns`
- * are keys of the sheets' texts. Every number in a row is an amount in cents.
- */
-export function sendCsv(reply, { language, name, range, columns, rows }) {
+async function* csvChunks({ language, columns, batches }) {
   const t = translator(language);
   const { delimiter, decimalMark } = DIALECTS[language];
-  const csv = stringify({
-    bom: true,
-    header: true,
+  const options = {
     columns: columns.map((key) => ({ key, header: t(`sheets.columns.${key}`) })),
     delimiter,
     record_delimiter: 'windows',
@@ -37,11 +31,19 @@ export function sendCsv(reply, { language, name, range, columns, rows }) {
     // The other language's Excel would start a new cell, and perhaps a formula, at these.
     quoted_match: /[,;](?!\d\d$)/,
     cast: { number: (cents) => (cents / 100).toFixed(2).replace('.', decimalMark) },
-  });
-  // A failure destroys `csv`, and Fastify then logs it and breaks off the reply.
-  pipeline(Readable.from(rows), csv, () => {});
+  };
+  yield stringify([], { ...options, bom: true, header: true });
+  for await (const rows of batches) yield stringify(rows, options);
+}
+
+/**
+ * Streams the sheet's `batches` of rows, no faster than the caller reads them. Its `name` and
+ * `columns` are keys of the sheets' texts. Every number in a row is an amount in cents.
+ */
+export function sendCsv(reply, sheet) {
+  const fileName = translator(sheet.language)(`sheets.files.${sheet.name}`, sheet.range);
   return reply
     .type('text/csv; charset=utf-8')
-    .header('content-disposition', `attachment; filename="${t(`sheets.files.${name}`, range)}.csv"`)
-    .send(csv);
+    .header('content-disposition', `attachment; filename="${fileName}.csv"`)
+    .send(Readable.from(csvChunks(sheet), { objectMode: false }));
 }

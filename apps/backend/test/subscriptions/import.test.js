@@ -158,6 +158,7 @@ test('what is no sheet, or past a limit, is refused by name', async () => {
     ['Dear Marco\nsee you in June', 422, 'not_a_sheet'],
     [await picture.png().toBuffer(), 422, 'not_a_sheet'],
     [workbook({ A: [header] }).subarray(0, 300), 422, 'not_a_sheet'],
+    [workbook({ A: [header, ['a'.repeat(2 ** 20), 'A1']] }), 422, 'not_a_sheet'],
     [Buffer.from('d0cf11e0a1b11ae1', 'hex'), 422, 'old_excel_file'],
     ['name,spot\nAda,A1\n"Bice,A2\nCiro,A3', 422, 'broken_quotes', { line: 3 }],
     ['a'.repeat(LIMITS.sheetBytes + 1), 413, 'too_large'],

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { selectDeskBookings } from '../desk/desk-bookings.js';
+import { selectDeskBookings, wasPaid } from '../desk/desk-bookings.js';
 import { creditDate, creditEntries } from './read-credit.js';
 
 // Rows are read a batch at a time, and no connection is held while the caller reads them.
@@ -9,7 +9,33 @@ const LEDGER_BATCH = 1000;
 const localTime = (column) =>
   sql`to_char(${sql.ref(column)} at time zone e.time_zone, 'YYYY-MM-DD HH24:MI')`;
 
-async function* paidBookings(services, establishmentId, { from, to }) {
+function paymentAndRefund(booking, words) {
+  const payment = {
+    date: booking.date,
+    entry: words.entry.payment,
+    customer: booking.customerName ?? words.deletedAccount,
+    spot: booking.spotLabel,
+    amount: booking.amountCents,
+    paidWith: words.paidWith[booking.paidWith],
+    source: words.source[booking.source],
+    status: words.status.done,
+    recordedAt: booking.paidOn,
+    reference: booking.paymentRef ?? booking.orderId,
+  };
+  if (booking.status !== 'cancelled') return [payment];
+
+  const refund = {
+    ...payment,
+    entry: words.entry.refund,
+    amount: -booking.amountCents,
+    status: words.status[booking.refundStatus ?? 'done'],
+    recordedAt: booking.cancelledOn,
+  };
+  return [payment, refund];
+}
+
+/** A row for each booking that was paid and each that was refunded. They add up to the takings. */
+async function* takingsRows(services, establishmentId, { from, to }, words) {
   const { rows: days } = await sql`
     select distinct date from bookings
     where establishment_id = ${establishmentId} and date between ${from} and ${to}
@@ -22,35 +48,9 @@ async function* paidBookings(services, establishmentId, { from, to }) {
       .select(['paymentRef', localTime('orders.paid_at').as('paidOn')])
       .select(localTime('bookings.cancelled_at').as('cancelledOn'))
       .where('date', '=', date)
+      .where(wasPaid)
       .execute();
-    yield* bookings.filter((booking) => booking.isPaid);
-  }
-}
-
-/** A row for each booking that was paid and each that was refunded. They add up to the takings. */
-async function* takingsRows(services, establishmentId, range, words) {
-  for await (const booking of paidBookings(services, establishmentId, range)) {
-    const payment = {
-      date: booking.date,
-      entry: words.entry.payment,
-      customer: booking.customerName ?? words.deletedAccount,
-      spot: booking.spotLabel,
-      amount: booking.amountCents,
-      paidWith: words.paidWith[booking.paidWith],
-      source: words.source[booking.source],
-      refundStatus: words.refundStatus.done,
-      recordedAt: booking.paidOn,
-      reference: booking.paymentRef ?? booking.orderId,
-    };
-    yield payment;
-    if (booking.status !== 'cancelled') continue;
-    yield {
-      ...payment,
-      entry: words.entry.refund,
-      amount: -booking.amountCents,
-      refundStatus: words.refundStatus[booking.refundStatus ?? 'done'],
-      recordedAt: booking.cancelledOn,
-    };
+    yield bookings.flatMap((booking) => paymentAndRefund(booking, words));
   }
 }
 
@@ -77,7 +77,7 @@ async function* creditRows(services, establishmentId, range, words) {
   let last = { createdAt: '-infinity', seq: 0 };
   while (last) {
     const entries = await readLedgerAfter(services, establishmentId, range, last);
-    yield* entries.map(({ kind, amountCents, ...entry }) => ({
+    yield entries.map(({ kind, amountCents, ...entry }) => ({
       ...entry,
       entry: words.entry[amountCents < 0 ? 'reversed' : kind],
       customer: entry.customer ?? words.deletedAccount,
@@ -92,12 +92,12 @@ const FIRST_COLUMNS = ['date', 'entry', 'customer', 'spot', 'amount'];
 export const EXPORTS = {
   takings: {
     summary: 'Export each payment and refund of the bookings dated in a range',
-    columns: [...FIRST_COLUMNS, 'paidWith', 'source', 'refundStatus', 'recordedAt', 'reference'],
-    readRows: takingsRows,
+    columns: [...FIRST_COLUMNS, 'paidWith', 'source', 'status', 'recordedAt', 'reference'],
+    readBatches: takingsRows,
   },
   credit: {
     summary: 'Export the credit earned and spent in a range',
     columns: [...FIRST_COLUMNS, 'number', 'recordedAt', 'takenBy'],
-    readRows: creditRows,
+    readBatches: creditRows,
   },
 };

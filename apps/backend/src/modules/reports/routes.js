@@ -40,7 +40,7 @@ export async function reportRoutes(app, { services }) {
     }),
   });
 
-  for (const [name, { summary, columns, readRows }] of Object.entries(EXPORTS)) {
+  for (const [name, { summary, columns, readBatches }] of Object.entries(EXPORTS)) {
     app.get(`/establishments/:establishmentId/${name}.csv`, {
       config,
       schema: { summary, params, querystring: exportQuery },
@@ -48,8 +48,8 @@ export async function reportRoutes(app, { services }) {
         const range = { from: request.query.from, to: request.query.to };
         const language = csvLanguageOf(request);
         const words = translator(language)('sheets', { returnObjects: true });
-        const rows = readRows(services, request.staff.establishmentId, range, words);
-        return sendCsv(reply, { language, name, range, columns, rows });
+        const batches = readBatches(services, request.staff.establishmentId, range, words);
+        return sendCsv(reply, { language, name, range, columns, batches });
       },
     });
   }

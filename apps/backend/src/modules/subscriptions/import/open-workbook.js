@@ -1,6 +1,7 @@
+import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
-import { zipSync } from 'fflate';
-import readWorkbook from 'read-excel-file/universal';
+import { Worker } from 'node:worker_threads';
+import { SECOND } from '@battigia/rules';
 import yauzl from 'yauzl';
 import { notASheet, workbookTooLarge } from './refusals.js';
 
@@ -9,7 +10,10 @@ import { notASheet, workbookTooLarge } from './refusals.js';
 const MAX_MEGABYTES = 20;
 const MAX_PARTS = 1000;
 const MAX_CELLS = 2_000_000;
+const MAX_READING_TIME = 30 * SECOND;
 
+// Beyond Excel's own limit for a cell, even with every character escaped.
+const ENDLESS_CELL = /<[^<]{250000}/;
 const ROW_OR_CELL = /<(?:[^\s<>:]+:)?(?:c|row)\s[^<]*/g;
 const ADDRESS = /\br\s*=\s*["']([^"']*)/g;
 
@@ -44,6 +48,7 @@ async function* boundedParts(bytes) {
 
     // The stream fails as soon as it runs past the size that the entry declared.
     const xml = await text(await zip.openReadStreamPromise(entry));
+    if (ENDLESS_CELL.test(xml)) throw notASheet();
     total.cells += cellsSpanned(xml);
     if (total.cells > MAX_CELLS) throw workbookTooLarge(`${MAX_CELLS.toLocaleString('en')} cells`);
     yield [entry.fileName, xml];
@@ -57,5 +62,10 @@ export async function openWorkbook(bytes) {
     // The reader takes an error such as #N/A for an empty cell, and an empty date is the season's.
     parts[name] = Buffer.from(xml.replaceAll(' t="e"', ' t="str"'));
   }
-  return readWorkbook(zipSync(parts, { level: 0 }));
+
+  // In a thread of its own, a workbook that is slow to read holds up nobody and can be stopped.
+  const worker = new Worker(new URL('workbook-worker.js', import.meta.url), { workerData: parts });
+  const reading = once(worker, 'message', { signal: AbortSignal.timeout(MAX_READING_TIME) });
+  const [sheets] = await reading.finally(() => worker.terminate());
+  return sheets;
 }

@@ -16,14 +16,22 @@ const DETECTION = {
   maxBytes: LIMITS.sheetBytes,
 };
 
+// Far more than any field takes, so a cell that is cut is still refused as too long.
+const MAX_CELL_LENGTH = 2000;
+
 // With room for titles, totals and empty lines. Subscribers are counted once they are found.
 const MAX_ROWS = 2 * LIMITS.sheetRows;
 const MAX_LINES = 10 * LIMITS.sheetRows;
+
+// Enough for a full sheet with 30 quoted columns. The parser keeps an error for each stray one.
+const MAX_QUOTES = 64 * LIMITS.sheetRows;
 
 /** A cell as text, without the spaces and marks that only a spreadsheet needs. A dash is nothing. */
 function textOf(cell) {
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '#';
   return String(cell ?? '')
+    .trim()
+    .slice(0, MAX_CELL_LENGTH)
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
@@ -55,9 +63,13 @@ function separatorOf(text) {
 function readCsv(bytes) {
   const { encoding } = chardet.detect(bytes, DETECTION);
   const text = iconv.decode(bytes, encoding.replace('-SIG', '')).replace(/\r\n?/g, '\n');
-  if (text.includes('\0')) throw notASheet();
+  if (text.includes('\0') || text.split('"', MAX_QUOTES).length === MAX_QUOTES) throw notASheet();
 
-  const { data, errors } = Papa.parse(text, { delimiter: separatorOf, preview: MAX_LINES + 1 });
+  const { data, errors } = Papa.parse(text, {
+    delimiter: separatorOf,
+    preview: MAX_LINES + 1,
+    fastMode: false,
+  });
   if (data.length > MAX_LINES) throw tooManyRows();
   if (errors.length > 0) throw brokenQuotes(errors[0].row + 1);
   return [{ name: '', rows: rowsOf(data) }];

@@ -12,7 +12,7 @@ const IMPORT = '/establishments/:establishmentId/subscriptions/import';
 const TEMPLATE = {
   name: 'subscribers',
   columns: ['name', 'email', 'spot', 'from', 'to', 'number', 'phone'],
-  rows: [],
+  batches: [],
 };
 
 export async function importRoutes(app, { services }) {
