@@ -76,5 +76,5 @@ test('a clash names the other period, and a removal can be undone', async ({ off
   await button(office, 'Remove period').click();
   await expect(day(office, /, €25$/)).toBeVisible();
   await button(office, 'Undo').click();
-  await expect(day(office, /, €40$/)).toBeVisible();
+  await expect(day(office, /, €40, High summer$/)).toBeVisible();
 });

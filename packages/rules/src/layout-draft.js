@@ -1,6 +1,6 @@
 import { labelKey } from './labels.js';
 import { isDraftSpot } from './layout-edits.js';
-import { idsOf, placeKey } from './layout-grid.js';
+import { placeKey } from './layout-grid.js';
 import { LIMITS } from './limits.js';
 
 const FIELDS = ['label', 'row', 'col', 'loungers', 'dayPriceCents', 'soldOnline'];
@@ -67,19 +67,10 @@ function settle(spots) {
 }
 
 /** `saved` spots join `spots`, each instead of a new one that has its label and its place. */
-function withSaved(spots, saved) {
+export function withSavedSpots(spots, saved) {
   const arriving = new Set(saved.map(nameAndPlace));
   const isTwin = (spot) => isDraftSpot(spot) && arriving.has(nameAndPlace(spot));
   return settle([...spots.filter((spot) => !isTwin(spot)), ...saved]);
-}
-
-/** Brings back those of the `saved` spots with these ids that were removed. */
-export function restoreSpots(spots, saved, ids) {
-  const present = idsOf(spots);
-  return withSaved(
-    spots,
-    saved.filter(({ id }) => ids.has(id) && !present.has(id)),
-  );
 }
 
 /** The draft's changes, made again on a colleague's `newer` layout. Where both changed, it wins. */
@@ -92,7 +83,7 @@ export function rebaseDraft({ base, spots }, newer) {
     return [{ ...theirs.get(mine.id), ...Object.fromEntries(changes) }];
   }
   const addedByThem = newer.spots.filter(({ id }) => !original.has(id));
-  return editDraft(startDraft(newer), () => withSaved(spots.flatMap(merge), addedByThem));
+  return editDraft(startDraft(newer), () => withSavedSpots(spots.flatMap(merge), addedByThem));
 }
 
 /** A null id marks a spot as new, so it never takes over the bookings of a removed namesake. */

@@ -67,11 +67,12 @@ export function spotCentre(plan, spotId) {
   return null;
 }
 
-/** The letters that all of a row's labels start with (`C` for C1, C2 …), or else its number. */
+/** The letters that most of a row's labels start with (`C` for C1, C2, 12bis), or else its number. */
 export function rowName(spots) {
-  const prefixes = new Set(spots.map(({ label }) => /^[A-Za-z]{1,3}(?=[ -]?\d)/.exec(label)?.[0]));
-  const [prefix] = prefixes;
-  return prefixes.size === 1 && prefix ? prefix : String(spots[0].row);
+  const prefixes = spots.map(({ label }) => /^[A-Za-z]{1,3}(?=[ -]?\d)/.exec(label)?.[0]).sort();
+  const middle = prefixes[Math.floor(prefixes.length / 2)];
+  const isMajority = prefixes.filter((prefix) => prefix === middle).length > prefixes.length / 2;
+  return middle && isMajority ? middle : String(spots[0].row);
 }
 
 /** The lowest price among a row's spots that are sold online, and whether others cost more. */

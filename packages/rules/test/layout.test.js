@@ -142,6 +142,12 @@ test('new spots are named in the plan’s own style, and walkways count for noth
   ]);
 });
 
+test('one odd label does not cost a row its letter', () => {
+  const spots = rules.changeSpots(beach(1, 3), ids('A3'), { label: '12bis' });
+  assert.equal(rules.layoutRows(spots)[0].name, 'A');
+  assert.equal(rules.addSpots(spots, [{ row: 1, col: 4 }]).at(-1).label, 'A3');
+});
+
 test('a plan does not grow past its limits', () => {
   assert.equal(rules.insertLine(beach(50, 100), 'row', 1, 'after'), null);
   assert.equal(rules.insertLine(beach(200, 1), 'row', 200, 'after'), null);

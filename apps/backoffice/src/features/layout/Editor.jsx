@@ -7,6 +7,7 @@ import { useBlockedIds } from '../blocks/useBlocks';
 import classes from './Editor.module.css';
 import { EditorActions } from './EditorActions';
 import { EditorNotices } from './EditorNotices';
+import { LOOKS } from './grid/Cell';
 import { PlanGrid } from './grid/PlanGrid';
 import { OnlinePanel } from './OnlinePanel';
 import { SpotsPanel } from './SpotsPanel';
@@ -15,14 +16,13 @@ import { toolFor } from './tools';
 import { useEditor } from './useEditor';
 
 const PANELS = { spots: SpotsPanel, online: OnlinePanel, blocks: BlocksPanel };
-const LEGEND = ['free', 'vacant', 'blocked', 'selected'];
 
 export function Editor({ saved }) {
   const { t } = useTranslation();
   const editor = useEditor(saved);
   const blockedIds = useBlockedIds();
-  const [toolName, setToolName] = useState('select');
-  const [view, setView] = useState({ showsAll: false, scrollsByTouch: false });
+  const [toolName, setToolName] = useState(saved.spots.length > 0 ? 'select' : 'add');
+  const [view, setView] = useState({ isZoomedOut: false, scrollsByTouch: false });
 
   const tool = toolFor(toolName, editor);
   const tab = toolName in PANELS ? toolName : 'spots';
@@ -51,7 +51,7 @@ export function Editor({ saved }) {
           <div className={classes.plan}>
             <EditorNotices editor={editor} />
             <Toolbar editor={editor} tool={tool} onTool={takeTool} view={view} onView={setView} />
-            <Shore legend={LEGEND.map((look) => ({ look, label: t(`layout.looks.${look}`) }))}>
+            <Shore legend={LOOKS.map((look) => ({ look, label: t(`layout.looks.${look}`) }))}>
               <PlanGrid editor={editor} tool={tool} blockedIds={blockedIds} {...view} />
             </Shore>
           </div>

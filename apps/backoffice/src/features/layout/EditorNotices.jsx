@@ -1,4 +1,4 @@
-import { labelKey, restoreSpots } from '@battigia/rules';
+import { labelKey, withSavedSpots } from '@battigia/rules';
 import { Button, Group } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +58,13 @@ function InUse({ editor }) {
   const { t } = useTranslation();
   const { inTheWay } = editor.problem.details;
   const ids = new Set(inTheWay.map((use) => use.spotId));
-  const putBack = () => editor.edit((spots) => restoreSpots(spots, editor.savedSpots, ids));
+
+  function putBack() {
+    const needed = editor.savedSpots.filter(({ id }) => ids.has(id));
+    editor.edit((spots) => withSavedSpots(spots, needed));
+    editor.select(needed);
+  }
+
   return (
     <Notice tone="danger" title={t('layout.inUse.title', { count: ids.size })}>
       {t('layout.inUse.body')}

@@ -2,8 +2,8 @@ import { Group, SegmentedControl, Text } from '@mantine/core';
 import { useMediaQuery } from '@mantine/hooks';
 import {
   mdiCursorDefaultOutline,
-  mdiFitToScreenOutline,
   mdiHandBackRightOutline,
+  mdiMagnifyMinusOutline,
   mdiPlusCircleOutline,
 } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +52,7 @@ export function Toolbar({ editor, tool, onTool, view, onView }) {
       )}
       <Group gap="sm" ml="auto">
         {hasTouch && <ToolButton icon={mdiHandBackRightOutline} {...toggle('scrollsByTouch')} />}
-        <ToolButton icon={mdiFitToScreenOutline} {...toggle('showsAll')} />
+        <ToolButton icon={mdiMagnifyMinusOutline} {...toggle('isZoomedOut')} />
         <Shortcuts />
       </Group>
     </Group>

@@ -20,7 +20,8 @@
 
   & > :last-child {
     right: 0;
-    padding-inline: var(--space-lg);
+    padding-inline: var(--space-xl) var(--space-lg);
+    mask: linear-gradient(to right, transparent, var(--color-ink) var(--space-xl));
   }
 
   &.line {

@@ -6,13 +6,16 @@ import { stepPrice } from './typedPrices';
 
 const STEPS_CENTS = [-500, -100, 100, 500];
 
-const baseText = ({ lowestCents, highestCents }) =>
-  [...new Set([lowestCents, highestCents])].map(amountText).join('–');
-
 /** The form's `prices`: a text for each of `rows`. A blank one stands for the spots' own prices. */
 export function RowPriceFields({ form, rows, hint }) {
   const { t } = useTranslation();
   const { price } = useFormats();
+
+  function baseText({ lowestCents, highestCents }) {
+    const amount = amountText(lowestCents);
+    if (lowestCents < highestCents) return `${amount}–${amountText(highestCents)}`;
+    return t('prices.base.placeholder', { amount });
+  }
 
   function changeAll(stepCents) {
     const changed = rows.map((row, index) => stepPrice(form.values.prices[index], row, stepCents));
@@ -26,7 +29,7 @@ export function RowPriceFields({ form, rows, hint }) {
           <MoneyInput
             key={row.row}
             label={t('prices.row', row)}
-            placeholder={t('prices.base.placeholder', { amount: baseText(row) })}
+            placeholder={baseText(row)}
             {...form.getInputProps(`prices.${index}`)}
           />
         ))}

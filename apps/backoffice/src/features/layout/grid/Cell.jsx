@@ -1,44 +1,35 @@
+import { umbrellaSvg } from '@battigia/theme';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormats } from '../../../locales';
-import { Umbrella } from '../../../ui';
+import { svgUrl } from '../../../ui/Drawing';
 import classes from './Cell.module.css';
 
+export const LOOKS = ['free', 'vacant', 'blocked', 'selected'];
+
+// As backgrounds, thousands of umbrellas change their look far quicker than as images.
+export const LOOK_STYLES = LOOKS.map(
+  (look) =>
+    `.${classes.cell} [data-look=${look}] { background-image: url("${svgUrl(umbrellaSvg(look))}") }`,
+).join('\n');
+
 // An edit keeps the objects of the spots that it leaves alone, so their cells are not redrawn.
-export const Cell = memo(function Cell({ id, col, spot, ...marks }) {
-  const { t } = useTranslation();
-  const { price } = useFormats();
-  const { isSelected, isBlocked, isDuplicate } = marks;
+export const Cell = memo(function Cell({ id, col, spot, describe, ...marks }) {
+  const name = describe(spot, marks);
   const cell = {
     id,
     role: 'gridcell',
+    'aria-label': name,
     'aria-colindex': col + 1,
     className: classes.cell,
     style: { '--col': col },
   };
-  if (!spot) return <div aria-label={t('layout.sand')} {...cell} />;
+  if (!spot) return <div {...cell} />;
 
+  const { isSelected, isBlocked, isDuplicate } = marks;
   const look = spot.soldOnline ? 'free' : 'vacant';
-  const facts = [
-    spot.label,
-    price(spot.dayPriceCents),
-    t('layout.loungers', { count: spot.loungers }),
-    t(`layout.looks.${look}`),
-    isBlocked && t('layout.looks.blocked'),
-    isDuplicate && t('layout.fields.labelTaken'),
-  ];
-  const name = facts.filter(Boolean).join(', ');
-
   return (
-    <div
-      title={name}
-      aria-label={name}
-      aria-selected={isSelected}
-      aria-invalid={isDuplicate || undefined}
-      {...cell}
-    >
-      <Umbrella look={isSelected ? 'selected' : look} />
-      {isBlocked && <Umbrella look="blocked" />}
+    <div title={name} aria-selected={isSelected} aria-invalid={isDuplicate || undefined} {...cell}>
+      <i data-look={isSelected ? 'selected' : look} />
+      {isBlocked && <i data-look="blocked" />}
       <span>{spot.label}</span>
     </div>
   );

@@ -12,14 +12,16 @@
   border-radius: var(--radius-field);
   font: var(--font-tag);
   font-weight: 600;
+  contain: strict;
 
-  & img {
+  & [data-look] {
     width: var(--umbrella);
     height: var(--umbrella);
+    background-size: contain;
     pointer-events: none;
   }
 
-  & img + img {
+  & [data-look='blocked'] {
     position: absolute;
     top: 0;
     right: 0;

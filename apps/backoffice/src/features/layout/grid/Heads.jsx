@@ -25,7 +25,7 @@ function HeadButton({ label, ...props }) {
 }
 
 /** It picks a row or column that has spots, and closes one that has none. */
-function LineButton({ axis, line, name, used, onPick, onClose, children }) {
+function LineButton({ axis, line, name, isGap, onPick, onClose, children }) {
   const { t } = useTranslation();
   if (name) {
     return (
@@ -37,8 +37,7 @@ function LineButton({ axis, line, name, used, onPick, onClose, children }) {
       </HeadButton>
     );
   }
-  const isGap = line < used[axis].at(-1);
-  if (!isGap || !onClose) return null;
+  if (!onClose || !isGap(axis, line)) return null;
   return (
     <HeadButton label={t('layout.lines.close')} onClick={() => onClose(axis, line)}>
       <Icon path={mdiClose} size={16} />
@@ -46,8 +45,8 @@ function LineButton({ axis, line, name, used, onPick, onClose, children }) {
   );
 }
 
-export function ColumnHeads({ columns, ...props }) {
-  const numbers = new Map(props.used.col.map((col, index) => [col, index + 1]));
+export function ColumnHeads({ columns, used, ...props }) {
+  const numbers = new Map(used.map((col, index) => [col, index + 1]));
   return (
     <div role="row" aria-rowindex={1} className={classes.columns} data-head>
       <div className={classes.corner} />

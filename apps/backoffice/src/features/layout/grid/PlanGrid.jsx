@@ -1,10 +1,11 @@
 import { idsOf, layoutRows, placeKey, usedLines } from '@battigia/rules';
 import { useId, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Cell } from './Cell';
+import { Cell, LOOK_STYLES } from './Cell';
 import { ColumnHeads, RowHead } from './Heads';
 import { Carried, MarkedArea, Walkways } from './Overlays';
 import classes from './PlanGrid.module.css';
+import { useDescribePlace } from './useDescribePlace';
 import { addsToSelection, useGridInput } from './useGridInput';
 import { useGridWindow } from './useGridWindow';
 
@@ -20,30 +21,33 @@ function survey(spots) {
 const including = (lines, line) => [...new Set([...lines, line])].sort((a, b) => a - b);
 
 /** The beach as a grid of places. It is one stop for Tab, and `tool` says what using it does. */
-export function PlanGrid({ editor, tool, blockedIds, showsAll, scrollsByTouch }) {
+export function PlanGrid({ editor, tool, blockedIds, isZoomedOut, scrollsByTouch }) {
   const { t } = useTranslation();
+  const describe = useDescribePlace();
   const cursorId = useId();
   const { spots, selectedIds } = editor;
   const { spotsByPlace, rowsByNumber, used } = useMemo(() => survey(spots), [spots]);
   const [lastRow = 1, lastColumn = 1] = [used.row.at(-1), used.col.at(-1)];
   const duplicateIds = idsOf(editor.duplicates);
 
+  const isGap = (axis, line) => line < used[axis].at(-1) && !used[axis].includes(line);
   const lineArea = (axis, line) =>
     axis === 'row'
       ? { top: line, bottom: line, left: 1, right: lastColumn }
       : { top: 1, bottom: lastRow, left: line, right: line };
-  const { windowProps, ...grid } = useGridWindow({ lastRow, lastColumn, showsAll });
+  const { windowProps, ...grid } = useGridWindow({ lastRow, lastColumn, isZoomedOut });
   const { cursor, markedArea, carriedBy, gridProps } = useGridInput({
     grid,
     editor,
     tool,
+    isGap,
     lineArea,
     isSelectedAt: (place) => selectedIds.has(spotsByPlace.get(placeKey(place))?.id),
   });
 
   const columns = including(grid.columnsInSight, cursor.col);
   const heads = {
-    used,
+    isGap,
     onClose: tool.close,
     onPick: (axis, line, event) =>
       tool.pick(lineArea(axis, line), { adds: addsToSelection(event) }),
@@ -57,6 +61,7 @@ export function PlanGrid({ editor, tool, blockedIds, showsAll, scrollsByTouch })
         id={row === cursor.row && col === cursor.col ? cursorId : undefined}
         col={col}
         spot={spot}
+        describe={describe}
         isSelected={selectedIds.has(spot?.id)}
         isBlocked={blockedIds.has(spot?.id)}
         isDuplicate={duplicateIds.has(spot?.id)}
@@ -66,6 +71,7 @@ export function PlanGrid({ editor, tool, blockedIds, showsAll, scrollsByTouch })
 
   return (
     <div className={classes.window} {...windowProps}>
+      <style>{LOOK_STYLES}</style>
       <div
         role="grid"
         tabIndex={0}
@@ -82,7 +88,7 @@ export function PlanGrid({ editor, tool, blockedIds, showsAll, scrollsByTouch })
         {...gridProps}
       >
         <Walkways used={used} />
-        <ColumnHeads columns={columns} {...heads} />
+        <ColumnHeads columns={columns} used={used.col} {...heads} />
         {including(grid.rowsInSight, cursor.row).map((row) => (
           <div
             key={row}

@@ -1,5 +1,5 @@
 import { areaBetween, placeKey } from '@battigia/rules';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 const STEPS = {
   ArrowLeft: { across: -1 },
@@ -23,16 +23,18 @@ export const addsToSelection = (event) =>
  * Pointer and keys both move a cursor. A `stroke` runs to the cursor from where a drag, or Shift
  * with the arrows, began: it marks an area, or carries the selection if it began on that.
  */
-export function useGridInput({ grid, editor, tool, isSelectedAt, lineArea }) {
+export function useGridInput({ grid, editor, tool, isSelectedAt, isGap, lineArea }) {
   const [visited, setVisited] = useState({ row: 1, col: 1 });
   const [stroke, setStroke] = useState(null);
+  // The pointer may be lifted before its last move has been drawn.
+  const pointedAt = useRef(null);
   const cursor = grid.nearestPlace(visited);
   const hasTravelled = stroke && placeKey(stroke.from) !== placeKey(cursor);
   const carriedBy = hasTravelled && stroke.carries ? stepBetween(stroke.from, cursor) : null;
 
   function visit(place) {
     const next = grid.nearestPlace(place);
-    if (placeKey(next) !== placeKey(cursor)) setVisited(next);
+    setVisited(next);
     grid.reveal(next);
   }
 
@@ -49,8 +51,23 @@ export function useGridInput({ grid, editor, tool, isSelectedAt, lineArea }) {
     const from = grid.placeUnder(event);
     const carries = Boolean(tool.move) && isSelectedAt(from) && !event.shiftKey;
     event.currentTarget.setPointerCapture(event.pointerId);
+    pointedAt.current = from;
     setVisited(from);
     setStroke({ from, carries, adds: addsToSelection(event), byPointer: true });
+  }
+
+  function onPointerMove(event) {
+    if (!stroke?.byPointer) return;
+    const place = grid.placeUnder(event);
+    if (placeKey(place) === placeKey(pointedAt.current)) return;
+    pointedAt.current = place;
+    visit(place);
+  }
+
+  function onDelete() {
+    const gapAxis = ['col', 'row'].find((axis) => isGap(axis, cursor[axis]));
+    if (editor.selected.length > 0) tool.remove?.();
+    else if (gapAxis) tool.close?.(gapAxis, cursor[gapAxis]);
   }
 
   function onArrow(event, step) {
@@ -72,7 +89,7 @@ export function useGridInput({ grid, editor, tool, isSelectedAt, lineArea }) {
     if (STEPS[key]) onArrow(event, STEPS[key]);
     else if (key === ' ' || key === 'Enter') tool.pick(areaKeyed(event), { adds: key === ' ' });
     else if (key === 'a' && hasCommandKey(event)) editor.select(editor.spots);
-    else if (key === 'Delete' || key === 'Backspace') tool.remove?.();
+    else if (key === 'Delete' || key === 'Backspace') onDelete();
     else if (key === 'Escape' && stroke) setStroke(null);
     else if (key === 'Escape') editor.select([]);
     else return;
@@ -85,8 +102,8 @@ export function useGridInput({ grid, editor, tool, isSelectedAt, lineArea }) {
     markedArea: stroke && !stroke.carries ? areaBetween(stroke.from, cursor) : null,
     gridProps: {
       onPointerDown,
-      onPointerMove: (event) => stroke?.byPointer && visit(grid.placeUnder(event)),
-      onPointerUp: (event) => stroke?.byPointer && endStroke(grid.placeUnder(event)),
+      onPointerMove,
+      onPointerUp: () => stroke?.byPointer && endStroke(pointedAt.current),
       onPointerCancel: () => setStroke(null),
       onKeyDown,
       onKeyUp: ({ key }) => key === 'Shift' && stroke && !stroke.byPointer && endStroke(cursor),

@@ -20,7 +20,7 @@ function linesAround(first, length, cellLength, count) {
 }
 
 /** The grid's measures, and which of its rows and columns are in sight: only those are drawn. */
-export function useGridWindow({ lastRow, lastColumn, showsAll }) {
+export function useGridWindow({ lastRow, lastColumn, isZoomedOut }) {
   const element = useRef(null);
   const { ref: sizeRef, width, height } = useElementSize();
   const [corner, setCorner] = useState({ row: 1, col: 1 });
@@ -28,7 +28,9 @@ export function useGridWindow({ lastRow, lastColumn, showsAll }) {
   const rows = withSpare(lastRow, LEAST.rows, LIMITS.planRows);
   const columns = withSpare(lastColumn, LEAST.columns, LIMITS.planColumns);
   const fitting = Math.floor((width - HEAD.width) / columns);
-  const cellWidth = clamp(fitting, showsAll ? NARROWEST_CELL : sizes.touch, WIDEST_CELL);
+  const cellWidth = isZoomedOut
+    ? clamp(fitting, NARROWEST_CELL, NARROWEST_LABELLED)
+    : clamp(fitting, sizes.touch, WIDEST_CELL);
   const isLabelled = cellWidth >= NARROWEST_LABELLED;
   const cellHeight = Math.min(cellWidth, sizes.touch) + (isLabelled ? LABEL_ROOM : 0);
 
