@@ -133,3 +133,13 @@ export const BEACHES = [
     occupancy: 0.2,
   },
 ];
+
+/** It has just joined, and waits for the operator's approval. */
+export const NEWCOMER = {
+  key: 'salmastro',
+  name: 'Lido Vento Salmastro',
+  place: { town: 'Follonica', address: 'Viale Italia 210', lat: 42.9298, lng: 10.7421 },
+  plan: { blocks: [4, 4], rowPrices: [28, 24, 22, 20] },
+  scenes: [2027],
+  subscribers: 0,
+};

@@ -1,9 +1,10 @@
 import { DEFAULT_TIME_ZONE, labelKey, rowLetters } from '@battigia/rules';
 import { beachSceneSvg } from '@battigia/theme';
 import sharp from 'sharp';
+import { NEWCOMER } from './beaches.js';
 import { demoId } from './chance.js';
 import { detailsOf } from './details.js';
-import { ownerOf } from './people.js';
+import { staffOf } from './people.js';
 import { seasonAround } from './season.js';
 import { subscriptionRows } from './subscribers.js';
 
@@ -46,7 +47,7 @@ async function photoRow(establishmentId, scene, createdAt) {
   return { id: demoId(scene), establishmentId, contentType: 'image/jpeg', bytes, createdAt };
 }
 
-/** An approved establishment with its photos, owner, plan and subscribers, by table. */
+/** An establishment with its photos, staff, plan and subscribers, by table. */
 export async function establishmentRows(beach, { today, createdAt }) {
   const { key, name, place, plan, scenes } = beach;
   const id = demoId(key);
@@ -60,15 +61,17 @@ export async function establishmentRows(beach, { today, createdAt }) {
     ...seasonAround(today, beach),
     timeZone: DEFAULT_TIME_ZONE,
     photos: photos.map((photo) => photo.id),
-    active: true,
-    payoutAccount: `pro_${key}`,
-    approvedAt: createdAt,
+    ...(beach !== NEWCOMER && { active: true, payoutAccount: `pro_${key}`, approvedAt: createdAt }),
     createdAt,
   };
   return {
     establishments: [establishment],
     photos,
-    managerRoles: [{ userId: ownerOf(beach).id, establishmentId: id, role: 'owner' }],
+    managerRoles: Object.entries(staffOf(beach)).map(([role, person]) => ({
+      userId: person.id,
+      establishmentId: id,
+      role,
+    })),
     spots,
     subscriptions: subscriptionRows(beach, { establishment, spots, today }),
   };

@@ -1,9 +1,10 @@
 import { DAY, DEFAULT_TIME_ZONE, before, dateAt } from '@battigia/rules';
 import { sql } from 'kysely';
 import { checkGuestsIn } from './arrivals.js';
-import { BEACHES } from './beaches.js';
+import { BEACHES, NEWCOMER } from './beaches.js';
 import { createChance, demoId } from './chance.js';
 import { establishmentRows } from './establishment.js';
+import { logStaffWork } from './history.js';
 import { TRAVELLER, profileRows } from './people.js';
 import { insertRows } from './rows.js';
 import { sellSpots } from './sales.js';
@@ -24,7 +25,9 @@ async function foundNetwork(db, { today, now }) {
   const createdAt = before(now, NETWORK_AGE);
   await sql`create schema demo create table rounds (date date primary key)`.execute(db);
   await insertRows(db, { profiles: profileRows(createdAt) });
-  const beaches = BEACHES.map((beach) => establishmentRows(beach, { today, createdAt }));
+  const beaches = [...BEACHES, NEWCOMER].map((beach) =>
+    establishmentRows(beach, { today, createdAt }),
+  );
   for (const rows of await Promise.all(beaches)) await insertRows(db, rows);
 }
 
@@ -58,6 +61,7 @@ async function liven(db, { today, now }) {
     await sellSpots(db, round);
   }
   await checkGuestsIn(db, { today, now });
+  await logStaffWork(db);
   await sql`analyze bookings, orders, payments, released_days, spots, subscriptions`.execute(db);
 }
 

@@ -1,5 +1,5 @@
 import { LOGINS } from '../logins.js';
-import { BEACHES, HOME_BEACH } from './beaches.js';
+import { BEACHES, HOME_BEACH, NEWCOMER } from './beaches.js';
 import { demoId } from './chance.js';
 
 const FIRST_NAMES = `Alessia Andrea Anna Beatrice Chiara Elena Enrico Federica Francesco Giorgio
@@ -21,18 +21,31 @@ export const GUESTS = FIRST_NAMES.flatMap((name) =>
   SURNAMES.map((surname) => guest(name, surname)),
 );
 
+const ALL_BEACHES = [...BEACHES, NEWCOMER];
+
+const COLLEAGUES = {
+  manager: person({ name: 'Nicola Bertoni', email: 'nicola@battigia.test' }),
+  staff: person({ name: 'Irene Pardini', email: 'irene@battigia.test' }),
+};
+
 export function ownerOf({ key }) {
   if (key === HOME_BEACH) return person(LOGINS.manager);
-  const index = BEACHES.findIndex((beach) => beach.key === key);
+  const index = ALL_BEACHES.findIndex((beach) => beach.key === key);
   return person({
     name: `${FIRST_NAMES[index]} ${SURNAMES.at(-index)}`,
     email: `${key}@battigia.test`,
   });
 }
 
+/** Who works there, by role. */
+export const staffOf = (beach) => ({
+  owner: ownerOf(beach),
+  ...(beach.key === HOME_BEACH && COLLEAGUES),
+});
+
 export function profileRows(createdAt) {
-  const otherOwners = BEACHES.filter(({ key }) => key !== HOME_BEACH).map(ownerOf);
-  return [...Object.values(LOGINS).map(person), ...otherOwners, ...GUESTS].map(
+  const staff = ALL_BEACHES.flatMap((beach) => Object.values(staffOf(beach)));
+  return [TRAVELLER, SUBSCRIBER, person(LOGINS.operator), ...staff, ...GUESTS].map(
     ({ id, name, email }) => ({ id, email, displayName: name, createdAt }),
   );
 }
