@@ -30,3 +30,10 @@ export async function holdCalls(page) {
   );
   return release;
 }
+
+/** Fills in a form by its labels, and presses its button. */
+export async function answer(page, fields, action = 'Continue') {
+  for (const [label, typed] of Object.entries(fields))
+    await page.getByLabel(label, { exact: true }).fill(typed);
+  await button(page, action).click();
+}

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { changedIds, countDay, daySearch, occupancyPercent, steadyRows } from '../src/index.js';
+import {
+  changedIds,
+  countDay,
+  daySearch,
+  latestBookings,
+  occupancyPercent,
+  steadyRows,
+} from '../src/index.js';
 
 const DAY = [
   ['A10', 'Niccolò D’Angelo', 'K7M4QX', 'checked_in', true],
@@ -70,4 +77,14 @@ test('occupancy is 100% only when full, and 0% only when empty', () => {
     [percent(0, 0), percent(2000, 1), percent(8, 2, 2), percent(2000, 1999), percent(8, 5, 3)],
     [0, 1, 50, 99, 100],
   );
+});
+
+test('an arrival makes an old booking one of the latest', () => {
+  const at = (hour) => `2027-08-15T${hour}:00:00Z`;
+  const bookings = [
+    { id: 'arrived', createdAt: at(10), checkedInAt: at(13) },
+    { id: 'early', createdAt: at(11), checkedInAt: null },
+    { id: 'late', createdAt: at(12), checkedInAt: null },
+  ];
+  assert.deepEqual(idsOf(latestBookings(bookings, 2)), ['arrived', 'late']);
 });

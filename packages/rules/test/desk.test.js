@@ -4,9 +4,11 @@ import {
   arrivesWithSale,
   bookingActions,
   canSellSpot,
+  closureImpact,
   deskCancellationChoices,
   moveChoices,
   paidCents,
+  stateRuns,
 } from '../src/index.js';
 
 const today = '2027-08-15';
@@ -76,4 +78,31 @@ test('only someone who pays now for today arrives with the sale', () => {
   assert.equal(arrivesWithSale({ dates: [today, coming.date], paidWith: 'card' }, today), true);
   assert.equal(arrivesWithSale({ dates: [today], paidWith: 'later' }, today), false);
   assert.equal(arrivesWithSale({ dates: [coming.date], paidWith: 'cash' }, today), false);
+});
+
+test('equal days in a row make one run', () => {
+  assert.deepEqual(stateRuns(['free', 'free', 'booked', 'free']), [
+    { state: 'free', start: 0, length: 2 },
+    { state: 'booked', start: 2, length: 1 },
+    { state: 'free', start: 3, length: 1 },
+  ]);
+});
+
+test('a closure waits for refunds under way, but not for failed or deferred ones', () => {
+  const online = (orderId, refund) => ({ ...cancelled, orderId, paidWith: 'online', ...refund });
+  const family = { ...expected, orderId: 'family', paidWith: 'cash' };
+  const { online: travellers, ...impact } = closureImpact([
+    family,
+    online('sending', { refundStatus: 'pending' }),
+    online('deferred', { refundStatus: 'pending', refundDeferred: true }),
+    online('refused', { refundStatus: 'failed' }),
+    family,
+  ]);
+  assert.equal(travellers.length, 3);
+  assert.deepEqual(impact, {
+    atDesk: [[family, family]],
+    standing: 2,
+    settled: 2,
+    failedCents: 2500,
+  });
 });

@@ -83,6 +83,7 @@ test('a move keeps price and code, and resold days and credit follow it there an
   ]) {
     await ok(move(booking, label));
     assert.deepEqual(await balances(), expected);
+    assertHas(await read(`day?date=${TOMORROW}`), { creditEarnedCents: 1500 });
   }
 
   assertHas(await ok(anna.get(`/bookings/${booking.id}`)), {

@@ -37,7 +37,7 @@ function useColumns() {
     },
     {
       title: t('desk.day'),
-      cell: ({ date }) => words.shortDay(date),
+      cell: ({ date }) => <Text textWrap="nowrap">{words.shortDay(date)}</Text>,
     },
     { title: t('desk.payment'), cell: (each) => <Payment booking={each} /> },
     { title: t('bookings.status'), cell: ({ status }) => <StatusTag status={status} /> },

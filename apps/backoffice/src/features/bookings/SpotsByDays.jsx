@@ -1,5 +1,5 @@
 import { stateRuns } from '@battigia/rules';
-import { mdiAccount, mdiCancel, mdiMinus, mdiStar } from '@mdi/js';
+import { mdiAccount, mdiCancel, mdiMinus, mdiPlus, mdiStar } from '@mdi/js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
@@ -49,17 +49,18 @@ const SpotRow = memo(function SpotRow({ spot, dates, days, onSell }) {
 
   function free({ start, length }) {
     const stay = dates.slice(start, start + Math.min(length, days));
+    const text = t('bookings.spots.freeDays', { count: length });
     const name = t('bookings.spots.sell', { spot: spot.label, dates: formats.dates(stay) });
     return (
       <button
         type="button"
         className={classes.bar}
         title={name}
-        aria-label={name}
+        aria-label={`${text}: ${name}`}
         data-fits={length >= days || undefined}
         onClick={() => onSell({ from: stay[0], to: stay.at(-1), spotIds: [spot.id] })}
       >
-        {length < DAYS_THAT_FIT_A_WORD ? '+' : t('bookings.spots.freeDays', { days: length })}
+        {length < DAYS_THAT_FIT_A_WORD ? <Icon path={mdiPlus} size={16} /> : text}
       </button>
     );
   }

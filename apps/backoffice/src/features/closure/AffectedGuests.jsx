@@ -19,12 +19,15 @@ export function DeskGuests({ parties }) {
         customerPhone ? (
           <PhoneLink phone={customerPhone} />
         ) : (
-          <Text c="mute">{t('closure.noPhone')}</Text>
+          <Text c="mute" textWrap="nowrap">
+            {t('closure.noPhone')}
+          </Text>
         ),
     },
     {
       title: t('desk.payment'),
-      cell: ({ paidWith }) => t([`desk.paid.${paidWith}`, 'closure.notPaid']),
+      cell: ({ paidWith }) =>
+        t(paidWith === 'later' ? 'closure.notPaid' : `manage.remarks.${paidWith}`),
     },
   ];
   return <Parties subject="desk" parties={parties} columns={columns} />;

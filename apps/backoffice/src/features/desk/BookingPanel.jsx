@@ -7,7 +7,7 @@ import {
   paidCents,
   staysBySpot,
 } from '@battigia/rules';
-import { Stack } from '@mantine/core';
+import { Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useEstablishment } from '../../session';
 import { QueryView } from '../../ui';
@@ -78,6 +78,11 @@ function Facts({ sale: { bookings, customerName, customerPhone, note, paidWith }
         <Fact label={t(`desk.paid.${paidWith}`)}>{words.money(paidCents(bookings))}</Fact>
       )}
       {note && <Fact label={t('desk.sheet.note')}>{note}</Fact>}
+      {booking.source === 'resale' && (
+        <Text size="sm" c="mute">
+          {t('desk.resale')}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -1,4 +1,5 @@
 import { CloseButton, Drawer, Group, Title } from '@mantine/core';
+import { useWindowEvent } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
 
 export function PanelHeader({ title, aside, onClose }) {
@@ -19,20 +20,22 @@ export function PanelDrawer({ onClose, children }) {
   const { t } = useTranslation();
 
   // Escape in a dialog that the panel opened closes only that dialog.
-  function closeOnEscape({ key, target, currentTarget }) {
-    if (key === 'Escape' && currentTarget.contains(target)) onClose();
-  }
+  useWindowEvent('keydown', ({ key, target }) => {
+    const isInDialog = target.closest('[role=dialog]:not([data-panel])');
+    if (children && key === 'Escape' && !isInDialog) onClose();
+  });
 
   return (
     <Drawer.Root
       opened={Boolean(children)}
+      data-screen-only
       position="right"
       size={400}
       closeOnEscape={false}
       onClose={onClose}
     >
       <Drawer.Overlay backgroundOpacity={0.25} />
-      <Drawer.Content aria-label={t('desk.panel')} onKeyDown={closeOnEscape}>
+      <Drawer.Content aria-label={t('desk.panel')} data-panel>
         <Drawer.Body p="xl">{children}</Drawer.Body>
       </Drawer.Content>
     </Drawer.Root>

@@ -49,7 +49,7 @@ export function Guest({ label, tone, name, note, alert }) {
 
 export function PhoneLink({ phone }) {
   return (
-    <Anchor href={dialLink(phone)} fw={600} py="md" underline="always">
+    <Anchor href={dialLink(phone)} fw={600} py="md" underline="always" textWrap="nowrap">
       {phone}
     </Anchor>
   );

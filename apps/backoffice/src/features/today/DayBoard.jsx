@@ -10,13 +10,15 @@ import { BeachPlan, Card, EmptyState } from '../../ui';
 import { CloseDayLink } from '../closure/CloseDayLink';
 import { BookingPanel } from '../desk/BookingPanel';
 import { PanelDrawer } from '../desk/Panel';
+import { useMinSpotWidth } from '../desk/useMinSpotWidth';
 import { GuestSearch } from './GuestSearch';
 import { Latest } from './Latest';
 import { SpotPanel } from './SpotPanel';
 import classes from './Today.module.css';
 
 const USUAL_STATES = ['vacant', 'to_arrive', 'arrived', 'season'];
-const ROOM_FOR_PANEL = '(width >= 1000px)';
+// Paper is narrow too, but printing must not open the drawer.
+const ROOM_FOR_PANEL = 'print, (width >= 1000px)';
 
 const stateOf = (spot) => spot.state;
 
@@ -41,6 +43,7 @@ export function DayBoard({ day, selection, onSelect, onSell }) {
     [day.bookings],
   );
   const { spot, booking } = resolve(selection, day.plan, bookingsById);
+  const minSpotWidth = useMinSpotWidth(day.plan);
   const close = () => onSelect(null);
 
   function whoHas({ bookingId, subscriberName }) {
@@ -67,6 +70,7 @@ export function DayBoard({ day, selection, onSelect, onSell }) {
             describe={whoHas}
             legend={[...new Set([...USUAL_STATES, ...day.plan.map(stateOf).sort(), 'selected'])]}
             selectedIds={spot && [spot.id]}
+            minSpotWidth={minSpotWidth}
             revealedId={spot?.id}
             onSelect={({ id, bookingId }) => onSelect({ spotId: id, bookingId })}
           />

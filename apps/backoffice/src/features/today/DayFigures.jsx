@@ -15,7 +15,7 @@ export function DayFigures({ day }) {
     seasonSpots: 0,
   });
   const resold = keptBookings(day.bookings).filter(({ source }) => source === 'resale').length;
-  const unsold = day.plan.filter(({ state }) => state === 'released').length;
+  const released = resold + day.plan.filter(({ state }) => state === 'released').length;
   const toPay = t('toPay', { count: counts.unpaid });
 
   return (
@@ -49,8 +49,10 @@ export function DayFigures({ day }) {
       {runsBeach(role) ? (
         <FigureCard
           label={t('resold')}
-          value={t('partOf', { part: resold, all: resold + unsold })}
-          note={t('credit', { amount: money(day.creditEarnedCents) })}
+          value={released > 0 ? t('partOf', { part: resold, all: released }) : 0}
+          note={t(released > 0 ? 'credit' : 'noneReleased', {
+            amount: money(day.creditEarnedCents),
+          })}
         />
       ) : (
         <FigureCard label={t('toCollect')} value={money(day.unpaidCents)} note={toPay} />

@@ -46,3 +46,14 @@
     box-shadow: inset 0 0 0 2px var(--color-sea);
   }
 }
+
+/* Where the header is short of room, the printer alone says it. */
+@media (width < 1380px) {
+  .print.print {
+    padding-inline: var(--space-md) var(--space-xs);
+
+    & [data-position='left'] + * {
+      display: none;
+    }
+  }
+}

@@ -47,6 +47,8 @@ export function TodayPage() {
           <Button
             variant="default"
             leftSection={<Icon path={mdiPrinterOutline} />}
+            className={classes.print}
+            aria-label={t('today.print')}
             disabled={!query.data}
             onClick={() => print()}
           >
