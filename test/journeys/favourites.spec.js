@@ -96,6 +96,24 @@ test('a swipe removes a favourite, Undo brings it back, and the heart removes it
   await expect.poll(() => savedCount(traveller)).toBe(0);
 });
 
+test('favourites stay in view with no network, and a removal then is not kept', async ({
+  page,
+  beach,
+  traveller,
+}) => {
+  await ok(traveller.put(`/favourites/${beach.id}`));
+  await page.goto(`.?q=${beach.name}`);
+  await expect(heart(page, beach)).toBeChecked();
+
+  await page.context().setOffline(true);
+  await tab(page, 'Favourites').click();
+  await expect(heading(page, 'Favourites')).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
+  await heart(page, beach).click();
+  await expect(page.getByText(`${beach.name} wasn’t removed.`)).toBeVisible();
+  await expect(heart(page, beach)).toBeChecked();
+});
+
 test('Book again marks the same spot, on the days when it is free', async ({
   page,
   stack,

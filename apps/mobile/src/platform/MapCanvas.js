@@ -39,8 +39,9 @@ export function MapCanvas({ area, label, still, onAreaChange, children }) {
 
   async function begin() {
     setReady(true);
+    if (!onAreaChange) return;
     const { southWest, northEast } = await map.current.getMapBoundaries();
-    onAreaChange?.({
+    onAreaChange({
       south: southWest.latitude,
       west: southWest.longitude,
       north: northEast.latitude,

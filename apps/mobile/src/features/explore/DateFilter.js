@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
 import { DatePicker } from '../../platform/DatePicker';
-import { Chip, Icon, ListRow, Sheet } from '../../ui';
+import { Chip, Icon, ListRow, Sheet, useIsNarrow } from '../../ui';
 
 function kindOf(date, today) {
   if (date === null) return 'any';
@@ -19,6 +19,7 @@ export function DateFilter({ date, today, onChange }) {
   const [open, setOpen] = useState(null);
 
   const kind = kindOf(date, today);
+  const isTight = useIsNarrow() && kind === 'later';
   const tomorrow = addDays(today, 1);
   const spelt = (day) => capitalise(formats.date(day));
   const close = () => setOpen(null);
@@ -32,7 +33,7 @@ export function DateFilter({ date, today, onChange }) {
     <>
       <Chip
         selected={kind !== 'any'}
-        icon="calendar-check-outline"
+        icon={isTight ? null : 'calendar-check-outline'}
         style={styles.chip}
         onPress={() => setOpen('choices')}
       >

@@ -14,9 +14,9 @@ export const EstablishmentCard = memo(function EstablishmentCard({
   establishment,
   date,
   today,
-  style,
   onOpen,
   onRemove,
+  ...card
 }) {
   const { id, name, town, priceFromCents } = establishment;
   const open = useOpenEstablishment(id, date, onOpen);
@@ -24,7 +24,7 @@ export const EstablishmentCard = memo(function EstablishmentCard({
 
   return (
     <View>
-      <Card onPress={open} style={style}>
+      <Card {...card} onPress={open}>
         <BeachPhoto establishment={establishment} style={styles.photo} />
         <View style={styles.facts}>
           <View style={styles.place}>

@@ -39,9 +39,13 @@ export function FavouriteCard({ establishment, today }) {
       onSwipeableClose={() => setSwiping(false)}
       onSwipeableOpen={finishSwipe}
     >
-      <View style={isSwiping && styles.held}>
-        <EstablishmentCard establishment={establishment} today={today} onRemove={remove} />
-      </View>
+      {/* A browser would take the end of a swipe for a click. */}
+      <EstablishmentCard
+        establishment={establishment}
+        today={today}
+        disabled={isSwiping}
+        onRemove={remove}
+      />
     </Swipeable>
   );
 }
@@ -62,8 +66,6 @@ function Beneath({ isShown }) {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'visible' },
-  // A browser would take the end of the swipe for a click.
-  held: { pointerEvents: 'none' },
   beneath: {
     flex: 1,
     alignItems: 'flex-end',
