@@ -19,7 +19,9 @@ export function createClient({ gatewayUrl, gatewayApiKey }) {
 
     // A proxy in front of the gateway answers with HTML.
     const answer = await response.json().catch(() => null);
-    throw new CardProcessorError(answer?.error?.code ?? `HTTP ${response.status}`);
+    throw new CardProcessorError(answer?.error?.code ?? `HTTP ${response.status}`, {
+      isThrottled: response.status === 429,
+    });
   }
 
   async function call(...request) {

@@ -25,6 +25,7 @@ async function writeOrFind(write, find, finalCodes) {
   try {
     return await write();
   } catch (error) {
+    if (error.isThrottled) throw error;
     const existing = await find();
     if (existing) return existing;
     throw new CardProcessorError(error.code, { isFinal: finalCodes.includes(error.code) });

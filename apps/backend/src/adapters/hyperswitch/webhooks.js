@@ -12,6 +12,6 @@ export function readEvent(body, headers, key) {
   return {
     id: event.event_id,
     paymentId: event.content?.object?.payment_id,
-    isDispute: /^dispute_/.test(event.event_type),
+    disputeStage: /^dispute_/.test(event.event_type) ? event.event_type : null,
   };
 }

@@ -56,7 +56,8 @@ export function beginRefund(services, refund) {
       .updateTable('refunds')
       .set(await planAttempt(tx, refund))
       .where('id', '=', refund.id)
-      // Another server may have begun this attempt already.
+      // Another server may have begun this attempt, or the operator have called it off.
+      .where('status', 'in', ['queued', 'failed'])
       .where('attempts', '=', refund.attempts)
       .execute();
   });

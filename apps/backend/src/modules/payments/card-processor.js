@@ -10,19 +10,23 @@
  *   refund({ id, paymentId, amountCents })   the refund; safe to repeat
  *   findRefund(id)                  the refund as it is now, or null
  *   maxRefundsPerPayment            how many it allows, failed ones included
- *   readEvent(body, headers)        a webhook as { id, paymentId, isDispute }; null if not signed
+ *   readEvent(body, headers)        a webhook as { id, paymentId, disputeStage }; null if not signed
  *
  * A charge is { id, state, gatewayStatus, payoutAccount, currency, amountCents, chargedCents,
  * capturedCents, cardPageUrl, failureReason }; `settlement-steps.js` lists its states.
  * A refund is { state, detail }, where state is pending, done, failed or in_review.
  */
 
-/** A call failed. Unless `isFinal`, nobody knows yet whether it had its effect. */
+/**
+ * A call failed. Unless `isFinal`, nobody knows yet whether it had its effect. `isThrottled` says
+ * that the gateway wants fewer calls.
+ */
 export class CardProcessorError extends Error {
-  constructor(code, { isFinal = false } = {}) {
+  constructor(code, { isFinal = false, isThrottled = false } = {}) {
     super(`The card gateway failed: ${code}`);
     this.name = 'CardProcessorError';
     this.code = code;
     this.isFinal = isFinal;
+    this.isThrottled = isThrottled;
   }
 }

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 function selectPayments({ db }) {
   return db
     .selectFrom('payments')
@@ -10,6 +12,8 @@ function selectPayments({ db }) {
       'amountCents',
       'cardPageUrl',
       'authorised',
+      'misses',
+      'nextTryAt',
       'status as orderStatus',
       'statusChangedAt',
       'expiresAt',
@@ -32,4 +36,13 @@ export async function updatePayment({ db }, paymentId, changes) {
 /** Should the payment fail from now on, the money may stay reserved on the card. */
 export function noteAuthorised(services, paymentId) {
   return updatePayment(services, paymentId, { authorised: true });
+}
+
+/** If another look was asked for since `seen` was read, the earlier of the two stands. */
+export function planNextLook(services, seen, { nextTryAt, misses }) {
+  const askedFor = sql`nullif(next_try_at, ${seen.nextTryAt})`;
+  return updatePayment(services, seen.id, {
+    misses,
+    nextTryAt: sql`least(${askedFor}, ${nextTryAt})`,
+  });
 }

@@ -9,16 +9,32 @@ export const PROBLEM_REASONS = {
   refund_unsettled: 'A refund is under review or has been pending for days',
 };
 
-/** Keeps a problem for the operator. Raising one that is still open only updates its detail. */
+function findDismissed(db, { paymentId, refundId, reason, detail }) {
+  return db
+    .selectFrom('paymentProblems')
+    .select('id')
+    .where((eb) => eb.and({ paymentId, refundId, reason }))
+    .where('dismissed', 'is', true)
+    .$if(Boolean(detail), (query) => query.where('detail', '=', detail))
+    .executeTakeFirst();
+}
+
+/**
+ * Keeps a problem for the operator. Raising one that is still open only updates its detail, and
+ * one that was dismissed comes back only with a new detail.
+ */
 export async function raiseProblem(
   { db, clock },
   paymentId,
   reason,
   { refundId, detail = null } = {},
 ) {
+  const problem = { paymentId, refundId, reason, detail };
+  if (await findDismissed(db, problem)) return;
+
   await db
     .insertInto('paymentProblems')
-    .values({ paymentId, refundId, reason, detail, createdAt: clock.now() })
+    .values({ ...problem, createdAt: clock.now() })
     .onConflict((conflict) =>
       conflict
         .columns(['paymentId', 'refundId', 'reason'])

@@ -4,7 +4,7 @@ import { raiseProblem } from './problems.js';
 import { settlePayment } from './settle-payment.js';
 
 /** False for a repeated event, or one about a payment that is not ours. */
-async function noteEvent(tx, { id, paymentId, isDispute }) {
+async function noteEvent(tx, { id, paymentId, disputeStage }) {
   if (!paymentId || !(await readPayment(tx, paymentId))) return false;
 
   const now = tx.clock.now();
@@ -16,7 +16,7 @@ async function noteEvent(tx, { id, paymentId, isDispute }) {
     .executeTakeFirst();
   if (!isNew) return false;
 
-  if (isDispute) await raiseProblem(tx, paymentId, 'dispute');
+  if (disputeStage) await raiseProblem(tx, paymentId, 'dispute', { detail: disputeStage });
   await updatePayment(tx, paymentId, { nextTryAt: now });
   await tx.db
     .updateTable('refunds')

@@ -1,5 +1,7 @@
+import { inTransaction } from '../../db/database.js';
 import { newestFirst } from '../../db/pages.js';
-import { found } from '../../refusal.js';
+import { cueDesk } from '../../live/cues.js';
+import { brokenRule, found } from '../../refusal.js';
 import { PROBLEM_REASONS } from './problems.js';
 import { sendRefund } from './send-refund.js';
 import { settlePayment } from './settle-payment.js';
@@ -31,7 +33,7 @@ export async function listProblems({ db }, page) {
 async function readProblem({ db }, id) {
   const problem = await db
     .selectFrom('paymentProblems')
-    .select(['paymentId', 'refundId', 'resolvedAt'])
+    .select(['paymentId', 'refundId', 'reason', 'resolvedAt'])
     .where('id', '=', id)
     .executeTakeFirst();
   return found(problem, 'problem');
@@ -45,19 +47,33 @@ export async function retryProblem(services, id) {
   return { resolved: Boolean((await readProblem(services, id)).resolvedAt) };
 }
 
-/** For what the operator has dealt with outside Battigia. A failed refund is not tried again. */
-export async function dismissProblem(services, id) {
-  const { db, clock } = services;
-  const { refundId } = await readProblem(services, id);
-  await db
+async function markRepaid(tx, refundId) {
+  const repaid = await tx.db
     .updateTable('refunds')
-    .set({ nextTryAt: null })
+    .set({ status: 'done', deferred: false, nextTryAt: null })
     .where('id', '=', refundId)
     .where('status', '=', 'failed')
-    .execute();
-  await db
-    .updateTable('paymentProblems')
-    .set({ resolvedAt: clock.now() })
-    .where('id', '=', id)
-    .execute();
+    .returning('establishmentId')
+    .executeTakeFirst();
+  if (!repaid) {
+    throw brokenRule(
+      'payment_in_progress',
+      'This refund is being tried again. Wait for its outcome.',
+    );
+  }
+  cueDesk(tx, repaid);
+}
+
+/** For what the operator has dealt with outside Battigia. A failed refund then counts as repaid. */
+export function dismissProblem(services, id) {
+  return inTransaction(services, async (tx) => {
+    const { reason, refundId, resolvedAt } = await readProblem(tx, id);
+    if (resolvedAt) return;
+    if (reason === 'refund_failed') await markRepaid(tx, refundId);
+    await tx.db
+      .updateTable('paymentProblems')
+      .set({ resolvedAt: tx.clock.now(), dismissed: true })
+      .where('id', '=', id)
+      .execute();
+  });
 }

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, after, hasPassed } from '@battigia/rules';
 import { inTransaction } from '../../db/database.js';
 import { cueDesk, cueOrder } from '../../live/cues.js';
-import { nextTry } from '../../retry-pace.js';
+import { backOff, nextTry } from '../../retry-pace.js';
 import { notifyOwners } from '../notifications/notify.js';
 import { beginRefund } from './begin-refund.js';
 import { CardProcessorError } from './card-processor.js';
@@ -10,6 +10,12 @@ import { clearProblems, raiseProblem } from './problems.js';
 // A refused refund is tried again after each of these, and then left to the operator.
 const PAUSES_AFTER_REFUSAL = [HOUR, DAY];
 const PATIENCE = 3 * DAY;
+const LONGEST_PAUSE = 30 * MINUTE;
+
+const PROBLEMS_ENDED_BY = {
+  done: ['refund_failed', 'refund_unsettled'],
+  failed: ['refund_unsettled'],
+};
 
 function readRefund({ db }, id) {
   return db
@@ -29,7 +35,11 @@ async function askGateway({ cardProcessor, log }, { gatewayId: id, paymentId, am
   } catch (err) {
     if (!(err instanceof CardProcessorError)) throw err;
     log.warn({ err }, 'the gateway could not be asked about a refund');
-    return { state: err.isFinal ? 'failed' : 'unknown', detail: err.code };
+    return {
+      state: err.isFinal ? 'failed' : 'unknown',
+      detail: err.code,
+      isThrottled: err.isThrottled,
+    };
   }
 }
 
@@ -46,11 +56,17 @@ function outcomeOf(refund, answer, now) {
   }
 
   const isStuck = answer.state === 'in_review' || hasPassed(after(refund.sentAt, PATIENCE), now);
-  return {
-    status: answer.state === 'unknown' ? undefined : 'accepted',
-    nextTryAt: nextTry(now, { since: refund.sentAt, longestPause: 30 * MINUTE }),
-    problem: isStuck ? 'refund_unsettled' : undefined,
-  };
+  const problem = isStuck ? 'refund_unsettled' : undefined;
+  if (answer.state === 'unknown') {
+    const pace = {
+      misses: refund.misses,
+      isThrottled: answer.isThrottled,
+      longestPause: LONGEST_PAUSE,
+    };
+    return { misses: refund.misses + 1, nextTryAt: backOff(now, pace), problem };
+  }
+  const nextTryAt = nextTry(now, { since: refund.sentAt, longestPause: LONGEST_PAUSE });
+  return { status: 'accepted', nextTryAt, problem };
 }
 
 async function tellOutcome(tx, refund, status) {
@@ -66,7 +82,7 @@ async function recordAnswer(tx, refund, answer) {
   const { problem, ...columns } = outcomeOf(refund, answer, tx.clock.now());
   const recorded = await tx.db
     .updateTable('refunds')
-    .set(columns)
+    .set({ misses: 0, ...columns })
     .where('id', '=', refund.id)
     // An answer about an attempt that another server has closed is stale.
     .where('gatewayId', '=', refund.gatewayId)
@@ -77,10 +93,10 @@ async function recordAnswer(tx, refund, answer) {
 
   const about = { refundId: refund.id, detail: answer.detail };
   if (problem) await raiseProblem(tx, refund.paymentId, problem, about);
-  if (recorded.status === 'done') {
-    await clearProblems(tx, refund.paymentId, ['refund_failed', 'refund_unsettled'], about);
-  }
-  if (['done', 'failed'].includes(recorded.status)) await tellOutcome(tx, refund, recorded.status);
+  const ended = PROBLEMS_ENDED_BY[recorded.status];
+  if (!ended) return;
+  await clearProblems(tx, refund.paymentId, ended, about);
+  await tellOutcome(tx, refund, recorded.status);
 }
 
 /** Takes a refund one step towards done. A pending one is only asked about, never sent again. */

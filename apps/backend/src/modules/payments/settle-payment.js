@@ -1,7 +1,7 @@
 import { CardProcessorError } from './card-processor.js';
-import { findPaymentOfOrder, noteAuthorised, readPayment, updatePayment } from './payment-rows.js';
+import { findPaymentOfOrder, noteAuthorised, planNextLook, readPayment } from './payment-rows.js';
 import { MOVES } from './settlement-moves.js';
-import { RESTS } from './settlement-rests.js';
+import { RESTS, waitForGateway } from './settlement-rests.js';
 import { nextStep } from './settlement-steps.js';
 
 // The longest way has three moves. The spare ones repeat a gateway call that changed nothing.
@@ -15,22 +15,24 @@ async function followSteps(services, paymentId) {
     const payment = await readPayment(services, paymentId);
     const step = nextStep(payment, charge, services.clock.now());
     if (step in RESTS) return { rest: step, payment, charge };
-    if (moves === MAX_MOVES) return { rest: 'wait', payment, charge };
+    if (moves === MAX_MOVES) throw new CardProcessorError('no effect');
     charge = (await MOVES[step](services, payment, charge)) ?? charge;
   }
 }
 
 async function settle(services, paymentId) {
-  const { rest, payment, charge } = await followSteps(services, paymentId).catch(async (err) => {
-    // Silence from the gateway is no refusal: the server asks until it knows.
+  const seen = await readPayment(services, paymentId);
+  try {
+    const { rest, payment, charge } = await followSteps(services, paymentId);
+    const nextTryAt = await RESTS[rest](services, payment, charge);
+    await planNextLook(services, seen, { nextTryAt, misses: 0 });
+    return charge?.state;
+  } catch (err) {
     if (!(err instanceof CardProcessorError)) throw err;
     services.log.warn({ err }, 'the gateway could not be asked about a payment');
-    return { rest: 'wait', payment: await readPayment(services, paymentId) };
-  });
-
-  const nextTryAt = await RESTS[rest](services, payment, charge);
-  await updatePayment(services, paymentId, { nextTryAt });
-  return charge?.state;
+    const nextTryAt = await waitForGateway(services, await readPayment(services, paymentId), err);
+    await planNextLook(services, seen, { nextTryAt, misses: seen.misses + 1 });
+  }
 }
 
 /**

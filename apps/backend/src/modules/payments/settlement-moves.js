@@ -14,6 +14,7 @@ function refusalReason(charge) {
 /** A write that fails may have happened all the same. Only asking again tells. */
 function orAskAgain({ cardProcessor, log }, payment, write) {
   return write.catch((err) => {
+    if (err.isThrottled) throw err;
     log.warn({ err, orderId: payment.orderId }, 'a gateway call failed');
     return cardProcessor.findCharge(payment.id);
   });

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE, SECOND, after, hasPassed } from '@battigia/rules';
-import { nextTry } from '../../retry-pace.js';
+import { backOff, nextTry } from '../../retry-pace.js';
 import { oweUnbookedMoney } from './owe-refund.js';
 import { updatePayment } from './payment-rows.js';
 import { clearProblems, raiseProblem } from './problems.js';
@@ -11,17 +11,37 @@ const PATIENCE = HOUR;
 const WATCH_PERIOD = DAY;
 const PASSING_PROBLEMS = ['unsettled', 'unexpected_status'];
 
+const isStuck = (payment, now) => hasPassed(after(payment.statusChangedAt, PATIENCE), now);
+
+function longestPauseFor(payment, now) {
+  const travellerWaits =
+    !isStuck(payment, now) && ['held', 'capturing'].includes(payment.orderStatus);
+  return travellerWaits ? 8 * SECOND : 5 * MINUTE;
+}
+
 async function wait(services, payment, charge) {
   const now = services.clock.now();
-  const since = payment.statusChangedAt;
-  // A sale that is only being looked at once more is not stuck for want of an answer.
-  const isSettled = !charge && payment.orderStatus === 'confirmed';
-  const isStuck = !isSettled && hasPassed(after(since, PATIENCE), now);
-  if (isStuck)
+  if (isStuck(payment, now)) {
     await raiseProblem(services, payment.id, 'unsettled', { detail: charge?.gatewayStatus });
+  }
+  return nextTry(now, {
+    since: payment.statusChangedAt,
+    longestPause: longestPauseFor(payment, now),
+  });
+}
 
-  const travellerWaits = !isStuck && ['held', 'capturing'].includes(payment.orderStatus);
-  return nextTry(now, { since, longestPause: travellerWaits ? 8 * SECOND : 5 * MINUTE });
+/** Silence from the gateway is no refusal: the server asks until it knows. */
+export async function waitForGateway(services, payment, { isThrottled }) {
+  const now = services.clock.now();
+  // A sale that is only being looked at once more is not stuck for want of an answer.
+  if (payment.orderStatus !== 'confirmed' && isStuck(payment, now)) {
+    await raiseProblem(services, payment.id, 'unsettled');
+  }
+  return backOff(now, {
+    misses: payment.misses,
+    isThrottled,
+    longestPause: longestPauseFor(payment, now),
+  });
 }
 
 async function alert(services, payment, charge) {

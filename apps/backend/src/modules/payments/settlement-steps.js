@@ -45,6 +45,9 @@ function stateOf(charge, payment, now) {
   const isLongOver = hasPassed(after(payment.expiresAt, THREE_D_SECURE_PATIENCE), now);
   if (charge.state === 'three_d_secure' && isLongOver) return 'left_at_the_bank';
 
+  // Without an amount, a capture can be neither confirmed nor refunded.
+  if (charge.state === 'captured' && charge.capturedCents === 0) return 'irregular';
+
   const holdsMoney = charge.state === 'authorised' || charge.state === 'captured';
   return holdsMoney && !isAsOrdered(charge, payment) ? `${charge.state}_wrongly` : charge.state;
 }
