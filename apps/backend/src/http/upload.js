@@ -1,16 +1,21 @@
+import { once } from 'node:events';
 import { Refusal } from '../refusal.js';
 
 const MEGABYTE = 1024 * 1024;
 
-/** The bytes of the file in a multipart request. Reading stops as soon as `maxBytes` is passed. */
+async function readFilePart(request, maxBytes) {
+  const { file } = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10 } });
+  // The part's own `toBuffer` overlooks a cut that falls between two chunks.
+  const chunks = await Promise.race([file.toArray(), once(file, 'limit')]);
+  return { chunks, isCut: file.truncated };
+}
+
+/** The bytes of the file in a multipart request. It is refused as soon as it passes `maxBytes`. */
 export async function readUpload(request, maxBytes) {
-  try {
-    const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10 } });
-    return await part.toBuffer();
-  } catch (error) {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
-      throw new Refusal(413, 'too_large', `The file must be at most ${maxBytes / MEGABYTE} MB`);
-    }
+  const { chunks, isCut } = await readFilePart(request, maxBytes).catch(() => {
     throw new Refusal(400, 'bad_request', 'file: must be sent as multipart/form-data');
-  }
+  });
+  if (isCut)
+    throw new Refusal(413, 'too_large', `The file must be at most ${maxBytes / MEGABYTE} MB`);
+  return Buffer.concat(chunks);
 }

@@ -1,28 +1,8 @@
 import { LIMITS } from '@battigia/rules';
-import sharp from 'sharp';
 import { inTransaction } from '../../db/database.js';
-import { Refusal, brokenRule, found } from '../../refusal.js';
+import { brokenRule, found } from '../../refusal.js';
 import { lockEstablishment } from './lock-establishment.js';
-
-const LONGEST_SIDE = 1600;
-const FORMATS = ['jpeg', 'png', 'webp'];
-
-const notAPicture = () =>
-  brokenRule('not_a_picture', 'The file must be a JPEG, PNG or WebP picture');
-
-/** Upright, no larger than a screen needs, and without the camera's notes such as its position. */
-async function prepare(upload) {
-  const { format, width, height } = await sharp(upload, { limitInputPixels: false }).metadata();
-  if (!FORMATS.includes(format)) throw notAPicture();
-  if (width * height > LIMITS.photoMegapixels * 1e6) {
-    throw brokenRule('too_many_pixels', `A photo has at most ${LIMITS.photoMegapixels} megapixels`);
-  }
-  return sharp(upload, { failOn: 'error' })
-    .autoOrient()
-    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .webp()
-    .toBuffer();
-}
+import { preparePhoto } from './prepare-photo.js';
 
 /** `edit` gets the ids of the photos in order, and gives those that there are to be. */
 function editPhotos(services, { establishmentId }, edit) {
@@ -38,9 +18,7 @@ function editPhotos(services, { establishmentId }, edit) {
 }
 
 export async function addPhoto(services, owner, upload) {
-  const bytes = await prepare(upload).catch((error) => {
-    throw error instanceof Refusal ? error : notAPicture();
-  });
+  const bytes = await preparePhoto(upload);
   await editPhotos(services, owner, async ({ db, clock }, photoIds) => {
     if (photoIds.length >= LIMITS.photosPerEstablishment) {
       throw brokenRule(
