@@ -13,6 +13,8 @@ export const brokenRule = (code, message, details) => new Refusal(422, code, mes
 /** Also the answer for what belongs to someone else, so that ids cannot be probed. */
 export const notFound = (what) => new Refusal(404, 'not_found', `No such ${what}`);
 
+export const signedOut = () => new Refusal(401, 'signed_out', 'Sign in to continue');
+
 export const busy = () => new Refusal(503, 'busy', 'The server is busy. Try again in a moment.');
 
 export function found(value, what) {

@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { lostRace } from './faults.js';
 
 const LOCK_TIMEOUT_MS = 3000;
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -52,8 +53,7 @@ export function openDatabase(settings, pool = openPool(settings)) {
   });
 }
 
-/** Runs `work` with the same services, but `db` is one transaction and cues wait for its commit. */
-export async function inTransaction(services, work) {
+async function commit(services, work) {
   const cues = [];
   const announce = (cue) => cues.push(cue);
   const result = await services.db
@@ -61,4 +61,15 @@ export async function inTransaction(services, work) {
     .execute((db) => work({ ...services, db, announce }));
   for (const cue of cues) services.announce(cue);
   return result;
+}
+
+/**
+ * Runs `work` with the same services, but `db` is one transaction and cues wait for its commit.
+ * After a lost race it runs once more, so it must change nothing outside the database.
+ */
+export function inTransaction(services, work) {
+  return commit(services, work).catch((error) => {
+    if (!lostRace(error)) throw error;
+    return commit(services, work);
+  });
 }

@@ -8,3 +8,9 @@ const MESSAGES =
 export function isPassingDatabaseFault({ code, message }) {
   return CODES.test(code) || MESSAGES.test(message);
 }
+
+/** A row was to refer to an account that has just been deleted. */
+export const missesAccount = ({ code, detail }) => code === '23503' && /\bprofiles\b/.test(detail);
+
+/** Another transaction got in the way, and has finished or soon will. */
+export const lostRace = (error) => error.code === '40P01' || missesAccount(error);

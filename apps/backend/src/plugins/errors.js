@@ -1,6 +1,6 @@
 import fp from 'fastify-plugin';
-import { isPassingDatabaseFault } from '../db/faults.js';
-import { Refusal, busy, notFound } from '../refusal.js';
+import { isPassingDatabaseFault, missesAccount } from '../db/faults.js';
+import { Refusal, busy, notFound, signedOut } from '../refusal.js';
 
 const MEGABYTE = 1024 * 1024;
 const MAX_PROBLEMS_LISTED = 20;
@@ -17,6 +17,7 @@ function malformed(error) {
 function toRefusal(error, request) {
   if (error instanceof Refusal) return error;
   if (error.validation) return malformed(error);
+  if (missesAccount(error)) return signedOut();
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     const megabytes = request.routeOptions.bodyLimit / MEGABYTE;
     return new Refusal(413, 'too_large', `The body must be at most ${megabytes} MB`);

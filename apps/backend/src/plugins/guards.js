@@ -4,7 +4,7 @@ import { idField } from '../http/shapes.js';
 import { isOperator } from '../modules/accounts/profile.js';
 import { findSignedInUser } from '../modules/accounts/sessions.js';
 import { requireRole } from '../modules/establishments/roles.js';
-import { Refusal } from '../refusal.js';
+import { Refusal, signedOut } from '../refusal.js';
 
 function namedEstablishment(_services, { params, body }) {
   const { data } = idField.safeParse(params.establishmentId ?? body?.establishmentId);
@@ -25,7 +25,7 @@ export const guards = fp(async (app) => {
   async function signedIn(request) {
     const [, token] = request.headers.authorization?.match(/^Bearer (\S+)$/i) ?? [];
     request.user = token && (await findSignedInUser(services, token));
-    if (!request.user) throw new Refusal(401, 'signed_out', 'Sign in to continue');
+    if (!request.user) throw signedOut();
   }
 
   async function operator(request) {

@@ -120,3 +120,12 @@ test('signing out everywhere ends every sign-in', async () => {
   await ok(phone.delete('/me/sessions'));
   await assertRefused(laptop.get('/me'), 401, 'signed_out');
 });
+
+test('what a deletion would lose is counted by each beach’s own date', async () => {
+  const beach = await openBeach(server, { timeZone: 'Atlantic/Azores' });
+  const anna = await signIn(server);
+  await book(server, anna, beach.spot('A1'), TODAY);
+  server.clock.set(`${TODAY}T22:30:00Z`);
+
+  assertHas(await ok(anna.get('/me/deletion')), { lostBookings: 1 });
+});

@@ -100,3 +100,21 @@ test('signing out ends that sign-in and no other', async () => {
   await assertRefused(phone.get('/me'), 401, 'signed_out');
   await ok(laptop.get('/me'));
 });
+
+test('a code that was guessed at counts against the limits, though its e-mail failed', async (t) => {
+  t.mock.method(server.app.services.mail, 'send', async ({ text }) => {
+    await verify(wrong(text.match(/\b\d{6}\b/)[0]));
+    throw new Error('SMTP failed');
+  });
+  for (let asked = 0; asked < 5; asked += 1) await assertRefused(ask(), 503, 'mail_unavailable');
+
+  await assertRefused(ask(), 429, 'too_many_requests');
+});
+
+test('codes sent while the clock was wrongly ahead lock nobody out', async () => {
+  server.advance(30 * DAY);
+  await times(5, () => ask());
+  server.advance(-30 * DAY);
+
+  await ok(verify(await receiveCode()));
+});

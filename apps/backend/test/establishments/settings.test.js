@@ -5,6 +5,7 @@ import {
   ok,
   openBeach,
   sellAtDesk,
+  seasonOf,
   signIn,
   signInOperator,
   subscribe,
@@ -44,6 +45,14 @@ test('the season cannot be shortened over a booking', async () => {
   const { body } = await save({ seasonEnd: '2027-08-19' });
   assertHas(body.inTheWay[0], { kind: 'booking', spotLabel: 'A1', from: '2027-08-20' });
   await ok(save({ seasonEnd: '2027-08-20' }));
+});
+
+test('a request cannot be confirmed once the season no longer covers it', async () => {
+  const { id } = await ok(anna.post('/subscriptions', seasonOf(beach, 'B7')));
+  await ok(save({ seasonEnd: '2027-08-19' }));
+
+  const decision = beach.owner.post(`/subscriptions/${id}/decision`, { decision: 'confirm' });
+  await assertRefused(decision, 422, 'outside_season');
 });
 
 test('spots can be blocked unless they are in use, and unblocked', async () => {

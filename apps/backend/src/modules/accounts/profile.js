@@ -1,6 +1,7 @@
 import { LIMITS } from '@battigia/rules';
 import { sql } from 'kysely';
 import { cueAccess } from '../../live/cues.js';
+import { signedOut } from '../../refusal.js';
 
 export const isOperator = ({ config }, user) => config.operatorEmails.includes(user.email);
 
@@ -37,7 +38,9 @@ export async function readProfile(services, userId) {
       'notificationsEnabled',
     ])
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+  if (!profile) throw signedOut();
+
   const roles = await db
     .selectFrom('managerRoles')
     .innerJoin('establishments', 'establishments.id', 'managerRoles.establishmentId')

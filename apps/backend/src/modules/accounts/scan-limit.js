@@ -1,4 +1,5 @@
 import { MINUTE, SECOND, before } from '@battigia/rules';
+import PQueue from 'p-queue';
 import { Refusal, brokenRule } from '../../refusal.js';
 
 const MAX_WRONG_CODES = 30;
@@ -6,11 +7,13 @@ const WITHIN = MINUTE;
 
 const NOT_VALID = 'code_not_valid';
 
+// An account's scans wait in line, or many at once would each find the limit unreached.
+const lines = new Map();
+
 /** Expired, used, foreign and unknown codes all get this answer, so that none gives a hint. */
 export const codeNotValid = () => brokenRule(NOT_VALID, 'Code not valid here');
 
-/** Runs `scan`, unless the account has lately tried so many wrong codes that it may be guessing. */
-export async function limitingWrongCodes({ db, clock }, userId, scan) {
+async function scanUnlessPaused({ db, clock }, userId, scan) {
   const { wrong } = await db
     .selectFrom('wrongScans')
     .select((eb) => eb.fn.countAll().as('wrong'))
@@ -30,4 +33,13 @@ export async function limitingWrongCodes({ db, clock }, userId, scan) {
     }
     throw error;
   }
+}
+
+/** Runs `scan`, unless the account has lately tried so many wrong codes that it may be guessing. */
+export function limitingWrongCodes(services, userId, scan) {
+  if (!lines.has(userId)) {
+    const line = new PQueue({ concurrency: 1 }).on('idle', () => lines.delete(userId));
+    lines.set(userId, line);
+  }
+  return lines.get(userId).add(() => scanUnlessPaused(services, userId, scan));
 }

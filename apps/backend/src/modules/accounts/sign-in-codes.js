@@ -49,6 +49,8 @@ async function refuseIfAskedTooOften({ db, clock }, asker) {
       .select('createdAt')
       .where(by, '=', asker[by])
       .where('createdAt', '>', before(now, within))
+      // A clock that was wrongly ahead must not lock an address out.
+      .where('createdAt', '<', after(now, within))
       .orderBy('createdAt', 'desc')
       .offset(codes - 1)
       .limit(1)
@@ -83,8 +85,13 @@ export async function sendCode(services, request, deliver) {
     await deliver(code);
   } catch (err) {
     services.log.error({ err }, 'a sign-in code could not be sent');
-    // A code that never left neither counts against the limits nor replaces the one before.
-    await services.db.deleteFrom('signInCodes').where('id', '=', id).execute();
+    // A code that never left neither counts against the limits nor replaces the one before,
+    // unless it was guessed at: a mail outage must not give guesses without end.
+    await services.db
+      .deleteFrom('signInCodes')
+      .where('id', '=', id)
+      .where('guesses', '=', 0)
+      .execute();
     throw new Refusal(503, 'mail_unavailable', 'The code could not be sent. Try again shortly.');
   }
 }

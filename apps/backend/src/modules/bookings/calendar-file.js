@@ -1,7 +1,7 @@
-import { addDays, dateRuns, formatDates, keptBookings, stayOf } from '@battigia/rules';
+import { addDays, dateRuns, formatDates, fullAddress, keptBookings, stayOf } from '@battigia/rules';
 import { createEvents } from 'ics';
 import { translator } from '../../locales/index.js';
-import { addressOf, bySpot, passUrl } from './mail/order-facts.js';
+import { bySpot, passUrl } from './mail/order-facts.js';
 
 const dateParts = (date) => date.split('-').map(Number);
 
@@ -38,7 +38,7 @@ export function calendarFile(order, { services, language }) {
     end: dateParts(addDays(last, 1)),
     title: `${establishment.name} · ${stayOf(bookings).spotLabels.join(', ')}`,
     description: [...bySpot(bookings).map(describeSpot), passUrl(services, order)].join('\n'),
-    location: `${establishment.name}, ${addressOf(establishment)}`,
+    location: `${establishment.name}, ${fullAddress(establishment)}`,
     geo: { lat: establishment.lat, lon: establishment.lng },
     status: 'CONFIRMED',
     transp: 'TRANSPARENT',

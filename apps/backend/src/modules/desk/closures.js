@@ -6,7 +6,7 @@ import { refuseOrder } from '../bookings/end-holds.js';
 import { logChange } from '../establishments/change-log.js';
 import { lockAllSpots } from '../establishments/lock-spots.js';
 import { readEstablishment } from '../establishments/read-establishment.js';
-import { notify } from '../notifications/notify.js';
+import { notifyEach } from '../notifications/notify.js';
 import { cancelAtDesk } from './change-bookings.js';
 
 async function findOrders({ db }, { establishmentId, date }, statuses) {
@@ -21,18 +21,12 @@ async function findOrders({ db }, { establishmentId, date }, statuses) {
 
 async function tellSubscribers(tx, { establishmentId, date, reason }) {
   const { rows } = await sql`
-    select distinct on (user_id) user_id, id from subscriptions
+    select distinct on (user_id) user_id, id as subscription_id from subscriptions
     where establishment_id = ${establishmentId} and status = 'confirmed'
       and ${date}::date between season_start and season_end
   `.execute(tx.db);
-  for (const { userId, id } of rows) {
-    await notify(tx, userId, 'day_closed', {
-      establishmentId,
-      subscriptionId: id,
-      dates: [date],
-      reason,
-    });
-  }
+  const withNews = (subscriber) => ({ ...subscriber, establishmentId, dates: [date], reason });
+  await notifyEach(tx, 'day_closed', rows.map(withNews));
 }
 
 export function findClosure({ db }, establishmentId, date) {
@@ -81,10 +75,8 @@ async function cancelAll(services, closureId) {
   if (!closure) return;
 
   const { establishmentId, closedBy: userId, reason } = closure;
-  for (const { id, bookingIds } of await findOrders(services, closure, [
-    'confirmed',
-    'checked_in',
-  ])) {
+  const sold = await findOrders(services, closure, ['confirmed', 'checked_in']);
+  for (const { id, bookingIds } of sold) {
     await inTransaction(services, (tx) =>
       cancelAtDesk(tx, { establishmentId, userId }, id, { bookingIds, reason }),
     );

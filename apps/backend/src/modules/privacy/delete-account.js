@@ -1,11 +1,10 @@
-import { DEFAULT_TIME_ZONE, dateAt, standingOf, stillCancellable, sumCents } from '@battigia/rules';
+import { standingOf, stillCancellable, sumCents } from '@battigia/rules';
 import { sql } from 'kysely';
 import { inTransaction } from '../../db/database.js';
 import { brokenRule } from '../../refusal.js';
 import { deleteProfile, lockProfile } from '../accounts/profile.js';
 import { abandonHold } from '../bookings/end-holds.js';
 import { lockOrder } from '../bookings/lock-order.js';
-import { readBookingsOfOrders } from '../bookings/read-bookings.js';
 import { forgetCancelReasons } from '../bookings/undo-bookings.js';
 import { forgetLoggedReasons } from '../establishments/change-log.js';
 import { lockSpots } from '../establishments/lock-spots.js';
@@ -15,15 +14,16 @@ import { cancelAndRefund } from '../payments/cancel-bookings.js';
 import { forgetSubscriber } from '../subscriptions/forget-subscriber.js';
 import { selectSubscriptions } from '../subscriptions/read-subscriptions.js';
 
-async function findOpenOrderIds({ db, clock }, userId) {
+/** Those that are held, and those still to come by their beach's date. */
+async function findOpenBookings({ db, clock }, userId) {
   const { rows } = await sql`
-    select distinct b.order_id
+    select b.order_id, b.status, b.amount_cents, b.cancellable_until
     from bookings b join establishments e on e.id = b.establishment_id
     where b.user_id = ${userId}
       and (b.status = 'held' or (b.status = 'confirmed' and b.date >= ${today(clock.now())}))
     order by b.order_id
   `.execute(db);
-  return rows.map((row) => row.orderId);
+  return rows;
 }
 
 const findSubscriptions = (services, userId) =>
@@ -31,12 +31,9 @@ const findSubscriptions = (services, userId) =>
 
 /** What deleting the account would do. */
 export async function previewDeletion(services, userId) {
-  const now = services.clock.now();
-  const bookings = await readBookingsOfOrders(services, await findOpenOrderIds(services, userId));
-  const refundable = stillCancellable(bookings, now);
-  const toCome = bookings.filter(
-    ({ status, date }) => status === 'confirmed' && date >= dateAt(now, DEFAULT_TIME_ZONE),
-  );
+  const bookings = await findOpenBookings(services, userId);
+  const refundable = stillCancellable(bookings, services.clock.now());
+  const toCome = bookings.filter(({ status }) => status === 'confirmed');
   const subscriptions = await findSubscriptions(services, userId);
   return {
     soleOwnerOf: await findSolelyOwned(services, userId),
@@ -73,7 +70,8 @@ export function deleteAccount(services, userId) {
       tx,
       subscriptions.map(({ spotId }) => spotId),
     );
-    for (const orderId of await findOpenOrderIds(tx, userId)) await windUpOrder(tx, orderId);
+    const orderIds = (await findOpenBookings(tx, userId)).map((booking) => booking.orderId);
+    for (const orderId of new Set(orderIds)) await windUpOrder(tx, orderId);
     for (const subscription of subscriptions) await forgetSubscriber(tx, subscription);
 
     // Staff may have named the guest in their reason for cancelling.

@@ -3,7 +3,9 @@ import { cuePlan, cueSubscription } from '../../live/cues.js';
 import { brokenRule } from '../../refusal.js';
 import { logChange } from '../establishments/change-log.js';
 import { putSpotOnline } from '../establishments/put-spot-online.js';
+import { readEstablishment } from '../establishments/read-establishment.js';
 import { notify } from '../notifications/notify.js';
+import { refuseUnlessInSeason } from './check-request.js';
 import { aboutSubscription, lockSubscription } from './lock-subscription.js';
 import { readSubscription } from './read-subscriptions.js';
 
@@ -30,6 +32,10 @@ async function confirm(tx, staff, subscription) {
   if (subscription.isSpotRetired) {
     throw brokenRule('unknown_spot', `This beach no longer has a spot ${spotLabel}`, { spotLabel });
   }
+  // The season may have changed while the request was waiting.
+  const establishment = await readEstablishment(tx, staff.userId, staff.establishmentId);
+  refuseUnlessInSeason(subscription, establishment);
+
   await setStatus(tx, staff, subscription, 'confirmed').catch((error) => {
     if (error.constraint !== 'one_subscriber_per_spot') throw error;
     throw spotSubscribed(spotLabel);

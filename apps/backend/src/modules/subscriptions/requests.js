@@ -2,6 +2,7 @@ import { LIMITS } from '@battigia/rules';
 import { inTransaction } from '../../db/database.js';
 import { cueSubscription } from '../../live/cues.js';
 import { brokenRule } from '../../refusal.js';
+import { lockProfile } from '../accounts/profile.js';
 import { readEstablishment } from '../establishments/read-establishment.js';
 import { notifyManagers } from '../notifications/notify.js';
 import { checkRequest } from './check-request.js';
@@ -19,6 +20,8 @@ async function pendingColumns(tx, userId, request) {
 }
 
 async function submit(tx, userId, id) {
+  // One account's requests take turns, or several at once could pass the limit together.
+  await lockProfile(tx, userId);
   const { pending } = await tx.db
     .selectFrom('subscriptions')
     .select((eb) => eb.fn.countAll().as('pending'))

@@ -1,9 +1,9 @@
-import { formatMoney, formatShortCode } from '@battigia/rules';
+import { formatMoney, formatShortCode, fullAddress } from '@battigia/rules';
 import { heading, qrCards } from '../../../mail/blocks.js';
-import { addressOf, byPrice, bySpot, daysOf } from './order-facts.js';
+import { byPrice, bySpot, daysOf } from './order-facts.js';
 
 export function beachHeading({ establishment }) {
-  return heading(establishment.name, addressOf(establishment));
+  return heading(establishment.name, fullAddress(establishment));
 }
 
 /** One pass for each spot, since the code of any day of a stay works at the gate. */

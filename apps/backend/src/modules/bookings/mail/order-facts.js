@@ -4,10 +4,6 @@ export function passUrl({ config }, order) {
   return `${config.appUrl}/bookings/${order.id}`;
 }
 
-export function addressOf({ address, town }) {
-  return `${address}, ${town}`;
-}
-
 function groupsOf(bookings, field) {
   const values = new Set(bookings.map((booking) => booking[field]));
   return [...values].map((value) => bookings.filter((booking) => booking[field] === value));
