@@ -13,7 +13,8 @@ export async function readWeek({ db, clock }, establishmentId, from, dayCount = 
       select count(*) as spots,
         count(*) filter (where o.obstacle = 'booked') as booked_spots,
         count(*) filter (where o.obstacle = 'season') as season_spots
-      from ${offers(date, now)} o
+      -- "offset 0" has each obstacle worked out once, and not again for each count.
+      from (select obstacle from ${offers(date, now)} offer offset 0) o
     ) stock
     where e.id = ${establishmentId}
     order by ahead
