@@ -92,7 +92,7 @@ test('a server out of reach counts as offline, loses nothing, and is found again
   beach,
 }) => {
   await page.goto(search(beach));
-  await expectStored(page, beach.name);
+  await expectStored(page, beach.id);
   await page.route(isApiCall, (route) => route.abort());
   await ok(sellAtDesk(beach, beach.spot('A1'), dayFromNow(stack, 0)));
 
@@ -109,7 +109,7 @@ test('a server out of reach counts as offline, loses nothing, and is found again
 
 test('a second visit shows the list before the network answers', async ({ page, beach }) => {
   await page.goto(search(beach));
-  await expectStored(page, beach.name);
+  await expectStored(page, beach.id);
   await page.route(isApiCall, () => {});
   await page.reload();
   await expect(button(page, beach.name)).toBeVisible();
