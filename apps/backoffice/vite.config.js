@@ -12,5 +12,5 @@ const groups = [
 export default defineConfig({
   base: '/office/',
   plugins: [react()],
-  build: { rolldownOptions: { output: { codeSplitting: { groups } } } },
+  build: { sourcemap: 'hidden', rolldownOptions: { output: { codeSplitting: { groups } } } },
 });

@@ -1,7 +1,25 @@
 const { colors } = require('@battigia/theme');
+const { ios: reasons } = require('./native/en.json');
 const { version } = require('./package.json');
 
 const IDENTIFIER = 'it.battigia.app';
+
+const buildNumber = process.env.BUILD_NUMBER || '1';
+
+// Libraries and Expo's template ask for these, and the app uses none. The system's own add-event
+// dialog and share sheet need no permission.
+const UNUSED_PERMISSIONS = [
+  'READ_CALENDAR',
+  'READ_EXTERNAL_STORAGE',
+  'RECEIVE_BOOT_COMPLETED',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'WRITE_CALENDAR',
+  'WRITE_EXTERNAL_STORAGE',
+  'WRITE_SETTINGS',
+];
 
 module.exports = {
   name: 'Battigia',
@@ -11,12 +29,21 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: IDENTIFIER },
+  locales: { en: './native/en.json', it: './native/it.json' },
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    buildNumber,
+    googleServicesFile: process.env.FIREBASE_IOS_FILE,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: IDENTIFIER,
+    versionCode: Number(buildNumber),
+    googleServicesFile: process.env.FIREBASE_ANDROID_FILE,
+    // A backup would carry the saved passes to wherever it is restored.
+    allowBackup: false,
     permissions: ['android.permission.VIBRATE'],
-    // The system's add-event dialog needs neither.
-    blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: colors.deep },
   },
   web: {
@@ -30,17 +57,24 @@ module.exports = {
   experiments: { baseUrl: '/app' },
   plugins: [
     '@react-native-community/datetimepicker',
+    // Firebase comes through CocoaPods, because its Swift packages cannot be linked statically.
+    ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+    '@react-native-firebase/crashlytics',
+    [
+      'expo-build-properties',
+      { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+    ],
     [
       'expo-calendar',
       {
-        calendarPermission: 'Battigia adds your beach days to your calendar.',
+        calendarPermission: reasons.NSCalendarsUsageDescription,
         remindersPermission: false,
       },
     ],
     [
       'expo-camera',
       {
-        cameraPermission: 'Battigia uses the camera to read guests’ booking and credit QR codes.',
+        cameraPermission: reasons.NSCameraUsageDescription,
         microphonePermission: false,
         recordAudioAndroid: false,
       },
@@ -49,8 +83,7 @@ module.exports = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Battigia shows the nearest beaches first. Your exact location stays on this device.',
+        locationWhenInUsePermission: reasons.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
@@ -65,5 +98,8 @@ module.exports = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: colors.deep },
     ],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_KEY }],
+    // Last, so that it runs first.
+    './native/withReleaseSettings',
   ],
 };

@@ -55,7 +55,8 @@ async function writeServiceWorker() {
     globPatterns: ['**/*'],
     // The default would leave out the fonts, which are exported under node_modules.
     // The QR decoder is large, and only staff with a connection use it.
-    globIgnores: ['metadata.json', '**/*.wasm'],
+    // Paper brings a whole icon font, from which the app draws nothing.
+    globIgnores: ['metadata.json', '**/*.map', '**/*.wasm', '**/MaterialCommunityIcons.*'],
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     maximumFileSizeToCacheInBytes: LARGEST_FILE_BYTES,
     navigateFallback: 'index.html',

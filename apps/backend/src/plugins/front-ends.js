@@ -7,11 +7,14 @@ import { pagePolicy } from './security-headers.js';
 // Both bundlers put a hash of its content in the name of each file in these folders.
 const NEVER_CHANGES = /^(assets|_expo\/static)\//;
 
+// The builds' source maps are for checks and debugging, not for visitors.
+const allowedPath = (path) => !path.endsWith('.map');
+
 const page = { config: { audience: 'open' }, schema: { hide: true } };
 
 async function builtApp(app, { base, root }) {
   if (!existsSync(root)) return;
-  await app.register(staticFiles, { root, serve: false, cacheControl: false });
+  await app.register(staticFiles, { root, serve: false, cacheControl: false, allowedPath });
   app.addHook('onRequest', pagePolicy(app.services.config));
   app.get(base, page, (_request, reply) => reply.redirect(`${base}/`));
   app.get(`${base}/*`, page, (request, reply) => {
