@@ -13,13 +13,13 @@ export function MailBanner({ deskUrl }) {
   return (
     <View style={[styles.place, { top }]}>
       <View role="status" style={styles.banner}>
-        <Icon name="email-outline" color="sunOnDark" />
+        <Icon name={mail.subject ? 'email-outline' : 'message-text-outline'} color="sunOnDark" />
         <View style={styles.words}>
           <Text variant="note" color="sunOnDark" numberOfLines={1}>
             Dev inbox · {mail.to}
           </Text>
           <Text selectable variant="strong" color="white">
-            {mail.subject}
+            {mail.subject || mail.text.trim()}
           </Text>
         </View>
         <IconButton kind="onDark" icon="close" label="Dismiss mail" onPress={dismiss} />

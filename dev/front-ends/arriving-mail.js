@@ -3,6 +3,7 @@ import { QueryClient, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 const GLANCE = 4 * SECOND;
+const TIME_TO_COPY = 20 * SECOND;
 const EMPTY_INBOX = { id: 'none' };
 
 const deskCache = new QueryClient();
@@ -29,16 +30,20 @@ export function useArrivingMail(deskUrl, tokenStore) {
   // What was in the inbox before the app opened is no news.
   const [seenId, setSeenId] = useState(null);
   if (newest && !seenId) setSeenId(newest.id);
-  const mail = newest?.subject && newest.id !== seenId ? newest : null;
+  const mail = newest?.to && newest.id !== seenId ? newest : null;
 
-  // A sign-in code stays up until it is used. Once someone is in, a glance is enough.
+  // A sign-in code stays up until it is used. Once someone is in, a glance is enough,
+  // but for an SMS, which has no subject: its code may be the one that verifies their number.
   useEffect(() => {
     if (!mail) return;
-    const timer = setInterval(async () => {
-      if (await tokenStore.read()) setSeenId(mail.id);
-    }, GLANCE);
+    const timer = setInterval(
+      async () => {
+        if (await tokenStore.read()) setSeenId(mail.id);
+      },
+      mail.subject ? GLANCE : TIME_TO_COPY,
+    );
     return () => clearInterval(timer);
-  }, [mail]);
+  }, [mail, tokenStore]);
 
   return { mail, dismiss: () => setSeenId(mail.id) };
 }

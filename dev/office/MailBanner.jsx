@@ -26,7 +26,7 @@ export function MailBanner({ deskUrl }) {
             Dev inbox · {mail.to}
           </Text>
           <Text fw={700} c="white">
-            {mail.subject}
+            {mail.subject || mail.text}
           </Text>
         </div>
         <CloseButton

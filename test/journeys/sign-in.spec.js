@@ -95,7 +95,7 @@ test('a changed name is saved, and stays text', async ({ page, traveller }) => {
 test('signing out leaves nothing to the next person', async ({ page, stack, traveller, beach }) => {
   await page.goto('profile');
   await expect(page.getByText(traveller.email)).toBeVisible();
-  await button(page, 'Sign out').click();
+  await button(page, /^Sign out$/).click();
 
   await signInByCode(page, stack, beach.owner.email);
   await button(page, 'Profile').click();

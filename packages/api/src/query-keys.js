@@ -2,6 +2,7 @@
 export const queryKeys = {
   me: ['me'],
   options: ['options'],
+  deletion: ['deletion'],
 
   establishments: ['establishments'],
   searches: ['establishments', 'search'],
@@ -36,6 +37,7 @@ export const queryKeys = {
   favourites: ['favourites'],
   map: (filter) => ['map', filter],
   mapCode: ['map-code'],
+  componentCode: (name) => ['component-code', name],
   position: ['position'],
 
   notifications: ['notifications'],

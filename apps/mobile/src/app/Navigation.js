@@ -8,13 +8,8 @@ import { BookingSummaryScreen } from '../features/booking/BookingSummaryScreen';
 import { BookingsScreen } from '../features/bookings/BookingsScreen';
 import { SubscriptionCalendarScreen } from '../features/calendar/SubscriptionCalendarScreen';
 import { CreditScreen } from '../features/credit/CreditScreen';
-import { DayCloseScreen } from '../features/day-close/DayCloseScreen';
-import { MoveBookingScreen } from '../features/desk-booking/MoveBookingScreen';
-import { DeskSaleScreen } from '../features/desk-sale/DeskSaleScreen';
 import { EstablishmentScreen } from '../features/establishment/EstablishmentScreen';
 import { ExploreScreen } from '../features/explore/ExploreScreen';
-import { FavouritesScreen } from '../features/favourites/FavouritesScreen';
-import { ManageScreen } from '../features/manage/ManageScreen';
 import { useWorksAtBeach } from '../features/manage/useWorksAtBeach';
 import { Arrivals } from '../features/notifications/Arrivals';
 import { InboxBell } from '../features/notifications/InboxBell';
@@ -23,12 +18,21 @@ import { FetchAhead } from '../features/offline/FetchAhead';
 import { BookingDetailScreen } from '../features/pass/BookingDetailScreen';
 import { PaymentReturnScreen } from '../features/payment/PaymentReturnScreen';
 import { PaymentsUnderWay } from '../features/payment/PaymentsUnderWay';
+import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen';
+import { PhoneScreen } from '../features/profile/PhoneScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
-import { RequestsScreen } from '../features/requests/RequestsScreen';
-import { ScannerScreen } from '../features/scanner/ScannerScreen';
 import { SubscriptionFormScreen } from '../features/subscriptions/SubscriptionFormScreen';
 import { SubscriptionsScreen } from '../features/subscriptions/SubscriptionsScreen';
 import { TabHeaderButtons } from '../ui';
+import {
+  DayCloseScreen,
+  DeskSaleScreen,
+  FavouritesScreen,
+  ManageScreen,
+  MoveBookingScreen,
+  RequestsScreen,
+  ScannerScreen,
+} from './laterScreens';
 import { linking } from './linking';
 import { TabBar } from './TabBar';
 
@@ -50,6 +54,12 @@ export function Navigation() {
           name="Profile"
           component={ProfileScreen}
           options={{ title: t('profile.title') }}
+        />
+        <Stack.Screen name="Phone" component={PhoneScreen} options={{ title: t('signIn.phone') }} />
+        <Stack.Screen
+          name="DeleteAccount"
+          component={DeleteAccountScreen}
+          options={{ title: t('deletion.title') }}
         />
         <Stack.Screen
           name="Notifications"

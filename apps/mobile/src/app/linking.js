@@ -18,6 +18,8 @@ export const linking = {
         },
       },
       Profile: 'profile',
+      Phone: 'profile/phone',
+      DeleteAccount: 'profile/delete',
       Notifications: 'notifications',
       Establishment: 'beach/:establishmentId',
       BookingSummary: 'beach/:establishmentId/book',

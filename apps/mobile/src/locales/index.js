@@ -1,2 +1,3 @@
 export { useErrorText, useFormats } from '@battigia/app-kit';
-export { i18n, useDeviceLanguage } from './i18n';
+export { i18n } from './i18n';
+export { LanguageProvider, useLanguageChoice } from './LanguageProvider';

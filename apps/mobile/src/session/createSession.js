@@ -1,4 +1,6 @@
 import { createApi, createConnection, queryKeys } from '@battigia/api';
+import { matchQuery } from '@tanstack/react-query';
+import { forgetFiles } from '../platform/files';
 import { links } from '../platform/links';
 import { tokenStore } from '../platform/tokenStore';
 import { chosenBeachStore } from './chosenBeachStore';
@@ -14,15 +16,18 @@ async function forgetToken(token) {
 
 /**
  * Who is signed in on this device, with the API and the cache that belong to them. Its status is
- * `restoring`, `signedIn`, `signedOut`, or `expired` when the server ended the sign-in.
+ * `restoring`, `signedIn`, `signedOut`, `signedOutEverywhere`, `deleted`, or `expired` when the
+ * server ended the sign-in.
  */
 export function createSession({ apiUrl, httpAdapter, openSocket, pushChannel, getLanguage }) {
   const listeners = new Set();
   let status = 'restoring';
   let token = null;
+  let isLeaving = false;
 
   const queryClient = createQueryClient();
-  const account = { baseUrl: apiUrl, getToken: () => token, onSignedOut: () => end('expired') };
+  const onSignedOut = () => isLeaving || end('expired');
+  const account = { baseUrl: apiUrl, getToken: () => token, onSignedOut };
   const api = createApi({ ...account, adapter: httpAdapter, getLanguage });
   const connection = createConnection({ ...account, api, queryClient, openSocket });
   const savedCache = createSavedCache({ api, queryClient });
@@ -38,8 +43,33 @@ export function createSession({ apiUrl, httpAdapter, openSocket, pushChannel, ge
     become(nextStatus, null);
     // This also silences the device when the server could not be told.
     pushChannel?.unregister().catch(ignore);
-    await Promise.allSettled([forgetToken(ended), savedCache.erase(), chosenBeachStore.clear()]);
-    queryClient.clear();
+    await Promise.allSettled([
+      forgetToken(ended),
+      savedCache.erase(),
+      chosenBeachStore.clear(),
+      forgetFiles(),
+    ]);
+    // Sign in is already asking for the public settings.
+    queryClient.removeQueries({
+      predicate: (query) => !matchQuery({ queryKey: queryKeys.options }, query),
+    });
+    queryClient.getMutationCache().clear();
+  }
+
+  // The live feed may hear of the end before the answer arrives, and that is no expiry.
+  async function leave(tellServer, nextStatus) {
+    isLeaving = true;
+    try {
+      await tellServer();
+      connection.feed.stop();
+      await end(nextStatus);
+      links.forget();
+    } catch (error) {
+      if (error.code === 'signed_out') await end('expired');
+      throw error;
+    } finally {
+      isLeaving = false;
+    }
   }
 
   return {
@@ -70,11 +100,9 @@ export function createSession({ apiUrl, httpAdapter, openSocket, pushChannel, ge
     },
 
     // The device forgets the account even when the server cannot be told.
-    async signOut() {
-      connection.feed.stop();
-      await api.accounts.signOut().catch(ignore);
-      await end('signedOut');
-      links.forget();
-    },
+    signOut: () => leave(() => api.accounts.signOut().catch(ignore), 'signedOut'),
+
+    signOutEverywhere: () => leave(api.accounts.signOutEverywhere, 'signedOutEverywhere'),
+    deleteAccount: () => leave(api.accounts.deleteMe, 'deleted'),
   };
 }

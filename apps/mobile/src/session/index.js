@@ -3,6 +3,7 @@ export {
   useClockReading,
   useConnection,
   useProfile,
+  useProfileChange,
   useSendOnce,
   useServerNow,
   useSession,

@@ -5,7 +5,12 @@ import { partialMatchKey } from '@tanstack/react-query';
 // Which answers stay on the device. A key that is not listed here never does.
 
 const ESSENTIAL = [queryKeys.me, queryKeys.orders, queryKeys.subscriptions, queryKeys.favourites];
-const HANDY = [queryKeys.desks, queryKeys.establishments, queryKeys.notifications];
+const HANDY = [
+  queryKeys.desks,
+  queryKeys.establishments,
+  queryKeys.notifications,
+  queryKeys.options,
+];
 
 export const KEPT_KEYS = [...ESSENTIAL, ...HANDY];
 export const HANDY_FOR = 14 * DAY;

@@ -10,6 +10,7 @@ const outlined = { borderWidth: 1, borderColor: colors.outline };
 const KINDS = {
   main: { ground: 'sun', ink: 'deep' },
   primary: { ground: 'sea', ink: 'white' },
+  destructive: { ground: 'danger', ink: 'white' },
   soft: { ground: 'seaSoft', ink: 'sea' },
   outline: { ground: 'white', ink: 'sea', shape: outlined },
   onDark: { ink: 'white', shape: outlined },

@@ -1,6 +1,7 @@
 import { colors, radii, sizes, space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -19,19 +20,25 @@ export function ConfirmDialog({
   children,
 }) {
   const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
   const close = () => loading || onClose();
   return (
     <Overlay visible={visible} label={title} onClose={close} style={styles.stage}>
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={[styles.dialog, { marginBottom: bottom + space.lg }]}
+        contentContainerStyle={styles.content}
+      >
         <Text role="heading" variant="large">
           {title}
         </Text>
         {body && <Text color="mute">{body}</Text>}
         {children}
         <Button
+          kind={destructive ? 'destructive' : 'primary'}
           loading={loading}
           onPress={() => onConfirm()}
-          style={[styles.confirm, destructive && styles.destructive]}
+          style={styles.confirm}
         >
           {confirmLabel}
         </Button>
@@ -49,11 +56,9 @@ const styles = StyleSheet.create({
     flexGrow: 0,
     width: '100%',
     maxWidth: sizes.column - 2 * space.xxl,
-    marginBottom: space.xxl,
     borderRadius: radii.sheet,
     backgroundColor: colors.white,
   },
   content: { gap: space.sm, padding: space.xl, paddingBottom: space.md },
   confirm: { marginTop: space.md },
-  destructive: { backgroundColor: colors.danger },
 });

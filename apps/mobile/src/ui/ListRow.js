@@ -5,11 +5,11 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A badge with an `icon` or a `label`, a title over a note, and then `children`. */
-export function ListRow({ icon, label, title, note, style, children, ...props }) {
+export function ListRow({ icon, label, tone, title, note, style, children, ...props }) {
   const Row = props.onPress ? Touchable : View;
   return (
     <Row {...props} style={[styles.row, style]}>
-      <Badge icon={icon} label={label} />
+      <Badge icon={icon} label={label} tone={tone} />
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>
         {note && (

@@ -1,8 +1,16 @@
 export const accountCalls = (http) => ({
   options: () => http.get('/auth/options'),
-  requestCode: (email) => http.post('/auth/code', { email }),
-  verifyCode: (email, code) => http.post('/auth/verify', { email, code }),
+  /** `address` is `{ email }` or `{ phone }`. */
+  requestCode: (address) => http.post('/auth/code', address),
+  verifyCode: (address, code) => http.post('/auth/verify', { ...address, code }),
   signOut: () => http.delete('/me/session'),
+  signOutEverywhere: () => http.delete('/me/sessions'),
   me: () => http.get('/me'),
   updateMe: (changes) => http.patch('/me', changes),
+  requestPhoneCode: (phone) => http.post('/me/phone/code', { phone }),
+  linkPhone: ({ phone, code }) => http.put('/me/phone', { phone, code }),
+  removePhone: () => http.delete('/me/phone'),
+  data: () => http.get('/me/data'),
+  previewDeletion: () => http.get('/me/deletion'),
+  deleteMe: () => http.delete('/me'),
 });

@@ -8,15 +8,19 @@ export function useProfile() {
   return useQuery({ queryKey: queryKeys.me, queryFn: api.accounts.me, staleTime: MINUTE });
 }
 
-export function useUpdateProfile() {
-  const api = useApi();
+export const useUpdateProfile = () => useProfileChange(useApi().accounts.updateMe);
+
+/** For a call that answers with the changed profile. */
+export function useProfileChange(call, onSaved) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: api.accounts.updateMe,
+    mutationFn: call,
     // In turn, so that an older answer never overwrites a newer one.
     scope: { id: 'profile' },
     // An answer that arrives after sign-out must not bring the account back into the cache.
-    onSuccess: (saved) =>
-      queryClient.setQueryData(queryKeys.me, (known) => (known?.id === saved.id ? saved : known)),
+    onSuccess(saved) {
+      queryClient.setQueryData(queryKeys.me, (known) => (known?.id === saved.id ? saved : known));
+      onSaved?.();
+    },
   });
 }

@@ -25,11 +25,11 @@ export function CodeStep({ email, onBack }) {
     initialValues: { code: '' },
     messages: { code: t('signIn.codeIncomplete', { digits }) },
     refusals: { code_invalid: 'code' },
-    send: ({ code }) => api.accounts.verifyCode(email, code),
+    send: ({ code }) => api.accounts.verifyCode({ email }, code),
     onSent: signIn,
   });
   const resend = useMutation({
-    mutationFn: () => api.accounts.requestCode(email),
+    mutationFn: () => api.accounts.requestCode({ email }),
     onSuccess: () => toast.done(t('signIn.resent')),
     onError: (error) => toast.failed(error),
   });

@@ -18,7 +18,7 @@ export function SignInPage() {
   const form = useSendForm({
     schema,
     initialValues: { email: '' },
-    send: ({ email }) => api.accounts.requestCode(email).then(() => setSentTo(email)),
+    send: ({ email }) => api.accounts.requestCode({ email }).then(() => setSentTo(email)),
   });
 
   if (sentTo) return <CodeStep email={sentTo} onBack={() => setSentTo(null)} />;

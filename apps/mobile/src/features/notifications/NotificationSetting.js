@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import { useErrorText } from '../../locales';
 import { useUpdateProfile } from '../../session';
-import { Card, Notice, SwitchRow, useToast } from '../../ui';
+import { Notice, SwitchRow, useToast } from '../../ui';
 import { usePushRegistration } from './usePushRegistration';
 
 /** Profile's switch for pushes and banners. The inbox fills either way. */
@@ -19,7 +19,7 @@ export function NotificationSetting({ profile }) {
     update.mutate({ notificationsEnabled }, { onError: (error) => toast(errorText(error)) });
 
   return (
-    <Card>
+    <>
       <SwitchRow
         icon={isOn ? 'bell-outline' : 'bell-off-outline'}
         title={t('notifications.title')}
@@ -37,7 +37,7 @@ export function NotificationSetting({ profile }) {
           {t('notifications.setting.blocked')}
         </Notice>
       )}
-    </Card>
+    </>
   );
 }
 

@@ -1,18 +1,31 @@
+import { usePublicOptions } from '@battigia/app-kit';
 import { space } from '@battigia/theme';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Divider, ListRow, useToast } from '../../ui';
+import { Button, ListRow, useToast } from '../../ui';
+import { formatPhone } from './formatPhone';
 import { NameForm } from './NameForm';
+import { LeadingRow, Section } from './Section';
 
 export function AccountCard({ profile }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: options } = usePublicOptions();
   return (
-    <Card>
+    <Section>
       <EditableName displayName={profile.displayName} />
-      <Divider />
       <ListRow icon="email-outline" title={profile.email} note={t('profile.emailNote')} />
-    </Card>
+      {options?.smsSignIn && (
+        <LeadingRow
+          icon="cellphone"
+          title={profile.phone ? formatPhone(profile.phone) : t('profile.phone.add')}
+          note={t('profile.phone.note')}
+          onPress={() => navigation.navigate('Phone')}
+        />
+      )}
+    </Section>
   );
 }
 

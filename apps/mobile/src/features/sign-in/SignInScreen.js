@@ -1,16 +1,24 @@
 import { useState } from 'react';
+import { AddressStep } from './AddressStep';
 import { CodeStep } from './CodeStep';
-import { EmailStep } from './EmailStep';
 import { WelcomeFrame } from './WelcomeFrame';
 
+const START = { channel: 'email', address: '', codeSent: false };
+
 export function SignInScreen() {
-  const [{ email, codeSent }, setProgress] = useState({ email: '', codeSent: false });
+  const [progress, setProgress] = useState(START);
+  const { codeSent, ...to } = progress;
   return (
     <WelcomeFrame>
       {codeSent ? (
-        <CodeStep email={email} onChangeEmail={() => setProgress({ email, codeSent: false })} />
+        <CodeStep {...to} onChangeAddress={() => setProgress({ ...to, codeSent: false })} />
       ) : (
-        <EmailStep email={email} onSent={(to) => setProgress({ email: to, codeSent: true })} />
+        <AddressStep
+          {...to}
+          autoFocus={progress !== START}
+          onSent={(address) => setProgress({ ...to, address, codeSent: true })}
+          onSwitch={(channel) => setProgress({ ...START, channel })}
+        />
       )}
     </WelcomeFrame>
   );

@@ -1,0 +1,2 @@
+/** Crashlytics has no browser edition. */
+export const reportCrash = undefined;
