@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import { Umbrella } from '../src/features/plan/Umbrella';
-import { BEACH_ROUTES, bookingOn, orderThatIs } from './support/beach';
+import { bookingOn, orderThatIs } from './support/beach';
 import { openApp, pageOf } from './support/openApp';
 
 jest.mock('../src/features/plan/Umbrella', () => ({
@@ -22,7 +22,7 @@ function openPass(bookings) {
 }
 
 test('a free spot leads to its summary, where a mixed stay says which days are refundable', async () => {
-  const { user } = await openApp({ routes: BEACH_ROUTES, link: 'beach/maestrale' });
+  const { user } = await openApp({ link: 'beach/maestrale' });
   await user.press(await button('C4, €25, Free'));
   expect(await screen.findByText('Not refundable')).toBeOnTheScreen();
 
@@ -36,14 +36,18 @@ test('a free spot leads to its summary, where a mixed stay says which days are r
 });
 
 test('a closed day says so', async () => {
-  await openApp({ routes: BEACH_ROUTES, link: 'beach/maestrale?date=2027-07-16' });
+  const closed = ({ params: { date } }) => ({ date, dayState: 'closed', spots: [] });
+  await openApp({
+    routes: { 'GET /establishments/maestrale/spots': closed },
+    link: 'beach/maestrale?date=2027-07-16',
+  });
 
   expect(await screen.findByText('Closed on Friday 16 July')).toBeOnTheScreen();
 });
 
 test('a tap on the plan redraws only the spot that changed', async () => {
   const link = 'beach/maestrale/book/spots?spots=c4&dates=2027-07-14';
-  const { user } = await openApp({ routes: BEACH_ROUTES, link });
+  const { user } = await openApp({ link });
   const spot = await button('C5, €25, Free');
   const { size } = spot.findByType(Umbrella).props;
   Umbrella.mockClear();

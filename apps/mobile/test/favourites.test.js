@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform, Share } from 'react-native';
-import { BEACH_ROUTES, ESTABLISHMENT, LISTING } from './support/beach';
+import { ESTABLISHMENT, LISTING } from './support/beach';
 import { openApp, pageOf, unreachable } from './support/openApp';
 
 const button = (name) => screen.findByRole('button', { name });
@@ -8,7 +8,6 @@ const heart = (checked) => screen.findByRole('checkbox', { name: /Bagno Maestral
 
 function favouriteRoutes(saved) {
   return {
-    ...BEACH_ROUTES,
     'GET /favourites': () => pageOf(saved),
     'PUT /favourites/maestrale': () => (saved = [LISTING]),
     'DELETE /favourites/maestrale': () => (saved = []),
@@ -62,7 +61,6 @@ test('Share and the phone number go to the system', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const routes = {
-    ...BEACH_ROUTES,
     'GET /auth/options': () => ({ appUrl: 'https://battigia.test/app' }),
     'GET /establishments/maestrale': () => ({ ...ESTABLISHMENT, phone: '+39 (000) 12-34' }),
   };

@@ -1,64 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { BEACH_ROUTES, ESTABLISHMENT, bookingOn } from './support/beach';
-import { NOW, PROFILE, openApp, pageOf, refuse } from './support/openApp';
+import { ESTABLISHMENT } from './support/beach';
+import { BEACH, deskRoutes, guest } from './support/desk';
+import { openApp, refuse } from './support/openApp';
+import { startServer } from './support/server';
 
-const {
-  id: establishmentId,
-  name: establishmentName,
-  today,
-  seasonStart,
-  seasonEnd,
-} = ESTABLISHMENT;
-const BEACH = `/establishments/${establishmentId}`;
+const { id: establishmentId, today } = ESTABLISHMENT;
 
-const guest = (facts) =>
-  bookingOn(13, { customerName: 'Luca Neri', paidWith: 'online', isPaid: true, ...facts });
-
-const TAKINGS = {
-  takingsCents: 2500,
-  onlineCents: 2500,
-  cashCents: 0,
-  cardCents: 0,
-  unpaidCents: 0,
-  refundsCents: 0,
-};
-const SPOT = { id: 'c5', label: 'C5', row: 3, col: 3, loungers: 2, priceCents: 2500 };
-const REQUEST = {
-  id: 'request-1',
-  customerName: 'Franca Galli',
-  spotLabel: 'B7',
-  seasonStart,
-  seasonEnd,
-  soldOnline: false,
-  rivals: [],
-  bookedDates: [],
-};
-
-function openManage({ bookings = [guest()], routes, path = '' } = {}) {
-  const roles = [{ establishmentId, establishmentName, role: 'owner' }];
-  const day = { ...TAKINGS, date: today, today, dayState: 'open', freeSpots: 2, bookings };
-  const history = [{ action: 'booked_online', actorName: null, at: NOW, details: {} }];
-  return openApp({
+const openManage = ({ bookings, routes, path = '' } = {}) =>
+  openApp({
+    server: startServer('owner'),
     link: `manage${path}`,
-    routes: {
-      ...BEACH_ROUTES,
-      'GET /me': () => ({ ...PROFILE, roles }),
-      [`GET ${BEACH}/day`]: () => day,
-      [`GET ${BEACH}/week`]: () => ({ days: [{ spots: 4, bookedSpots: 1, seasonSpots: 1 }] }),
-      [`GET ${BEACH}/subscriptions`]: () => pageOf([REQUEST]),
-      [`GET ${BEACH}/day-plan`]: () => ({ spots: [{ ...SPOT, state: 'vacant' }] }),
-      [`GET ${BEACH}/desk-stay-spots`]: () => ({ spots: [{ ...SPOT, state: 'free' }] }),
-      [`GET ${BEACH}/orders/order-1`]: () => ({
-        id: 'order-1',
-        paidWith: 'online',
-        today,
-        bookings,
-        history,
-      }),
-      ...routes,
-    },
+    routes: { ...deskRoutes(bookings), ...routes },
   });
-}
 
 const button = (name) => screen.findByRole('button', { name });
 
@@ -129,11 +82,6 @@ test('a move to a spot that has just gone says so', async () => {
 });
 
 test('the day’s close shows what is in the drawer', async () => {
-  const till = [{ paidWith: 'cash', takenCents: 9000, returnedCents: 2000 }];
-  const close = { ...TAKINGS, date: today, till, creditRedeemedCents: 0, redemptions: [] };
-  await openManage({
-    path: `/${establishmentId}/close`,
-    routes: { [`GET ${BEACH}/day-close`]: () => close },
-  });
+  await openManage({ path: `/${establishmentId}/close` });
   expect(await screen.findByText('€70.00')).toBeOnTheScreen();
 });

@@ -1,13 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { BEACH_ROUTES, ESTABLISHMENT, LISTING } from './support/beach';
+import { ESTABLISHMENT, LISTING } from './support/beach';
 import { openApp, pageOf } from './support/openApp';
 import { camera } from './support/systemMap';
 
 const GROUP = { count: 80, lat: 43.9, lng: 10.2, south: 43.8, west: 10.1, north: 44, east: 10.3 };
 
 const routes = {
-  ...BEACH_ROUTES,
   'GET /establishments': () => pageOf([LISTING]),
   'GET /map': ({ params }) =>
     params.south < 40 ? { pins: [], groups: [GROUP] } : { pins: [LISTING], groups: [] },

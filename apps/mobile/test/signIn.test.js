@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
-import { PROFILE, openApp, refuse, unreachable } from './support/openApp';
-
-const grant = (profile) => () => ({ token: 'granted', profile: { ...PROFILE, ...profile } });
+import { pressBack } from './support/backButton';
+import { asUsual, openApp, refuse, unreachable } from './support/openApp';
 
 async function askForCode(routes, email = ' Giulia@Example.com ') {
-  const app = await openApp({ token: null, routes: { 'POST /auth/code': () => '', ...routes } });
+  const app = await openApp({ token: null, routes });
   await app.user.paste(await screen.findByLabelText('E-mail address'), email);
   await app.user.press(screen.getByRole('button', { name: 'Send me a code' }));
   return app;
@@ -14,19 +13,20 @@ async function askForCode(routes, email = ' Giulia@Example.com ') {
 const codeField = () => screen.findByLabelText('Sign-in code');
 
 test('the first sign-in takes an address, a code and a name', async () => {
-  const { user, requests } = await askForCode({ 'POST /auth/verify': grant({ needsName: true }) });
-  fireEvent.changeText(await codeField(), '123 456');
-  await user.paste(await screen.findByLabelText('Your name'), ' Giulia  Ferri');
+  const { user, server, requests } = await askForCode({}, ' Nina@Example.com ');
+  const field = await codeField();
+  const code = server.codeSentTo('nina@example.com');
+  fireEvent.changeText(field, `${code.slice(0, 3)} ${code.slice(3)}`);
+  await user.paste(await screen.findByLabelText('Your name'), ' Nina  Ferri');
   await user.press(screen.getByRole('button', { name: 'Continue' }));
 
   expect(await screen.findByText('Find your spot')).toBeOnTheScreen();
   expect(requests('POST /auth/verify')).toMatchObject([
-    { body: { email: 'giulia@example.com', code: '123456' } },
+    { body: { email: 'nina@example.com', code } },
   ]);
-  expect(requests('PATCH /me')).toMatchObject([
-    { body: { displayName: 'Giulia Ferri' }, headers: { Authorization: 'Bearer granted' } },
-  ]);
-  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('battigia.token', 'granted');
+  expect(requests('PATCH /me')).toMatchObject([{ body: { displayName: 'Nina Ferri' } }]);
+  const token = await SecureStore.getItemAsync('battigia.token');
+  expect(server.answer({ route: 'GET /me', token }).body.displayName).toBe('Nina Ferri');
 });
 
 test('a malformed address is explained and not sent', async () => {
@@ -47,18 +47,27 @@ test.each([
 });
 
 test('a wrong code is wiped, but one that could not be sent is kept', async () => {
-  const verify = jest.fn(grant());
+  const verify = jest.fn(asUsual);
   verify.mockImplementationOnce(refuse(422, 'code_invalid')).mockImplementationOnce(unreachable);
-  const { user } = await askForCode({ 'POST /auth/verify': verify });
+  const { user, server } = await askForCode({ 'POST /auth/verify': verify });
 
   await user.type(await codeField(), '000000');
   expect(await screen.findByText(/wrong or has expired/)).toBeOnTheScreen();
   expect(await codeField()).toHaveDisplayValue('');
 
-  await user.type(await codeField(), '123456');
+  await user.type(await codeField(), server.codeSentTo('giulia@example.com'));
   expect(await screen.findByText(/can’t reach Battigia/)).toBeOnTheScreen();
   await user.press(screen.getByRole('button', { name: 'Sign in' }));
   expect(await screen.findByText('Find your spot')).toBeOnTheScreen();
+});
+
+test('Android’s Back returns from the code to the address, and only then leaves', async () => {
+  await askForCode();
+  await codeField();
+
+  expect(await pressBack()).toBe(true);
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('giulia@example.com');
+  expect(await pressBack()).toBe(false);
 });
 
 test('a stored sign-in opens the app with no network', async () => {
@@ -73,6 +82,16 @@ test('a keychain that cannot be read leads to Sign in', async () => {
   await openApp();
 
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+});
+
+test('the choice of SMS arrives although the ended sign-in empties the cache meanwhile', async () => {
+  const inAWhile = (milliseconds, value) =>
+    new Promise((resolve) => setTimeout(resolve, milliseconds, value));
+  SecureStore.deleteItemAsync.mockImplementationOnce(() => inAWhile(200));
+  const options = () => inAWhile(400, { smsSignIn: true });
+  await openApp({ routes: { 'GET /me': refuse(401, 'signed_out'), 'GET /auth/options': options } });
+
+  expect(await screen.findByText('Get the code by SMS')).toBeOnTheScreen();
 });
 
 test('a 401 returns to Sign in and says why', async () => {

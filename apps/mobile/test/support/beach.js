@@ -15,15 +15,12 @@ export const ESTABLISHMENT = {
 
 export const LISTING = { ...ESTABLISHMENT, priceFromCents: 1800, freeSpots: 42, matchGrade: 0 };
 
-const SPOTS = ['free', 'free', 'taken'].map((state, index) => ({
-  id: `c${index + 4}`,
-  label: `C${index + 4}`,
-  row: 3,
-  col: 2 * index + 1,
-  loungers: 2,
-  priceCents: 2500,
-  state,
-}));
+export const SPOTS = [
+  { label: 'B7', row: 2, col: 5, dayPriceCents: 4000 },
+  { label: 'C4', row: 3, col: 1, dayPriceCents: 2500 },
+  { label: 'C5', row: 3, col: 3, dayPriceCents: 2500 },
+  { label: 'D5', row: 4, col: 3, dayPriceCents: 2000 },
+].map((spot) => ({ ...spot, id: spot.label.toLowerCase(), loungers: 2, soldOnline: true }));
 
 const deadlineOf = (day) => `2027-07-${day - 1}T16:00:00Z`;
 
@@ -54,22 +51,3 @@ export const orderThatIs = (status, facts) => ({
   bookings: [bookingOn(14, { status: status === 'capturing' ? 'held' : status })],
   ...facts,
 });
-
-export const BEACH_ROUTES = {
-  'GET /establishments/maestrale': () => ESTABLISHMENT,
-  'GET /establishments/maestrale/spots': ({ params }) => ({
-    date: params.date,
-    dayState: params.date === '2027-07-16' ? 'closed' : 'open',
-    spots: SPOTS,
-  }),
-  'GET /establishments/maestrale/stay-spots': () => ({ spots: SPOTS }),
-  'GET /establishments/maestrale/availability': () => ({
-    spots: SPOTS.slice(0, 1),
-    days: [13, 14, 15].map((day) => ({
-      date: `2027-07-${day}`,
-      dayState: 'open',
-      cancellableUntil: deadlineOf(day),
-      offers: [{ spotId: 'c4', priceCents: 2500, state: 'free' }],
-    })),
-  }),
-};

@@ -13,11 +13,11 @@ jest.mock('expo-localization', () => {
   return { getLocales, useLocales: getLocales };
 });
 
-jest.mock('expo-linking', () => ({
-  createURL: () => 'battigia://',
-  getLinkingURL: jest.fn(),
-  clearInitialURL: jest.fn(),
-}));
+jest.mock('expo-linking', () => {
+  const getLinkingURL = jest.fn();
+  const clearInitialURL = jest.fn(() => getLinkingURL.mockReturnValue(null));
+  return { createURL: () => 'battigia://', getLinkingURL, clearInitialURL };
+});
 
 jest.mock(
   'react-native-safe-area-context',
@@ -53,6 +53,10 @@ jest.mock('expo-location', () => ({
     coords: { latitude: 43.86731, longitude: 10.24917 },
   })),
 }));
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 jest.mock('react-native-maps', () => require('./systemMap'));
 

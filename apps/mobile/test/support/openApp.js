@@ -4,18 +4,9 @@ import { getLocales } from 'expo-localization';
 import { App } from '../../src/app/App';
 import { tokenStore } from '../../src/platform/tokenStore';
 import { createFeedServer } from './liveFeed';
+import { startServer } from './server';
 
-export const NOW = '2027-07-13T08:00:00Z';
-
-export const PROFILE = {
-  id: 'user-1',
-  email: 'giulia@example.com',
-  displayName: 'Giulia Ferri',
-  needsName: false,
-  language: 'en',
-  notificationsEnabled: true,
-  roles: [],
-};
+export { NOW, PROFILE } from './server';
 
 export const pageOf = (items, more) => ({ items, nextCursor: null, nextFreeDate: null, ...more });
 
@@ -29,22 +20,27 @@ export function unreachable() {
   throw { code: 'ERR_NETWORK' };
 }
 
-const USUAL_ROUTES = {
-  'GET /me': () => PROFILE,
-  'PATCH /me': ({ body }) => ({ ...PROFILE, ...body }),
-  'GET /establishments': () => pageOf([]),
-  'GET /favourites': () => pageOf([]),
-  'GET /orders': () => pageOf([]),
-  'GET /subscriptions': () => pageOf([]),
-  'GET /notifications': () => pageOf([], { unread: 0 }),
-};
+/** A route that answers as the in-memory API does. */
+export function asUsual({ server, route, params, headers, body }) {
+  const token = headers.Authorization?.replace('Bearer ', '');
+  const reply = server.answer({ route, token, query: params, body });
+  return reply.status < 400 ? reply.body : refuse(reply.status, reply.body.code, reply.body)();
+}
 
 /**
- * Opens the whole app on a server made of `routes`, such as `{ 'GET /me': (request) => body }`.
- * Returns the user, `cue(message)` for the live feed, and `requests(route)` for what a route got.
+ * Opens the whole app on the in-memory API. `routes`, such as `{ 'GET /me': (request) => body }`,
+ * answer in its place, for faults and for what it lacks. Returns the user, the server,
+ * `cue(message)` for the live feed, and `requests(route)` for what a route got.
  */
-export async function openApp({ routes, token = 'token-1', language = 'en-GB', link, pushChannel } = {}) {
-  jest.setSystemTime(new Date(NOW));
+export async function openApp(options = {}) {
+  const {
+    server = startServer(),
+    routes,
+    token = 'token-1',
+    language = 'en-GB',
+    link,
+    ...parts
+  } = options;
   getLocales.mockReturnValue([{ languageTag: language }]);
   getLinkingURL.mockReturnValue(link ? `battigia://${link}` : null);
   if (token) await tokenStore.write(token);
@@ -55,9 +51,9 @@ export async function openApp({ routes, token = 'token-1', language = 'en-GB', l
     const route = `${method.toUpperCase()} ${url}`;
     const request = { route, params, headers, body: data && JSON.parse(data) };
     received.push(request);
-    const answer = routes?.[route] ?? USUAL_ROUTES[route] ?? refuse(404, 'not_found');
+    const answer = routes?.[route] ?? asUsual;
     try {
-      return { status: 200, headers: {}, data: await answer(request), config };
+      return { status: 200, headers: {}, data: await answer({ ...request, server }), config };
     } catch (failure) {
       throw Object.assign(failure, { config });
     }
@@ -65,10 +61,16 @@ export async function openApp({ routes, token = 'token-1', language = 'en-GB', l
 
   const { openSocket, cue } = createFeedServer();
   render(
-    <App apiUrl="https://api.battigia.test" httpAdapter={httpAdapter} openSocket={openSocket} pushChannel={pushChannel} />,
+    <App
+      apiUrl="https://api.battigia.test"
+      httpAdapter={httpAdapter}
+      openSocket={openSocket}
+      {...parts}
+    />,
   );
   return {
     user: userEvent.setup(),
+    server,
     cue,
     requests: (route) => received.filter((request) => request.route === route),
   };

@@ -1,18 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ESTABLISHMENT } from './beach';
-import { PROFILE, openApp } from './openApp';
-
-const POST = { establishmentId: 'maestrale', establishmentName: ESTABLISHMENT.name, role: 'staff' };
+import { openApp } from './openApp';
+import { startServer } from './server';
 
 export const openScanner = (mode, routes) =>
-  openApp({
-    link: `manage/maestrale/scan/${mode}`,
-    routes: {
-      'GET /me': () => ({ ...PROFILE, roles: [POST] }),
-      'GET /establishments/maestrale': () => ESTABLISHMENT,
-      ...routes,
-    },
-  });
+  openApp({ server: startServer('staff'), link: `manage/maestrale/scan/${mode}`, routes });
 
 export const findCamera = () => waitFor(() => screen.UNSAFE_getByType('CameraView'));
 

@@ -1,0 +1,9 @@
+const babelJest = require('babel-jest');
+
+/** Compiles as Metro does for a phone: for Hermes, with each module loaded when it is first used. */
+exports.createTransformer = ({ platform }) =>
+  babelJest.createTransformer({
+    configFile: false,
+    presets: [['babel-preset-expo', { lazyImports: () => true }]],
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+  });
