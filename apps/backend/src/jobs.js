@@ -1,6 +1,6 @@
-import { forgetPushToken } from './modules/accounts/push-tokens.js';
 import { HOUR } from '@battigia/rules';
 import { clearOut } from './clear-out.js';
+import { forgetPushToken } from './modules/accounts/push-tokens.js';
 import { expireOverdueHolds } from './modules/bookings/end-holds.js';
 import { bookingMails } from './modules/bookings/mail/index.js';
 import { clearClosedDay } from './modules/desk/closures.js';
@@ -8,8 +8,6 @@ import { sendOwedMail } from './modules/notifications/outgoing-mail.js';
 import { sendPush } from './modules/notifications/send-push.js';
 import { sendRefund } from './modules/payments/send-refund.js';
 import { settlePayment } from './modules/payments/settle-payment.js';
-
-const MAIL_WRITERS = { ...bookingMails };
 
 /**
  * Work that must finish. A job with a `table` runs for each of its rows whose `next_try_at` has
@@ -25,7 +23,7 @@ export const JOBS = [
     name: 'send mail',
     table: 'outgoingMail',
     concurrency: 4,
-    run: (services, id) => sendOwedMail(services, id, MAIL_WRITERS),
+    run: (services, id) => sendOwedMail(services, id, bookingMails),
   },
   {
     name: 'send push',

@@ -17,6 +17,9 @@ export const signedOut = () => new Refusal(401, 'signed_out', 'Sign in to contin
 
 export const busy = () => new Refusal(503, 'busy', 'The server is busy. Try again in a moment.');
 
+export const gatewayUnavailable = () =>
+  new Refusal(503, 'gateway_unavailable', 'The card gateway does not answer');
+
 export function found(value, what) {
   if (!value) throw notFound(what);
   return value;

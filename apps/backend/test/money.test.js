@@ -7,7 +7,8 @@ import { anyMove, setUpPlay } from './support/beach-play.js';
 import { assertHas } from './support/checks.js';
 import { START, startTestServer } from './support/server.js';
 
-const { MONEY_TEST_SEED = 815, MONEY_TEST_RUNS = 15 } = process.env;
+const SEED = Number(process.env.MONEY_TEST_SEED ?? 815);
+const RUNS = Number(process.env.MONEY_TEST_RUNS ?? 15);
 
 const server = await startTestServer();
 
@@ -15,8 +16,9 @@ const totalOf = (rows) => sumCents(rows.map((row) => row.amountCents));
 
 async function settleEverything() {
   server.gateway.clearFaults();
-  for (const pause of [MINUTE, 10 * MINUTE, HOUR, HOUR, HOUR, 12 * HOUR, HOUR])
+  for (const pause of [MINUTE, 10 * MINUTE, HOUR, HOUR, HOUR, 12 * HOUR, HOUR]) {
     await server.pass(pause);
+  }
 }
 
 function assertMoneyEqualsBookings(beach, standing) {
@@ -63,8 +65,8 @@ test('whatever happens, the money equals the bookings and the balance follows th
   );
 
   await fc.assert(property, {
-    seed: Number(MONEY_TEST_SEED),
-    numRuns: Number(MONEY_TEST_RUNS),
+    seed: SEED,
+    numRuns: RUNS,
     endOnFailure: true,
   });
 

@@ -22,8 +22,9 @@ export function createSmtpMail({ smtpUrl, mailFrom }) {
         return true;
       } catch (error) {
         // These enhanced statuses blame the recipient; other refusals may be our own settings' fault.
-        if (error.command === 'RCPT TO' && /^5\d\d[ -]5\.1\.[1-6]\b/.test(error.response))
+        if (error.command === 'RCPT TO' && /^5\d\d[ -]5\.1\.[1-6]\b/.test(error.response)) {
           return false;
+        }
         // The server's own words may quote the address, so only the codes are kept.
         const failure = new Error(`SMTP failed: ${error.code} ${error.responseCode ?? ''}`.trim());
         failure.isRefusal = error.responseCode >= 500 && isAboutMessage(error);

@@ -15,7 +15,8 @@ export async function readUpload(request, maxBytes) {
   const { chunks, isCut } = await readFilePart(request, maxBytes).catch(() => {
     throw new Refusal(400, 'bad_request', 'file: must be sent as multipart/form-data');
   });
-  if (isCut)
+  if (isCut) {
     throw new Refusal(413, 'too_large', `The file must be at most ${maxBytes / MEGABYTE} MB`);
+  }
   return Buffer.concat(chunks);
 }

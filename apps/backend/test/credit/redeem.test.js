@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { book, grid, ok, openBeach, signIn, subscribe } from '@battigia/dev/scenario.js';
+import { book, grid, hire, ok, openBeach, signIn, subscribe } from '@battigia/dev/scenario.js';
 import { MINUTE } from '@battigia/rules';
 import {
   assertHas,
@@ -92,8 +92,12 @@ test('30 wrong codes in a minute pause that account’s scans', async () => {
 });
 
 test('ten tills on one code make one debit', async (t) => {
+  const tills = await times(10, () => hire(server, beach, 'staff'));
+  const debit = { establishmentId: beach.id, code: token.qr, amountCents: 100 };
   await slowDownWrites(t, server, 'credit_entries');
-  assert.deepEqual(countStatuses(await times(10, () => redeem(100))), { 200: 1, 422: 9 });
+
+  const replies = await Promise.all(tills.map((till) => till.post('/redeem', debit)));
+  assert.deepEqual(countStatuses(replies), { 200: 1, 422: 9 });
   assertHas(await b7.credit(), { balanceCents: 1400 });
 });
 

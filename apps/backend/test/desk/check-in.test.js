@@ -26,7 +26,7 @@ beforeEach(async () => {
 
 const booked = async (labels, dates) =>
   (await book(server, anna, [labels].flat().map(beach.spot), dates)).bookings;
-const scan = (code) => sara.post('/check-ins', { establishmentId: beach.id, code });
+const scan = (code, gate = sara) => gate.post('/check-ins', { establishmentId: beach.id, code });
 const mark = ({ id, orderId }, arrived) =>
   sara.post(`/establishments/${beach.id}/orders/${orderId}/arrivals`, {
     bookingIds: [id],
@@ -35,7 +35,9 @@ const mark = ({ id, orderId }, arrived) =>
 
 test('a code checks its guest in once, however many gates scan it', async () => {
   const [booking] = await booked('A1', TODAY);
-  assert.deepEqual(countStatuses(await times(5, () => scan(booking.qr))), { 200: 1, 422: 4 });
+  const gates = await times(5, () => hire(server, beach, 'staff'));
+  const replies = await Promise.all(gates.map((gate) => scan(booking.qr, gate)));
+  assert.deepEqual(countStatuses(replies), { 200: 1, 422: 4 });
 
   await assertRefused(scan(booking.shortCode), 422, 'already_checked_in', { checkedInAt: START });
   assertHas(await ok(anna.get(`/bookings/${booking.id}`)), { status: 'checked_in' });

@@ -23,8 +23,9 @@ export async function newestMail(server, { email }) {
 /** Asserts that a reader of the text and a reader of the HTML both see each phrase. */
 export function assertSays(mail, ...phrases) {
   for (const form of bothForms(mail)) {
-    for (const phrase of phrases)
+    for (const phrase of phrases) {
       assert.ok(form.includes(phrase), `"${phrase}" is not in: ${form}`);
+    }
   }
 }
 

@@ -84,14 +84,16 @@ test('no key, card page address or return query reaches the log', async () => {
     'retrieve unreachable',
     'capture bad_gateway',
     'webhook wrongly_signed',
-  ])
+  ]) {
     arm(fault);
+  }
   const url = await sale.cardPage();
   await sale.enterCard('4000000000003220');
   const { nextUrl } = await gateway.finishChallenge({ url, passed: true });
   // The last two are mistyped returns, which end in the handlers for errors and unknown paths.
-  for (const path of ['/return/', '/return/x', '/retrun/'])
+  for (const path of ['/return/', '/return/x', '/retrun/']) {
     await visit(nextUrl.replace('/return/', path));
+  }
   assert.deepEqual(await sale.ending(), BOOKED);
   arm('refund error');
   await sale.cancel();

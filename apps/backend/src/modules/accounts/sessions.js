@@ -1,8 +1,8 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY, MINUTE, before } from '@battigia/rules';
 import { sql } from 'kysely';
-import { cueAccess } from '../../live/cues.js';
 import { compiledOnce } from '../../db/compiled-once.js';
+import { cueAccess } from '../../live/cues.js';
 import { forgetPushToken } from './push-tokens.js';
 
 export const IDLE_LIMIT = 90 * DAY;

@@ -17,8 +17,9 @@ export async function undoBookings(tx, order, bookings, { reason = null, refundI
   await reverseResales(tx, bookings);
 
   await oweMail(tx, order.userId, 'bookings_cancelled', { orderId: order.id, bookingIds });
-  if (reason)
+  if (reason) {
     await notify(tx, order.userId, 'booking_cancelled', { ...aboutOrder(order, bookings), reason });
+  }
   cueBookings(tx, bookings);
 }
 

@@ -9,8 +9,9 @@ import { spendCredit } from './spend-credit.js';
 async function usableToken(services, { establishmentId }, text) {
   const code = readCode(text);
   const token = code && (await findToken(services, establishmentId, code));
-  if (!token || token.used || hasPassed(token.expiresAt, services.clock.now()))
+  if (!token || token.used || hasPassed(token.expiresAt, services.clock.now())) {
     throw codeNotValid();
+  }
   return token;
 }
 

@@ -38,10 +38,12 @@ const turnAway = ({ id, orderId, spotLabel, date, checkedInAt }, code, message) 
 
 function refuseUnlessForToday(booking, today) {
   const { status, date } = booking;
-  if (status === 'cancelled')
+  if (status === 'cancelled') {
     throw turnAway(booking, 'booking_cancelled', 'This booking was cancelled');
-  if (status === 'held' || status === 'expired')
+  }
+  if (status === 'held' || status === 'expired') {
     throw turnAway(booking, 'not_paid', 'This booking was not paid');
+  }
   if (date !== today) throw turnAway(booking, 'wrong_day', `This booking is for ${date}`);
 }
 

@@ -55,8 +55,9 @@ export function closeDay(services, staff, { date, reason }) {
     if (!closure) return findClosure(tx, establishmentId, date);
 
     // Money that is being captured at this moment is refunded by settlement.
-    for (const { id } of await findOrders(tx, closure, ['held']))
+    for (const { id } of await findOrders(tx, closure, ['held'])) {
       await refuseOrder(tx, id, 'not_completed');
+    }
     await tellSubscribers(tx, closure);
     await logChange(tx, staff, 'day_closed', { dates: [date], reason });
     cuePlan(tx, closure);

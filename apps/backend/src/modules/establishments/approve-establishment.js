@@ -1,6 +1,6 @@
 import { inTransaction } from '../../db/database.js';
 import { cuePlan } from '../../live/cues.js';
-import { Refusal, brokenRule, found } from '../../refusal.js';
+import { brokenRule, found, gatewayUnavailable } from '../../refusal.js';
 import { logChange } from './change-log.js';
 
 const PAYOUT_FLAWS = {
@@ -14,7 +14,7 @@ const PAYOUT_FLAWS = {
 async function checkPayoutAccount({ cardProcessor, log }, payoutAccount) {
   const reason = await cardProcessor.findPayoutFlaw(payoutAccount).catch((err) => {
     log.warn({ err }, 'a payout account could not be checked');
-    throw new Refusal(503, 'gateway_unavailable', 'The card gateway does not answer');
+    throw gatewayUnavailable();
   });
   if (reason) throw brokenRule('payout_account_unusable', PAYOUT_FLAWS[reason], { reason });
 }

@@ -13,8 +13,9 @@ function refuseRepeats(spots, keyOf, code, problem) {
   const seen = new Set();
   for (const spot of spots) {
     const key = keyOf(spot);
-    if (seen.has(key))
+    if (seen.has(key)) {
       throw brokenRule(code, `${spot.label} ${problem}`, { spotLabel: spot.label });
+    }
     if (key) seen.add(key);
   }
 }

@@ -28,8 +28,9 @@ async function setRole(tx, actor, userId, role) {
     .where((eb) => eb.and({ establishmentId, userId }))
     .returning('role')
     .executeTakeFirst();
-  if (role)
+  if (role) {
     await tx.db.insertInto('managerRoles').values({ establishmentId, userId, role }).execute();
+  }
 
   const staff = await listStaff(tx, establishmentId);
   if (!staff.some((member) => member.role === 'owner')) {

@@ -1,7 +1,7 @@
 import { SECOND, after, formatDate } from '@battigia/rules';
 import { sql } from 'kysely';
 import pTimeout from 'p-timeout';
-import { Refusal, brokenRule } from '../../refusal.js';
+import { brokenRule, gatewayUnavailable } from '../../refusal.js';
 import { refuseOrder } from '../bookings/end-holds.js';
 import { CardProcessorError } from './card-processor.js';
 import { findPaymentOfOrder, updatePayment } from './payment-rows.js';
@@ -49,8 +49,9 @@ function openCharge({ cardProcessor, clock, config }, order, payment, language) 
 async function explainFailure(services, payment, err) {
   if (!(err instanceof CardProcessorError)) return err;
   services.log.warn({ err, orderId: payment.orderId }, 'a card page could not be opened');
-  if (!err.isFinal)
-    return new Refusal(503, 'gateway_unavailable', 'The card gateway does not answer');
+  if (!err.isFinal) {
+    return gatewayUnavailable();
+  }
 
   await refuseOrder(services, payment.orderId, 'not_completed');
   await raiseProblem(services, payment.id, 'payout_account_unusable', { detail: err.code });

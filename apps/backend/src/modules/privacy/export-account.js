@@ -34,7 +34,8 @@ export async function exportAccount(services, userId) {
   };
 
   const data = { exportedAt: clock.now(), profile: await readProfile(services, userId) };
-  for (const [name, query] of Object.entries(lists))
+  for (const [name, query] of Object.entries(lists)) {
     data[name] = await query.orderBy('createdAt').execute();
+  }
   return data;
 }

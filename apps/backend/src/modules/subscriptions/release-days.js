@@ -43,8 +43,9 @@ function takeBack({ db }, { id }, dates) {
 export async function releaseDays(tx, wanted, { dates, released }) {
   const subscription = await lockSubscription(tx, wanted);
   refuseIfNeverConfirmed(subscription);
-  for (const day of await readDays(tx, subscription, dates))
+  for (const day of await readDays(tx, subscription, dates)) {
     refuseIfLocked(day, subscription, released);
+  }
 
   await (released ? putOnSale : takeBack)(tx, subscription, dates);
 
