@@ -6,6 +6,10 @@ const LOCK_TIMEOUT_MS = 3000;
 const CONNECTION_TIMEOUT_MS = 5000;
 const MAX_PREPARED_STATEMENTS = 500;
 
+// Each statement is about a few beaches. With its defaults, made for reports on spinning disks,
+// PostgreSQL reads the whole network's tables as soon as one beach is large.
+const PLANNER = '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
+
 // Left alone, pg turns a date into local midnight, and counts and sums into strings.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, (date) => date);
@@ -36,7 +40,7 @@ export function openPool({ databaseUrl, databasePoolSize, lockTimeoutMs = LOCK_T
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     lock_timeout: lockTimeoutMs,
     application_name: 'battigia',
-    options: '-c DateStyle=ISO -c jit=off',
+    options: `-c DateStyle=ISO ${PLANNER}`,
     types,
   });
 

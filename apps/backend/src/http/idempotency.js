@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { DAY, before } from '@battigia/rules';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { compiledOnce } from '../db/compiled-once.js';
 import { inTransaction } from '../db/database.js';
 import { Refusal, brokenRule } from '../refusal.js';
 
@@ -16,17 +17,25 @@ export const idempotencyHeaders = z.looseObject({
     .optional(),
 });
 
-/** False when the key is in use. A duplicate that is still running makes this wait for it. */
-async function claimKey({ db, clock }, { userId, key, requestHash }) {
-  const now = clock.now();
-  const { rows } = await sql`
+const insertKey = compiledOnce(
+  ({ userId, key, requestHash, now, expiredUpTo }) => sql`
     insert into idempotency_keys as earlier (user_id, key, request_hash, created_at)
     values (${userId}, ${key}, ${requestHash}, ${now})
     on conflict (user_id, key) do update
       set request_hash = excluded.request_hash, created_at = excluded.created_at
-      where earlier.created_at <= ${before(now, KEY_LIFETIME)}
-    returning key
-  `.execute(db);
+      where earlier.created_at <= ${expiredUpTo}
+    returning key`,
+);
+
+const storeOutcome = compiledOnce(
+  ({ userId, key, json }) => sql`
+    update idempotency_keys set outcome = ${json} where user_id = ${userId} and key = ${key}`,
+);
+
+/** False when the key is in use. A duplicate that is still running makes this wait for it. */
+async function claimKey({ db, clock }, claim) {
+  const now = clock.now();
+  const rows = await insertKey(db, { ...claim, now, expiredUpTo: before(now, KEY_LIFETIME) });
   return rows.length > 0;
 }
 
@@ -55,10 +64,7 @@ async function attempt(tx, action) {
 
 async function attemptAndRemember(tx, { userId, key }, action) {
   const outcome = await attempt(tx, action);
-  await sql`
-    update idempotency_keys set outcome = ${JSON.stringify(outcome)}
-    where user_id = ${userId} and key = ${key}
-  `.execute(tx.db);
+  await storeOutcome(tx.db, { userId, key, json: JSON.stringify(outcome) });
   return outcome;
 }
 

@@ -1,5 +1,6 @@
 import { DAY, LIMITS, before } from '@battigia/rules';
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once.js';
 import { cuePlan } from '../../live/cues.js';
 import { brokenRule } from '../../refusal.js';
 import { lockProfile } from '../accounts/profile.js';
@@ -8,16 +9,17 @@ import { beingPaid } from './end-holds.js';
 import { insertOrder } from './insert-order.js';
 import { readBookingsOfOrders } from './read-bookings.js';
 
-async function refuseIfHoldingTooMuch({ db, clock }, userId) {
-  const now = clock.now();
-  const { rows } = await sql`
+const countUnpaid = compiledOnce(
+  ({ userId, since, now }) => sql`
     select count(*) filter (where ${beingPaid(now)}) as live,
       count(*) filter (where not ${beingPaid(now)}) as lapsed
     from orders
-    where user_id = ${userId} and status <> 'confirmed' and created_at > ${before(now, DAY)}
-  `.execute(db);
+    where user_id = ${userId} and status <> 'confirmed' and created_at > ${since}`,
+);
 
-  const [{ live, lapsed }] = rows;
+async function refuseIfHoldingTooMuch({ db, clock }, userId) {
+  const now = clock.now();
+  const [{ live, lapsed }] = await countUnpaid(db, { userId, since: before(now, DAY), now });
   if (live >= LIMITS.liveHolds) {
     const message = `An account has at most ${LIMITS.liveHolds} holds at a time`;
     throw brokenRule('too_many_holds', message, { reason: 'live' });

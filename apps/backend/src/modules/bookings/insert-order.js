@@ -1,24 +1,35 @@
 import { HOLD_DURATION, after, cancellationDeadline } from '@battigia/rules';
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once.js';
 import { drawCode } from '../../draw-code.js';
 
-async function insertBookings(tx, order, bookings) {
-  const withCodes = bookings.map((booking) => ({ ...booking, ...drawCode() }));
-  const { rows } = await sql`
+const insertOrderRow = compiledOnce((columns, db) =>
+  db.insertInto('orders').values(columns).returning(['id', 'expiresAt']),
+);
+
+const insertBookingRows = compiledOnce(
+  ({ orderId, items }) => sql`
     insert into bookings (
       order_id, establishment_id, user_id, status, held_until, created_at,
       spot_id, date, amount_cents, cancellable_until, source, subscription_day_id,
       qr_token, short_code
     )
     select o.id, o.establishment_id, o.user_id, 'held', o.expires_at, o.created_at, item.*
-    from orders o, json_to_recordset(${JSON.stringify(withCodes)}) as item(
+    from orders o, json_to_recordset(${items}) as item(
       "spotId" uuid, date date, "priceCents" int, "cancellableUntil" timestamptz, source text,
       "releasedDayId" uuid, "qrToken" text, "shortCode" text
     )
-    where o.id = ${order.id}
+    where o.id = ${orderId}
     on conflict (establishment_id, short_code) do nothing
-    returning qr_token
-  `.execute(tx.db);
+    returning qr_token`,
+);
+
+async function insertBookings(tx, order, bookings) {
+  const withCodes = bookings.map((booking) => ({ ...booking, ...drawCode() }));
+  const rows = await insertBookingRows(tx.db, {
+    orderId: order.id,
+    items: JSON.stringify(withCodes),
+  });
 
   // Six characters do clash now and then over a beach's seasons. Those bookings draw again.
   const inserted = new Set(rows.map((row) => row.qrToken));
@@ -30,20 +41,16 @@ async function insertBookings(tx, order, bookings) {
 export async function insertOrder(tx, claim, buyerColumns) {
   const { establishmentId, totalCents, creditPercent, timeZone } = claim;
   const now = tx.clock.now();
-  const order = await tx.db
-    .insertInto('orders')
-    .values({
-      ...buyerColumns,
-      establishmentId,
-      totalCents,
-      creditPercent,
-      status: 'held',
-      statusChangedAt: now,
-      expiresAt: after(now, HOLD_DURATION),
-      createdAt: now,
-    })
-    .returning(['id', 'expiresAt'])
-    .executeTakeFirstOrThrow();
+  const [order] = await insertOrderRow(tx.db, {
+    ...buyerColumns,
+    establishmentId,
+    totalCents,
+    creditPercent,
+    status: 'held',
+    statusChangedAt: now,
+    expiresAt: after(now, HOLD_DURATION),
+    createdAt: now,
+  });
 
   const bookings = claim.offers.map((offer) => ({
     ...offer,

@@ -63,11 +63,14 @@ export async function readBookingsOfOrders({ db, clock }, orderIds) {
   return bookings.map(withQr);
 }
 
-export async function readBooking({ db, clock }, userId, bookingId) {
-  const booking = await selectBookings(db, clock.now())
+const selectOwn = compiledOnce(({ userId, bookingId, now }, db) =>
+  selectBookings(db, now)
     .where('bookings.id', '=', bookingId)
-    .where('bookings.userId', '=', userId)
-    .executeTakeFirst();
+    .where('bookings.userId', '=', userId),
+);
+
+export async function readBooking({ db, clock }, userId, bookingId) {
+  const [booking] = await selectOwn(db, { userId, bookingId, now: clock.now() });
   return withQr(found(booking, 'booking'));
 }
 

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once.js';
 import { newestFirst } from '../../db/pages.js';
 import { found } from '../../refusal.js';
 import { today } from '../establishments/offers.js';
@@ -18,8 +19,7 @@ export const ORDER_FILTERS = {
   past: (now) => sql`not ${beingPaid(now)} and not ${hasDayToCome(now)}`,
 };
 
-function selectOrders({ db, clock }) {
-  const now = clock.now();
+function selectOrders(db, now) {
   return db
     .selectFrom('orders')
     .innerJoin('establishments as e', 'e.id', 'orders.establishmentId')
@@ -47,9 +47,13 @@ async function withBookings(services, orders) {
   }));
 }
 
+const selectOrder = compiledOnce(({ orderId, now }, db) =>
+  selectOrders(db, now).where('orders.id', '=', orderId),
+);
+
 /** Anyone's order, for the server's own use. */
 export async function readOrder(services, orderId) {
-  const orders = await selectOrders(services).where('orders.id', '=', orderId).execute();
+  const orders = await selectOrder(services.db, { orderId, now: services.clock.now() });
   const [order] = await withBookings(services, orders);
   return found(order, 'order');
 }
@@ -60,10 +64,11 @@ export async function readOwnOrder(services, userId, orderId) {
 }
 
 export async function listOrders(services, userId, { when, ...page }) {
-  const own = selectOrders(services)
+  const now = services.clock.now();
+  const own = selectOrders(services.db, now)
     .where('userId', '=', userId)
     .where(belongsInHistory)
-    .$if(Boolean(when), (query) => query.where(ORDER_FILTERS[when](services.clock.now())));
+    .$if(Boolean(when), (query) => query.where(ORDER_FILTERS[when](now)));
   const { items, nextCursor } = await newestFirst(own, 'orders', page);
   return { items: await withBookings(services, items), nextCursor };
 }

@@ -5,8 +5,9 @@ import { customerName, selectDeskBookings } from './desk-bookings.js';
 
 const FILTERS = {
   q: (typed) => containsWords(sql`${customerName}, label, short_code, customer_phone`, typed),
-  from: (date) => sql`date >= ${date}`,
-  to: (date) => sql`date <= ${date}`,
+  // "+ 0" avoids the index of dates, by which the whole range is read before the page is cut.
+  from: (date) => sql`date + 0 >= ${date}`,
+  to: (date) => sql`date + 0 <= ${date}`,
   status: (status) => sql`bookings.status = ${status}`,
   paidWith: (way) => sql`paid_with = ${way}`,
 };

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { hasItsSpot, offers } from '../establishments/offers.js';
+import { allOffers, hasItsSpot } from '../establishments/offers.js';
 
 export const DESK_STATES = [
   'vacant',
@@ -16,8 +16,7 @@ export async function readDayPlan({ db, clock }, establishmentId, date) {
   const now = clock.now();
   const { rows } = await sql`
     select o.id, o.label, o.row, o.col, o.loungers, o.price_cents, o.sold_online,
-      b.id as booking_id, b.order_id, u.id as subscription_id,
-      coalesce(u.holder_name, p.display_name) as subscriber_name,
+      b.id as booking_id, b.order_id, u.id as subscription_id, u.name as subscriber_name,
       case
         when b.status = 'held' then 'paying'
         when b.status = 'confirmed' then 'to_arrive'
@@ -30,13 +29,20 @@ export async function readDayPlan({ db, clock }, establishmentId, date) {
           and ${date}::date between k.starts_on and k.ends_on
       ) end as block_reason
     from establishments e
-    cross join lateral ${offers(date, now)} o
-    left join bookings b
-      on b.establishment_id = e.id and b.date = ${date} and b.spot_id = o.id and ${hasItsSpot(now)}
-    left join subscriptions u
-      on u.establishment_id = e.id and u.status = 'confirmed' and u.spot_id = o.id
-      and ${date}::date between u.season_start and u.season_end
-    left join profiles p on p.id = u.user_id
+    cross join lateral ${allOffers(date, now)} o
+    -- "limit 1" has each spot look up its own. As joins, these compare every spot with every row.
+    left join lateral (
+      select b.id, b.order_id, b.status from bookings b
+      where b.spot_id = o.id and b.date = ${date} and ${hasItsSpot(now)}
+      limit 1
+    ) b on true
+    left join lateral (
+      select u.id, coalesce(u.holder_name, p.display_name) as name
+      from subscriptions u left join profiles p on p.id = u.user_id
+      where u.establishment_id = e.id and u.status = 'confirmed' and u.spot_id = o.id
+        and ${date}::date between u.season_start and u.season_end
+      limit 1
+    ) u on true
     where e.id = ${establishmentId}
     order by o.row, o.col
   `.execute(db);

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { dayState, freeAtDesk, offers, today } from '../establishments/offers.js';
+import { allOffers, dayState, freeAtDesk, today } from '../establishments/offers.js';
 import { refuseBelow } from '../establishments/roles.js';
 import { selectDeskBookings } from './desk-bookings.js';
 import { takingsOf } from './takings.js';
@@ -19,7 +19,7 @@ export async function readDay(services, staff, date) {
     cross join lateral (
       select count(*) as spots, count(*) filter (where ${freeAtDesk}) as free_spots,
         count(*) filter (where o.obstacle in ('booked', 'season')) as occupied_spots
-      from ${offers(wanted, now)} o
+      from ${allOffers(wanted, now)} o
     ) stock
     where e.id = ${staff.establishmentId}
   `.execute(services.db);

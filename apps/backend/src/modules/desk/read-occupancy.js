@@ -1,6 +1,6 @@
 import { datesFrom } from '@battigia/rules';
 import { sql } from 'kysely';
-import { freeAtDesk, offers } from '../establishments/offers.js';
+import { allOffers, freeAtDesk } from '../establishments/offers.js';
 
 export const OCCUPANCY_STATES = ['free', 'booked', 'season', 'blocked', 'not_on_sale'];
 
@@ -13,7 +13,7 @@ export async function readOccupancy({ db, clock }, establishmentId, { from, to }
       json_agg(${state} order by wanted.date) as states
     from establishments e
     cross join unnest(${dates}::date[]) as wanted(date)
-    cross join lateral ${offers(sql`wanted.date`, clock.now())} o
+    cross join lateral ${allOffers(sql`wanted.date`, clock.now())} o
     where e.id = ${establishmentId}
     group by o.id, o.label, o.row, o.col, o.loungers
     order by o.row, o.col

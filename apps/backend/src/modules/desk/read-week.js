@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { dayState, offers, today } from '../establishments/offers.js';
+import { allOffers, dayState, today } from '../establishments/offers.js';
 
 /** How full the beach is on each of `dayCount` days, by default a week from today. */
 export async function readWeek({ db, clock }, establishmentId, from, dayCount = 7) {
@@ -13,8 +13,7 @@ export async function readWeek({ db, clock }, establishmentId, from, dayCount = 
       select count(*) as spots,
         count(*) filter (where o.obstacle = 'booked') as booked_spots,
         count(*) filter (where o.obstacle = 'season') as season_spots
-      -- "offset 0" has each obstacle worked out once, and not again for each count.
-      from (select obstacle from ${offers(date, now)} offer offset 0) o
+      from ${allOffers(date, now)} o
     ) stock
     where e.id = ${establishmentId}
     order by ahead

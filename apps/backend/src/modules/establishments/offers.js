@@ -107,6 +107,12 @@ export const offers = (date, now) => sql`(
   ) spot
 )`;
 
+/**
+ * `offers` for a statement that reads every spot. "offset 0" has the day's bookings read together
+ * and once, and not spot by spot for each use of a column.
+ */
+export const allOffers = (date, now) => sql`(select * from ${offers(date, now)} offer offset 0)`;
+
 /** Whether the desk may sell offer `o`. */
 export const freeAtDesk = sql`(o.day_state = 'open' and o.obstacle is null)`;
 

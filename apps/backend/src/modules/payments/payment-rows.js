@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once.js';
 
-function selectPayments({ db }) {
-  return db
+const selectPayment = compiledOnce(({ paymentId, orderId }, db) =>
+  db
     .selectFrom('payments')
     .innerJoin('orders', 'orders.id', 'payments.orderId')
     .select([
@@ -17,16 +18,19 @@ function selectPayments({ db }) {
       'status as orderStatus',
       'statusChangedAt',
       'expiresAt',
-    ]);
-}
+    ])
+    .where(orderId ? 'orderId' : 'payments.id', '=', orderId ?? paymentId),
+);
 
-export function readPayment(services, paymentId) {
-  return selectPayments(services).where('payments.id', '=', paymentId).executeTakeFirst();
+export async function readPayment({ db }, paymentId) {
+  const [payment] = await selectPayment(db, { paymentId });
+  return payment;
 }
 
 /** Undefined until the order's card page has been asked for. */
-export function findPaymentOfOrder(services, orderId) {
-  return selectPayments(services).where('orderId', '=', orderId).executeTakeFirst();
+export async function findPaymentOfOrder({ db }, orderId) {
+  const [payment] = await selectPayment(db, { orderId });
+  return payment;
 }
 
 export async function updatePayment({ db }, paymentId, changes) {
