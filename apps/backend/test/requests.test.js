@@ -44,6 +44,10 @@ test('broken JSON, a huge body and an unknown route get the usual error shape', 
   await assertRefused(anna.get('/nowhere'), 404, 'not_found');
 });
 
+test('a blank filter counts as left out', async () => {
+  assert.deepEqual((await ok(anna.get('/establishments?q=&date=&cursor=&limit='))).items, []);
+});
+
 test('health needs no sign-in', async () => {
   assert.deepEqual(await ok(caller(server).get('/health')), { status: 'ok' });
 });

@@ -3,9 +3,20 @@ import fp from 'fastify-plugin';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+// As a form sends them, `?date=` means no date. A blank switch such as `?dryRun=` stays an error.
+const MAY_BE_BLANK = ['date', 'from', 'to', 'status', 'cursor', 'limit'];
+
+const withoutBlanks = (query) =>
+  Object.fromEntries(
+    Object.entries(query).filter(([name, value]) => value !== '' || !MAY_BE_BLANK.includes(name)),
+  );
+
 /** Requests are checked against their zod schemas, and replies keep only their schema's fields. */
 export const schemas = fp(async (app) => {
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler((route) => {
+    const validate = validatorCompiler(route);
+    return route.httpPart === 'querystring' ? (query) => validate(withoutBlanks(query)) : validate;
+  });
 
   const serializers = new Map();
   app.setSerializerCompiler(({ schema }) => {

@@ -9,7 +9,8 @@ import { startTestServer } from '../support/server.js';
 const server = await startTestServer();
 
 const save = (user, { id }) => user.put(`/favourites/${id}`);
-const namesOf = async (user) => (await ok(user.get('/favourites'))).items.map(({ name }) => name);
+const namesOf = async (user) =>
+  (await ok(user.get('/favourites?limit=100'))).items.map(({ name }) => name);
 
 test('favourites are the search’s cards, by name, with today’s free spots', async () => {
   const anna = await signIn(server);
@@ -26,6 +27,10 @@ test('favourites are the search’s cards, by name, with today’s free spots', 
   assert.equal(nextCursor, null);
   const { matchGrade, ...card } = (await ok(anna.get('/establishments?q=zagara'))).items[0];
   assert.deepEqual(items[1], card);
+
+  const first = await ok(anna.get('/favourites?limit=1'));
+  const second = await ok(anna.get(`/favourites?limit=1&cursor=${first.nextCursor}`));
+  assert.deepEqual([...first.items, ...second.items, second.nextCursor], [...items, null]);
 });
 
 test('saving and removing are safe to repeat, and touch only the caller’s list', async () => {

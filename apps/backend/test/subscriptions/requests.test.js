@@ -107,6 +107,14 @@ test('the manager sees clashes first, and earlier bookings stand as locked days'
   );
 });
 
+test('a day on which the spot was blocked beforehand cannot be released', async () => {
+  const block = { spotIds: [beach.spot('B7').id], from: DATE, to: DATE, reason: 'Repair' };
+  await ok(beach.owner.post(`/establishments/${beach.id}/blocks`, block));
+
+  const { release } = await subscribe(carlo, beach, 'B7');
+  await assertRefused(release(DATE), 422, 'day_locked', { lockReason: 'closed' });
+});
+
 test('confirming can put the spot online', async () => {
   const pending = await ok(request('C8'));
   assertHas(pending, { soldOnline: false });

@@ -1,6 +1,7 @@
 import { LIMITS } from '@battigia/rules';
 import { inTransaction } from '../../db/database.js';
 import { brokenRule, found } from '../../refusal.js';
+import { lockProfile } from '../accounts/profile.js';
 import { readListings } from './listing.js';
 
 // A suspended establishment stays saved, and is back in the list when it is back on the network.
@@ -17,8 +18,11 @@ async function readListedIds(db, userId) {
   return rows.map((row) => row.id);
 }
 
-export async function listFavourites(services, userId) {
-  return readListings(services, await readListedIds(services.db, userId));
+export async function listFavourites(services, userId, { cursor, limit }) {
+  const ids = await readListedIds(services.db, userId);
+  const rest = ids.slice(ids.indexOf(cursor) + 1);
+  const items = await readListings(services, rest.slice(0, limit));
+  return { items, nextCursor: rest.length > limit ? rest[limit - 1] : null };
 }
 
 export function saveFavourite(services, userId, establishmentId) {
@@ -27,8 +31,7 @@ export function saveFavourite(services, userId, establishmentId) {
     found(await listed.where('id', '=', establishmentId).executeTakeFirst(), 'establishment');
 
     // The lock keeps saves that arrive together from passing the limit.
-    const account = db.selectFrom('profiles').select('id').where('id', '=', userId);
-    found(await account.forNoKeyUpdate().executeTakeFirst(), 'account');
+    await lockProfile({ db }, userId);
     const savedIds = await readListedIds(db, userId);
     if (savedIds.includes(establishmentId)) return;
     if (savedIds.length >= LIMITS.favourites) {

@@ -1,4 +1,4 @@
-import { idParams, noContent, pageOf, wholeList } from '../../http/shapes.js';
+import { idParams, noContent, pageOf, pageQuery } from '../../http/shapes.js';
 import { listFavourites, removeFavourite, saveFavourite } from './favourites.js';
 import { readMap } from './read-map.js';
 import { searchEstablishments } from './search-establishments.js';
@@ -28,10 +28,11 @@ export async function searchRoutes(app, { services }) {
   app.get('/favourites', {
     config: { audience: 'user' },
     schema: {
-      summary: 'List all of the account’s favourites by name, with today’s free spots',
+      summary: 'List your favourites by name, with today’s free spots',
+      querystring: pageQuery,
       response: { 200: pageOf(listing) },
     },
-    handler: async ({ user }) => wholeList(await listFavourites(services, user.id)),
+    handler: ({ user, query }) => listFavourites(services, user.id, query),
   });
 
   for (const [method, summary, change] of [

@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import { brokenRule } from '../../refusal.js';
 import { hasItsSpot, offers } from '../establishments/offers.js';
 
+const isUsable = (day) => day.dayState === 'open' && day.obstacle !== 'blocked';
+
 function lockReasonOf(day, { status, today, establishment }, now) {
   if (day.release === 'resold') return 'resold';
   const isLate =
@@ -10,7 +12,7 @@ function lockReasonOf(day, { status, today, establishment }, now) {
   if (isLate) return 'too_late';
   if (status !== 'confirmed') return 'ended';
   if (day.bookingId) return day.release === 'released' ? 'being_paid' : 'booked';
-  return day.dayState === 'open' ? null : 'closed';
+  return isUsable(day) ? null : 'closed';
 }
 
 function stateOf({ release }, lockReason) {
@@ -24,7 +26,7 @@ export async function readDays({ db, clock }, subscription, dates) {
   const now = clock.now();
   const { rows } = await sql`
     select wanted.date, r.status as release, b.id as booking_id, c.amount_cents as earned_cents,
-      o.price_cents, o.day_state
+      o.price_cents, o.day_state, o.obstacle
     from establishments e
     cross join unnest(${dates}::date[]) as wanted(date)
     left join lateral ${offers(sql`wanted.date`, now)} o on o.id = ${subscription.spotId}
@@ -43,7 +45,7 @@ export async function readDays({ db, clock }, subscription, dates) {
       date: day.date,
       state: stateOf(day, lockReason),
       lockReason,
-      isOnSale: day.release === 'released' && day.dayState === 'open',
+      isOnSale: day.release === 'released' && isUsable(day),
       creditCents: day.release === 'resold' ? (day.earnedCents ?? 0) : wouldEarn,
     };
   });

@@ -9,7 +9,7 @@ export const LOCK_REFUSALS = {
   too_late: ['too_late', 'A day can be changed until 08:00 on that day'],
   being_paid: ['day_held', 'Someone is paying for this day'],
   booked: ['day_locked', 'This day was booked before the subscription was confirmed'],
-  closed: ['day_locked', 'The beach is closed on this day'],
+  closed: ['day_locked', 'The beach or this spot is closed on this day'],
   ended: ['day_locked', 'The subscription has ended'],
 };
 
