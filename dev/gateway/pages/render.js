@@ -1,27 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { formatMoney, pickLanguage } from '@battigia/rules';
-import { colors, fontStack, radii, shadows, sizes, space, typeScale } from '@battigia/theme';
 import Mustache from 'mustache';
+import { THEME_VARIABLES } from '../../theme-css.js';
 import { TEXTS } from './texts.js';
 
 const read = (name) => readFileSync(new URL(`${name}.html`, import.meta.url), 'utf8');
 
 const LAYOUT = read('layout');
 const PAGES = { card: read('card'), challenge: read('challenge'), status: read('status') };
-
-const variables = (prefix, tokens, toCss = String) =>
-  Object.entries(tokens).map(([name, value]) => `--${prefix}-${name}: ${toCss(value)}`);
-const pixels = (value) => `${value}px`;
-const font = ({ weight, size, lineHeight }) => `${weight} ${size}px/${lineHeight}px ${fontStack}`;
-
-const THEME = [
-  ...variables('color', colors),
-  ...variables('shadow', shadows),
-  ...variables('space', space, pixels),
-  ...variables('radius', radii, pixels),
-  ...variables('size', sizes, pixels),
-  ...variables('font', typeScale, font),
-].join('; ');
 
 // A page that shows no form to an unpaid payment does so because its link has expired.
 const OUTCOMES = {
@@ -38,7 +24,7 @@ const OUTCOMES = {
 const languageOf = ({ locale }) => pickLanguage([locale]);
 
 function render(name, view) {
-  return Mustache.render(LAYOUT, { ...view, name, theme: THEME }, { page: PAGES[name] });
+  return Mustache.render(LAYOUT, { ...view, name, theme: THEME_VARIABLES }, { page: PAGES[name] });
 }
 
 export function renderPage(name, payment) {
