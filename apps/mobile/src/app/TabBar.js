@@ -1,15 +1,20 @@
 import { colors, radii, sizes, space } from '@battigia/theme';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useFontScale } from '../platform/textSize';
 import { Icon, Text, Touchable } from '../ui';
 
 // The longest label needs this much. With less, each tab takes the room that its own label needs.
 const ROOMY_TAB = 88;
+const TIGHT_TAB = 66;
 
 /** Material 3's navigation bar. Each tab's options give its `title` and `icon`, or have it `hidden`. */
 export function TabBar({ state, descriptors, navigation, insets }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const shown = state.routes.filter((route) => !descriptors[route.key].options.hidden);
-  const isCrowded = Math.min(width, sizes.column) / shown.length < ROOMY_TAB * fontScale;
+  const tabWidth = Math.min(width, sizes.column) / shown.length;
+  const isCrowded = tabWidth < ROOMY_TAB * fontScale;
+  const roomToGrow = Math.max(1, tabWidth / TIGHT_TAB);
 
   function open(route) {
     const press = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -33,7 +38,12 @@ export function TabBar({ state, descriptors, navigation, insets }) {
             <View style={[styles.pill, isCrowded && styles.shortPill, selected && styles.selected]}>
               <Icon name={icon} color={ink} />
             </View>
-            <Text variant={isCrowded ? 'tight' : 'tag'} color={ink} align="center">
+            <Text
+              maxFontSizeMultiplier={roomToGrow}
+              variant={isCrowded ? 'tight' : 'tag'}
+              color={ink}
+              align="center"
+            >
               {title}
             </Text>
           </Touchable>

@@ -1,6 +1,7 @@
 import { colors, sizes, space } from '@battigia/theme';
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import { atFontScale } from '../platform/textSize';
 import { FieldBox, FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { textStyles } from './theme';
@@ -20,7 +21,7 @@ export function Field({ label, icon, trailing, hint, error, style, inputStyle, o
           placeholderTextColor={colors.mute}
           cursorColor={colors.sea}
           {...input}
-          style={[styles.input, inputStyle]}
+          style={atFontScale([styles.input, inputStyle], input.maxFontSizeMultiplier)}
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);

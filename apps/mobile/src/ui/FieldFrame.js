@@ -1,9 +1,11 @@
 import { colors, radii, space } from '@battigia/theme';
 import { StyleSheet, View } from 'react-native';
+import { useSpoken } from '../platform/useSpoken';
 import { Text } from './Text';
 
 /** Puts a label above any input, and its error or else its hint below. */
 export function FieldFrame({ label, hint, error, style, children }) {
+  useSpoken(error);
   return (
     <View style={[styles.frame, style]}>
       {label && (

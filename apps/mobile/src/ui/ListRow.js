@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from './Badge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { WRAPPING_ROW, Words } from './Words';
 
 /** A badge with an `icon` or a `label`, a title over a note, and then `children`. */
 export function ListRow({ icon, label, tone, title, note, style, children, ...props }) {
@@ -10,26 +11,19 @@ export function ListRow({ icon, label, tone, title, note, style, children, ...pr
   return (
     <Row {...props} style={[styles.row, style]}>
       <Badge icon={icon} label={label} tone={tone} />
-      <View style={styles.words}>
+      <Words>
         <Text variant="strong">{title}</Text>
         {note && (
           <Text variant="note" color="mute">
             {note}
           </Text>
         )}
-      </View>
+      </Words>
       {children}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
-  words: { flex: 1 },
+  row: { ...WRAPPING_ROW, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

@@ -3,15 +3,30 @@ import { colors, radii, sizes, space } from '@battigia/theme';
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
 import { useFormats } from '../locales';
 import { IconButton } from './IconButton';
+import { MonthGrid } from './MonthGrid';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 
 const MONDAY = 1;
 const MONDAY_TO_SUNDAY = datesFrom('2024-01-01', '2024-01-07');
-const THEME = { calendarBackground: 'transparent', weekVerticalMargin: space.xs / 2 };
+const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+
+/** The white border is the gap between days, so that a tap on the gap counts too. */
+export const DAY_CELL = {
+  alignSelf: 'stretch',
+  minHeight: sizes.touch + space.xs,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: radii.field + 2,
+  borderWidth: 2,
+  borderColor: colors.white,
+};
+
+/** Seven days share the screen's width, which leaves their text little room to grow. */
+export const DAY_TEXT = { maxFontSizeMultiplier: 1.3, align: 'center' };
 
 // The library does not pass the calendar's range on to a custom header.
 const RangeContext = createContext(null);
@@ -20,19 +35,22 @@ const monthOf = (date) => date?.slice(0, 7);
 
 /** Takes the props of react-native-calendars' Calendar. Its arrows stop at the range's ends. */
 export function MonthCalendar({ minDate, maxDate, style, ...props }) {
+  const isNarrow = useIsNarrow();
   return (
     <RangeContext value={{ minDate, maxDate }}>
-      <Calendar
-        hideExtraDays
-        firstDay={MONDAY}
-        minDate={minDate}
-        maxDate={maxDate}
-        theme={THEME}
-        style={[styles.calendar, style]}
-        customHeader={MonthHeader}
-        dayComponent={Day}
-        {...props}
-      />
+      <View style={[styles.calendar, isNarrow && styles.intoMargins, style]}>
+        <MonthGrid
+          hideExtraDays
+          firstDay={MONDAY}
+          minDate={minDate}
+          maxDate={maxDate}
+          theme={THEME}
+          style={styles.grid}
+          customHeader={MonthHeader}
+          dayComponent={Day}
+          {...props}
+        />
+      </View>
     </RangeContext>
   );
 }
@@ -63,7 +81,7 @@ function MonthHeader({ month, addMonth }) {
       </View>
       <View aria-hidden style={styles.row}>
         {MONDAY_TO_SUNDAY.map((date) => (
-          <Text key={date} variant="note" color="mute" align="center" style={styles.cell}>
+          <Text key={date} {...DAY_TEXT} variant="note" color="mute" style={styles.cell}>
             {formats.date(date, 'weekdayInitial')}
           </Text>
         ))}
@@ -83,9 +101,9 @@ function Day({ date, state, marking, onPress }) {
       aria-pressed={selected}
       disabled={disabled}
       onPress={() => onPress(date)}
-      style={[styles.day, selected && styles.selected]}
+      style={[DAY_CELL, selected && styles.selected]}
     >
-      <Text variant={disabled ? 'body' : 'strong'} color={selected ? 'white' : ink}>
+      <Text {...DAY_TEXT} variant={disabled ? 'body' : 'strong'} color={selected ? 'white' : ink}>
         {date.day}
       </Text>
     </Touchable>
@@ -94,15 +112,10 @@ function Day({ date, state, marking, onPress }) {
 
 const styles = StyleSheet.create({
   // Room for six weeks, so that the arrows stay under the thumb from month to month.
-  calendar: { minHeight: 368, paddingLeft: 0, paddingRight: 0 },
+  calendar: { minHeight: 368 },
+  intoMargins: { marginHorizontal: -space.md },
+  grid: { paddingLeft: 0, paddingRight: 0 },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
   cell: { flex: 1 },
-  day: {
-    alignSelf: 'stretch',
-    minHeight: sizes.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.field,
-  },
   selected: { backgroundColor: colors.sea },
 });

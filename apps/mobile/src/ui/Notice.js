@@ -1,13 +1,16 @@
 import { colors, radii, space } from '@battigia/theme';
 import { StyleSheet, View } from 'react-native';
+import { useSpoken } from '../platform/useSpoken';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { tones } from './theme';
+import { WRAPPING_ROW, Words } from './Words';
 
 /** `children` is its text; `action` is `{ label, onPress, loading? }`. */
 export function Notice({ tone = 'sea', icon, title, action, style, children }) {
   const { ground, ink } = tones[tone];
+  useSpoken(tone === 'danger' && [title, children].flat().filter(Boolean).join('. '));
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -15,7 +18,7 @@ export function Notice({ tone = 'sea', icon, title, action, style, children }) {
     >
       <View style={styles.message}>
         {icon && <Icon name={icon} size={24} color={ink} />}
-        <View style={styles.words}>
+        <Words>
           {title && (
             <Text variant="strong" color={ink}>
               {title}
@@ -26,7 +29,7 @@ export function Notice({ tone = 'sea', icon, title, action, style, children }) {
               {children}
             </Text>
           )}
-        </View>
+        </Words>
       </View>
       {action && (
         <Button kind="outline" loading={action.loading} onPress={action.onPress}>
@@ -44,6 +47,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderRadius: radii.card,
   },
-  message: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
+  message: { ...WRAPPING_ROW, gap: space.md },
 });

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '../platform/useReducedMotion';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -14,9 +15,10 @@ const RISE_MS = 250;
 export function Sheet({ visible, onClose, title, aside, footer, children }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const rise = useReducedMotion() ? 0 : RISE;
   return (
     <Overlay visible={visible} label={title} onClose={onClose} style={styles.stage}>
-      <Rising style={[styles.sheet, { paddingBottom: bottom }]}>
+      <Rising by={rise} style={[styles.sheet, { paddingBottom: bottom }]}>
         <View style={styles.header}>
           <View style={styles.heading}>
             <Text role="heading" variant="heading" style={styles.title}>
@@ -35,8 +37,8 @@ export function Sheet({ visible, onClose, title, aside, footer, children }) {
   );
 }
 
-function Rising({ style, children }) {
-  const [translateY] = useState(() => new Animated.Value(RISE));
+function Rising({ by, style, children }) {
+  const [translateY] = useState(() => new Animated.Value(by));
 
   useEffect(() => {
     const motion = { toValue: 0, duration: RISE_MS, easing: Easing.out(Easing.cubic) };
@@ -59,6 +61,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: space.xs,
     paddingTop: space.md,
     paddingBottom: space.xs,
     paddingLeft: space.lg,

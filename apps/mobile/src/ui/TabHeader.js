@@ -7,6 +7,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useIsNarrow } from './useIsNarrow';
 
+// The longest title is one word, which shares its line with two buttons.
+const ROOM_TO_GROW = 1.2;
+
 /** Further buttons for the header of every tab. */
 export const TabHeaderButtons = createContext(null);
 
@@ -16,7 +19,12 @@ export function TabHeader({ title }) {
   const isNarrow = useIsNarrow();
   return (
     <View style={styles.header}>
-      <Text role="heading" variant={isNarrow ? 'large' : 'title'} style={styles.title}>
+      <Text
+        role="heading"
+        variant={isNarrow ? 'large' : 'title'}
+        maxFontSizeMultiplier={ROOM_TO_GROW}
+        style={styles.title}
+      >
         {title}
       </Text>
       {use(TabHeaderButtons)}

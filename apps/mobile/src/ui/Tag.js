@@ -15,5 +15,10 @@ export function Tag({ tone = 'sea', style, children }) {
 }
 
 const styles = StyleSheet.create({
-  tag: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radii.pill },
+  tag: {
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radii.pill,
+  },
 });

@@ -4,6 +4,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { createContext, use, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSpoken } from '../platform/useSpoken';
 import { Text } from './Text';
 import { textStyles } from './theme';
 
@@ -34,6 +35,7 @@ export function ToastProvider({ children }) {
     (message, action) => setToast(({ serial }) => ({ serial: serial + 1, message, action })),
     [],
   );
+  useSpoken(toast.message);
   return (
     <ToastContext value={show}>
       <LowerContext value={setLow}>{children}</LowerContext>

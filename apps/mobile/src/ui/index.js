@@ -1,5 +1,9 @@
-export { Divider } from 'react-native-paper';
+// Paper's Babel plugin narrows imports, and would miss a re-export.
+import { Divider } from 'react-native-paper';
+
+export { Divider };
 export { AmenityIcon } from './AmenityIcon';
+export { Announcement } from './Announcement';
 export { BackHeader } from './BackHeader';
 export { Badge } from './Badge';
 export { BeachPhoto, BeachScene } from './BeachPhoto';
@@ -18,13 +22,14 @@ export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { ListRow } from './ListRow';
 export { Loading } from './Loading';
-export { MonthCalendar } from './MonthCalendar';
+export { DAY_CELL, DAY_TEXT, MonthCalendar } from './MonthCalendar';
 export { Notice } from './Notice';
 export { Option } from './Option';
 export { PagedList } from './PagedList';
 export { QueryView } from './QueryView';
 export { ScanCode } from './ScanCode';
 export { Screen } from './Screen';
+export { SearchBox } from './SearchBox';
 export { Sheet } from './Sheet';
 export { SwitchRow } from './SwitchRow';
 export { TabHeader, TabHeaderButtons } from './TabHeader';
@@ -32,5 +37,6 @@ export { Tag } from './Tag';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
 export { ToastProvider, useLowToasts, useToast } from './Toast';
+export { WRAPPING_ROW, Words } from './Words';
 export { useIsNarrow } from './useIsNarrow';
 export { fontFiles, paperTheme, textStyles } from './theme';

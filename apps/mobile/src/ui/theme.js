@@ -1,18 +1,9 @@
 import { colors, typeScale } from '@battigia/theme';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { MD3LightTheme, configureFonts } from 'react-native-paper';
+import { interFamily, interFiles } from '../platform/inter';
+import { iconFiles } from './Icon';
 
-export const fontFiles = {
-  Inter400: Inter_400Regular,
-  Inter600: Inter_600SemiBold,
-  Inter700: Inter_700Bold,
-  Inter800: Inter_800ExtraBold,
-  ...MaterialCommunityIcons.font,
-};
+export const fontFiles = { ...interFiles, ...iconFiles };
 
 // Inter is drawn for small sizes and wants to be set tighter as it grows.
 const tracking = (size) => (size >= typeScale.large.size ? -0.02 * size : 0);
@@ -20,7 +11,7 @@ const tracking = (size) => (size >= typeScale.large.size ? -0.02 * size : 0);
 export const textStyles = Object.fromEntries(
   Object.entries(typeScale).map(([variant, { size, lineHeight, weight }]) => [
     variant,
-    { fontFamily: `Inter${weight}`, fontSize: size, lineHeight, letterSpacing: tracking(size) },
+    { fontFamily: interFamily(weight), fontSize: size, lineHeight, letterSpacing: tracking(size) },
   ]),
 );
 

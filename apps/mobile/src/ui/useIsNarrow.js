@@ -1,5 +1,7 @@
 import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '../platform/textSize';
 
 const NARROW_PHONE = 360;
 
-export const useIsNarrow = () => useWindowDimensions().width < NARROW_PHONE;
+/** Large text leaves as little room as a small phone does. */
+export const useIsNarrow = () => useWindowDimensions().width / useFontScale() < NARROW_PHONE;

@@ -18,6 +18,7 @@ export function useFormats() {
       price: (cents) => formatPrice(cents, language),
       date: (date, style) => formatDate(date, language, style),
       dateRange: (first, last) => formatDateRange(first, last, language),
+      season: ({ seasonStart, seasonEnd }) => formatDateRange(seasonStart, seasonEnd, language),
       moment: (instant, timeZone) =>
         `${formatDate(dateAt(instant, timeZone), language, 'dayMonth')}, ${formatTime(instant, timeZone)}`,
       percent: (share) => share.toLocaleString(language, { style: 'percent' }),

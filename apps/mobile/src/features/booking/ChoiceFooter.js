@@ -2,7 +2,7 @@ import { space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
-import { Button, Notice, Text } from '../../ui';
+import { Button, Notice, Text, WRAPPING_ROW, Words } from '../../ui';
 
 /** What has been chosen so far, what it comes to, and the way back to the summary. */
 export function ChoiceFooter({ choice, summary, limitText, totalCents, onDone }) {
@@ -12,12 +12,12 @@ export function ChoiceFooter({ choice, summary, limitText, totalCents, onDone })
     <>
       {choice.isRefused && <Notice tone="sun" icon="information-outline" title={limitText} />}
       <View style={styles.row}>
-        <View aria-live="polite" style={styles.sum}>
+        <Words aria-live="polite">
           <Text variant="note" color="mute">
             {summary}
           </Text>
           <Text variant="large">{formats.money(totalCents)}</Text>
-        </View>
+        </Words>
         <Button disabled={choice.chosen.length === 0} onPress={onDone} style={styles.done}>
           {t('common.done')}
         </Button>
@@ -27,7 +27,6 @@ export function ChoiceFooter({ choice, summary, limitText, totalCents, onDone })
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  sum: { flex: 1 },
+  row: { ...WRAPPING_ROW, gap: space.md },
   done: { minWidth: '40%' },
 });

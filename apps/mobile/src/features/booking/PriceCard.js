@@ -3,7 +3,7 @@ import { space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
-import { Card, Divider, Text } from '../../ui';
+import { Card, Divider, Text, WRAPPING_ROW, Words } from '../../ui';
 
 /** The summary before paying and the receipt after are this one card, so they cannot differ. */
 export function PriceCard({ title, prices, totalLabel, children }) {
@@ -30,9 +30,9 @@ export function PriceCard({ title, prices, totalLabel, children }) {
       <PriceLine label={t('booking.fees')} value={t('booking.noFees')} color="ok" />
       <Divider style={styles.rule} />
       <View style={styles.line}>
-        <Text variant="heading" style={styles.label}>
-          {totalLabel}
-        </Text>
+        <Words>
+          <Text variant="heading">{totalLabel}</Text>
+        </Words>
         <Text variant="title">{money(sumCents(prices))}</Text>
       </View>
       {children}
@@ -43,9 +43,9 @@ export function PriceCard({ title, prices, totalLabel, children }) {
 export function PriceLine({ label, value, color }) {
   return (
     <View style={styles.line}>
-      <Text color="mute" style={styles.label}>
-        {label}
-      </Text>
+      <Words>
+        <Text color="mute">{label}</Text>
+      </Words>
       <Text variant="strong" color={color}>
         {value}
       </Text>
@@ -55,7 +55,6 @@ export function PriceLine({ label, value, color }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.lg },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  label: { flex: 1 },
+  line: { ...WRAPPING_ROW, gap: space.md },
   rule: { marginVertical: space.xs },
 });

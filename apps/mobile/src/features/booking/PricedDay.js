@@ -1,11 +1,8 @@
-import { colors, radii, sizes } from '@battigia/theme';
+import { colors } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormats } from '../../locales';
-import { Text, Touchable } from '../../ui';
-
-// Seven days share the screen's width, which leaves little room for text to grow.
-const MAX_TEXT_SCALE = 1.3;
+import { DAY_CELL, DAY_TEXT, Text, Touchable } from '../../ui';
 
 const LOOKS = {
   free: { ground: colors.seaSoft, ink: 'deep', isPriced: true },
@@ -27,7 +24,7 @@ export function PricedDay({ date, marking, onPress }) {
   const { ground, ink, isPriced, isStruck } = lookOf(marking);
   const isChosen = Boolean(marking?.selected);
   const price = isPriced && formats.price(marking.priceCents);
-  const words = { color: ink, maxFontSizeMultiplier: MAX_TEXT_SCALE };
+  const words = { ...DAY_TEXT, color: ink };
 
   return (
     <Touchable
@@ -36,7 +33,7 @@ export function PricedDay({ date, marking, onPress }) {
       aria-label={`${formats.date(date.dateString, 'long')}, ${price || t('booking.days.notFree')}`}
       disabled={!isChosen && !isPriced}
       onPress={() => onPress(date)}
-      style={[styles.day, { backgroundColor: ground }, isChosen && styles.chosen]}
+      style={[DAY_CELL, { backgroundColor: ground }, isChosen && styles.chosen]}
     >
       <Text {...words} variant="strong" style={isStruck && styles.struck}>
         {date.day}
@@ -51,14 +48,6 @@ export function PricedDay({ date, marking, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  day: {
-    alignSelf: 'stretch',
-    minHeight: sizes.touch,
-    marginHorizontal: 1.5,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.field,
-  },
   chosen: { boxShadow: `inset 0 0 0 2px ${colors.deep}` },
   struck: { textDecorationLine: 'line-through' },
   longPrice: { width: 80, textAlign: 'center', transform: [{ scale: 0.72 }] },

@@ -3,7 +3,21 @@ import { radii, sizes, space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
-import { BeachPhoto, Card, Divider, ListRow, Text, Touchable } from '../../ui';
+import { useFontScale } from '../../platform/textSize';
+import {
+  BeachPhoto,
+  Card,
+  Divider,
+  ListRow,
+  Text,
+  Touchable,
+  WRAPPING_ROW,
+  Words,
+  useIsNarrow,
+} from '../../ui';
+
+const ONE_WORD = 82;
+const TWO_WORDS = 120;
 
 export function StayCard({ establishment, spots, dates, disabled, onAddSpot, onAddDays }) {
   const { t } = useTranslation();
@@ -14,12 +28,12 @@ export function StayCard({ establishment, spots, dates, disabled, onAddSpot, onA
     <Card>
       <View style={styles.beach}>
         <BeachPhoto establishment={establishment} style={styles.photo} />
-        <View style={styles.name}>
+        <Words>
           <Text variant="heading">{establishment.name}</Text>
           <Text variant="note" color="mute">
             {establishment.town}
           </Text>
-        </View>
+        </Words>
       </View>
       <Divider />
       {spots.map((spot, index) => (
@@ -52,8 +66,9 @@ export function StayCard({ establishment, spots, dates, disabled, onAddSpot, onA
 }
 
 function RowAction({ children, ...props }) {
+  const maxWidth = (useIsNarrow() ? ONE_WORD : TWO_WORDS) * useFontScale();
   return (
-    <Touchable {...props} style={styles.action}>
+    <Touchable {...props} style={[styles.action, { maxWidth }]}>
       <Text variant="label" color="sea" align="right">
         {children}
       </Text>
@@ -62,13 +77,11 @@ function RowAction({ children, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  beach: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
+  beach: { ...WRAPPING_ROW, gap: space.md, padding: space.lg },
   photo: { width: 64, height: 64, borderRadius: radii.field },
-  name: { flex: 1 },
   furtherSpot: { paddingTop: 0 },
   action: {
     minHeight: sizes.touch,
-    maxWidth: '32%',
     justifyContent: 'center',
     marginHorizontal: -space.sm,
     paddingHorizontal: space.sm,

@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
 import { useToday } from '../../session';
-import { BeachPhoto, Card, Divider, Tag, Text } from '../../ui';
+import { BeachPhoto, Card, Divider, Tag, Text, WRAPPING_ROW, Words } from '../../ui';
 import { REFUND_LOOKS } from './refundLooks';
 import { StateTag } from './StateTag';
 
@@ -35,7 +35,7 @@ export const OrderCard = memo(function OrderCard({ order }) {
     <Card onPress={() => navigation.navigate('BookingDetail', { orderId: order.id })}>
       <View style={styles.stay}>
         <BeachPhoto establishment={establishment} style={styles.photo} />
-        <View style={styles.words}>
+        <Words style={styles.words}>
           <Text variant="heading">{establishment.name}</Text>
           <Text variant="strong" color="sea">
             {year === yearOf(today) ? days : `${days} ${year}`}
@@ -47,11 +47,11 @@ export const OrderCard = memo(function OrderCard({ order }) {
               town: establishment.town,
             })}
           </Text>
-        </View>
+        </Words>
       </View>
       <Divider />
       <View style={styles.status}>
-        <View style={styles.tags}>
+        <Words style={styles.tags}>
           {kept.some((booking) => booking.date === today) && (
             <Tag tone="sun">{t('common.today')}</Tag>
           )}
@@ -61,7 +61,7 @@ export const OrderCard = memo(function OrderCard({ order }) {
               {t(`bookings.refund.${refund.state}`, { total: formats.money(refund.totalCents) })}
             </Tag>
           ))}
-        </View>
+        </Words>
         {kept.length > 0 && <Text variant="strong">{formats.money(totalCents)}</Text>}
       </View>
     </Card>
@@ -69,9 +69,9 @@ export const OrderCard = memo(function OrderCard({ order }) {
 });
 
 const styles = StyleSheet.create({
-  stay: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  stay: { ...WRAPPING_ROW, gap: space.md, padding: space.md },
   photo: { width: 72, height: 72, borderRadius: radii.field },
-  words: { flex: 1, gap: space.xs / 2 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
-  tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  words: { gap: space.xs / 2 },
+  status: { ...WRAPPING_ROW, gap: space.md, padding: space.md },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

@@ -1,13 +1,12 @@
-import { colors, radii } from '@battigia/theme';
+import { colors } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
-import { Icon, Text, Touchable } from '../../ui';
+import { DAY_CELL, DAY_TEXT, Icon, Text, Touchable } from '../../ui';
 import { lookOfDay } from './dayLooks';
 
-// A seventh of a narrow phone holds this many characters, and little larger text.
+// A seventh of a narrow phone holds this many characters.
 const FITTING_CHARACTERS = 5.4;
-const TIGHT = { maxFontSizeMultiplier: 1.3, align: 'center' };
 
 export function SeasonDay({ date, marking: day, onPress }) {
   const { t } = useTranslation();
@@ -16,7 +15,7 @@ export function SeasonDay({ date, marking: day, onPress }) {
   if (!day) {
     return (
       <View aria-hidden style={styles.day}>
-        <Text {...TIGHT} color="outline">
+        <Text {...DAY_TEXT} color="outline">
           {date.day}
         </Text>
       </View>
@@ -36,7 +35,7 @@ export function SeasonDay({ date, marking: day, onPress }) {
       onPress={() => onPress(date)}
       style={[styles.day, { backgroundColor: colors[ground] }, day.isToday && styles.today]}
     >
-      <Text {...TIGHT} variant="heading" color={ink}>
+      <Text {...DAY_TEXT} variant="heading" color={ink}>
         {date.day}
       </Text>
       {earned ? <Earned price={earned} /> : <Icon name={icon} size={16} color={ink} />}
@@ -49,7 +48,7 @@ function Earned({ price }) {
   const scale = Math.min(1, FITTING_CHARACTERS / amount.length);
   return (
     <Text
-      {...TIGHT}
+      {...DAY_TEXT}
       variant="tag"
       color="white"
       style={[styles.earned, { transform: [{ scale }] }]}
@@ -60,14 +59,7 @@ function Earned({ price }) {
 }
 
 const styles = StyleSheet.create({
-  day: {
-    minHeight: 52,
-    alignSelf: 'stretch',
-    justifyContent: 'center',
-    alignItems: 'center',
-    marginHorizontal: 2,
-    borderRadius: radii.field,
-  },
+  day: { ...DAY_CELL, minHeight: 56 },
   today: { boxShadow: `inset 0 0 0 2px ${colors.deep}` },
   earned: { width: 96 },
 });

@@ -12,6 +12,7 @@ import {
   QueryView,
   Screen,
   Text,
+  useIsNarrow,
   useLowToasts,
   useToast,
 } from '../../ui';
@@ -54,6 +55,7 @@ function Season({ subscription, startOn }) {
   const toast = useToast();
   const words = useDayWords();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrow();
   const today = useToday(subscription.establishment.timeZone);
   const calendar = useCalendar(subscription);
   const change = useChangeDays(subscription.id);
@@ -74,7 +76,7 @@ function Season({ subscription, startOn }) {
   return (
     <>
       <CalendarNotices subscription={subscription} earning={earning} />
-      <Card style={styles.month}>
+      <Card style={[styles.month, isNarrow && styles.edgeToEdge]}>
         <SeasonMonth days={days} today={today} month={month} onMonth={setMonth} onPress={toggle} />
         <DayLegend />
       </Card>
@@ -109,4 +111,5 @@ function Season({ subscription, startOn }) {
 
 const styles = StyleSheet.create({
   month: { paddingHorizontal: space.xs, paddingBottom: space.md },
+  edgeToEdge: { marginHorizontal: -space.lg, paddingHorizontal: space.lg, borderRadius: 0 },
 });

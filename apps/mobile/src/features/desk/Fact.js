@@ -5,9 +5,7 @@ import { Text } from '../../ui';
 export function Fact({ label, value, color }) {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.fact}>
-      <Text color="mute" style={styles.label}>
-        {label}
-      </Text>
+      <Text color="mute">{label}</Text>
       <Text variant="strong" color={color} align="right" style={styles.value}>
         {value}
       </Text>
@@ -16,7 +14,6 @@ export function Fact({ label, value, color }) {
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', gap: space.md },
-  label: { maxWidth: '62%' },
-  value: { flex: 1 },
+  fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  value: { flexGrow: 1 },
 });

@@ -1,20 +1,21 @@
 import { sizes } from '@battigia/theme';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../ui';
+import { Text, WRAPPING_ROW, Words } from '../../ui';
 
 /** `children` are the section's controls, at the end of its line. */
 export function SectionTitle({ title, style, children }) {
   return (
     <View style={[styles.line, style]}>
-      <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
-        {title}
-      </Text>
+      <Words>
+        <Text role="heading" aria-level={2} variant="heading">
+          {title}
+        </Text>
+      </Words>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  line: { ...WRAPPING_ROW, minHeight: sizes.touch },
 });

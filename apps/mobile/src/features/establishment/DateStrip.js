@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useFormats } from '../../locales';
 import { DatePicker } from '../../platform/DatePicker';
+import { useFontScale } from '../../platform/textSize';
 import { Icon, Text, Touchable } from '../../ui';
 import { DateTile, tileStyle } from './DateTile';
 
@@ -13,7 +14,8 @@ const ROOM_PER_TILE = 60;
 export function DateStrip({ date, range, today, onPick }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isPicking, setPicking] = useState(false);
 
   const tiles = Math.floor(

@@ -1,4 +1,4 @@
-import { fullAddress, yearOf } from '@battigia/rules';
+import { fullAddress } from '@battigia/rules';
 import { space } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -18,11 +18,7 @@ export function EstablishmentHead({ establishment, showsBack }) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
 
-  const { name, seasonStart, seasonEnd, today } = establishment;
-  const isThisYear = [seasonStart, seasonEnd].every((date) => yearOf(date) === yearOf(today));
-  const [first, last] = [seasonStart, seasonEnd].map((date) =>
-    formats.date(date, isThisYear ? 'dayMonth' : 'dayMonthYear'),
-  );
+  const season = formats.season(establishment);
 
   return (
     <View>
@@ -42,11 +38,11 @@ export function EstablishmentHead({ establishment, showsBack }) {
       </View>
       <View style={styles.words}>
         <Text role="heading" variant="title">
-          {name}
+          {establishment.name}
         </Text>
         <View style={styles.facts}>
           <Fact icon="map-marker-outline">{fullAddress(establishment)}</Fact>
-          <Fact icon="white-balance-sunny">{t('establishment.season', { first, last })}</Fact>
+          <Fact icon="white-balance-sunny">{t('establishment.season', { season })}</Fact>
         </View>
       </View>
     </View>

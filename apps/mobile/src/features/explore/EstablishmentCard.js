@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
-import { BeachPhoto, Card, Text } from '../../ui';
+import { BeachPhoto, Card, Text, WRAPPING_ROW, Words } from '../../ui';
 import { Heart } from '../favourites/Heart';
 import { useWithDistance } from '../location/useWithDistance';
 import { AvailabilityTag } from './AvailabilityTag';
@@ -27,7 +27,7 @@ export const EstablishmentCard = memo(function EstablishmentCard({
       <Card {...card} onPress={open}>
         <BeachPhoto establishment={establishment} style={styles.photo} />
         <View style={styles.facts}>
-          <View style={styles.place}>
+          <Words>
             <Text variant="heading">{name}</Text>
             <Text variant="note" color="mute">
               {place}
@@ -35,7 +35,7 @@ export const EstablishmentCard = memo(function EstablishmentCard({
             <View style={styles.availability}>
               <AvailabilityTag establishment={establishment} date={date} today={today} />
             </View>
-          </View>
+          </Words>
           {priceFromCents !== null && <PriceFrom cents={priceFromCents} />}
         </View>
       </Card>
@@ -63,13 +63,7 @@ function PriceFrom({ cents }) {
 const styles = StyleSheet.create({
   photo: { aspectRatio: 2.45 },
   heart: { position: 'absolute', top: space.sm, right: space.sm },
-  facts: {
-    flexDirection: 'row',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
-  place: { flex: 1 },
+  facts: { ...WRAPPING_ROW, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
   availability: { alignItems: 'flex-start', marginTop: space.sm },
   price: { alignItems: 'flex-end', justifyContent: 'center' },
 });

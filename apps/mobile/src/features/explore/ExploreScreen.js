@@ -6,6 +6,7 @@ import { Screen, TabHeader } from '../../ui';
 import { WithMaps } from '../map/WithMaps';
 import { AmenityFilter } from './AmenityFilter';
 import { DateFilter } from './DateFilter';
+import { ResultCount } from './ResultCount';
 import { ResultList } from './ResultList';
 import { SearchField } from './SearchField';
 import { useSearch } from './useSearch';
@@ -33,6 +34,7 @@ export function ExploreScreen() {
         <DateFilter date={date} today={today} onChange={filter.setDate} />
         <ViewToggle view={view} onChange={filter.setView} />
       </View>
+      <ResultCount search={search} />
       {showsMap ? (
         <WithMaps style={styles.map}>
           {({ SearchMap }) => <SearchMap filter={filter} search={search} />}

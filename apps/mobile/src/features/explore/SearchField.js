@@ -1,10 +1,7 @@
-import { LIMITS } from '@battigia/rules';
-import { space } from '@battigia/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
-import { Field, IconButton, Loading } from '../../ui';
+import { SearchBox } from '../../ui';
 
 const TYPING_PAUSE_MS = 200;
 
@@ -16,7 +13,6 @@ export function SearchField({ text, busy, onSearch }) {
   // A draft lasts until the search catches up, so that links and buttons can set the text too.
   const [draft, setDraft] = useState(null);
   if (draft === text) setDraft(null);
-  const value = draft ?? text;
 
   function type(typed) {
     setDraft(typed);
@@ -24,29 +20,12 @@ export function SearchField({ text, busy, onSearch }) {
   }
 
   return (
-    <Field
-      role="searchbox"
+    <SearchBox
       icon="magnify"
-      aria-label={t('explore.search')}
-      placeholder={t('explore.search')}
-      value={value}
+      label={t('explore.search')}
+      value={draft ?? text}
+      busy={busy}
       onChangeText={type}
-      maxLength={LIMITS.textLength}
-      autoComplete="off"
-      autoCorrect={false}
-      enterKeyHint="search"
-      trailing={
-        <>
-          {busy && <Loading size="small" style={styles.busy} />}
-          {value !== '' && (
-            <IconButton icon="close" label={t('explore.clearText')} onPress={() => type('')} />
-          )}
-        </>
-      }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  busy: { flexGrow: 0, padding: space.md },
-});

@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useFontScale } from '../../platform/textSize';
 import { Badge, Glow, Text, Touchable } from '../../ui';
 import { StatusTag } from '../desk/StatusTag';
 
@@ -14,7 +15,7 @@ const ROOM_FOR_WORDS = 360;
 /** All rows are this high whatever they say, so a change to one never moves another. */
 export function useRowHeight() {
   const lines = typeScale.strong.lineHeight + typeScale.note.lineHeight;
-  return Math.max(sizes.touch, Math.ceil(lines * useWindowDimensions().fontScale)) + space.xl;
+  return Math.max(sizes.touch, Math.ceil(lines * useFontScale())) + space.xl;
 }
 
 /** It glows afresh each time `change` takes a new value. */
@@ -23,7 +24,8 @@ export const BookingRow = memo(function BookingRow({ booking, isFirst, isLast, c
   const navigation = useNavigation();
   const words = useDeskWords();
   const height = useRowHeight();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   const { spotLabel, status, checkedInAt } = booking;
   const { remark, alert } = remarkOn(booking);

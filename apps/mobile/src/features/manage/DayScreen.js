@@ -48,6 +48,7 @@ export function DayScreen({ header, date, view, opened, onDate, onView }) {
             <ThumbButtons
               date={date}
               canSell={day.data?.dayState === 'open'}
+              float={view === 'plan' || day.data?.bookings.length > 0}
               onSearch={() => setSearching(true)}
             />
           </>

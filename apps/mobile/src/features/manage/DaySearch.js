@@ -1,9 +1,9 @@
-import { LIMITS, daySearch } from '@battigia/rules';
+import { daySearch } from '@battigia/rules';
 import { space } from '@battigia/theme';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, Field, IconButton } from '../../ui';
+import { EmptyState, IconButton, SearchBox } from '../../ui';
 import { BookingList } from './BookingList';
 
 /** It takes the whole screen, so that what it finds stays above the keyboard. */
@@ -18,23 +18,12 @@ export function DaySearch({ day, onClose }) {
     <>
       <View style={styles.bar}>
         <IconButton icon="arrow-left" label={t('manage.search.close')} onPress={onClose} />
-        <Field
+        <SearchBox
           autoFocus
-          role="searchbox"
-          aria-label={t('manage.search.field')}
-          placeholder={t('manage.search.field')}
+          label={t('manage.search.field')}
           value={text}
           onChangeText={setText}
-          maxLength={LIMITS.textLength}
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="search"
           style={styles.field}
-          trailing={
-            text !== '' && (
-              <IconButton icon="close" label={t('explore.clearText')} onPress={() => setText('')} />
-            )
-          }
         />
       </View>
       <BookingList

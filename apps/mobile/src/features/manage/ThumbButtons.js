@@ -6,14 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../connection';
 import { Button, IconButton } from '../../ui';
 
-/** Search and Sell float within the thumb's reach, however far the day is scrolled. */
-export function ThumbButtons({ date, canSell, onSearch }) {
+/** Search and Sell stay within the thumb's reach, over the day if they `float`, or else below it. */
+export function ThumbButtons({ date, canSell, float, onSearch }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { id: establishmentId } = useWorkplace();
   return (
-    <View style={styles.corner}>
+    <View style={[styles.corner, float && styles.floating]}>
       <IconButton
         kind="soft"
         icon="magnify"
@@ -38,13 +38,14 @@ export function ThumbButtons({ date, canSell, onSearch }) {
 
 const styles = StyleSheet.create({
   corner: {
-    position: 'absolute',
-    right: space.lg,
-    bottom: space.md,
+    alignSelf: 'flex-end',
+    marginRight: space.lg,
+    marginVertical: space.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
   },
+  floating: { position: 'absolute', right: 0, bottom: 0 },
   raised: { boxShadow: shadows.raised },
   search: { width: sizes.button, height: sizes.button },
 });

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touch,
     alignItems: 'center',
     gap: space.xs / 2,
-    paddingVertical: space.xs,
+    padding: space.xs,
     borderRadius: radii.field,
   },
   selected: { backgroundColor: colors.seaSoft },

@@ -10,7 +10,7 @@ import { colors, radii, space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
-import { Badge, Card, Text } from '../../ui';
+import { Badge, Card, Text, WRAPPING_ROW, Words } from '../../ui';
 import { kindOf } from './kinds';
 
 export function NotificationCard({ notification, isFresh, today, onOpen }) {
@@ -28,7 +28,7 @@ export function NotificationCard({ notification, isFresh, today, onOpen }) {
   return (
     <Card onPress={() => onOpen(notification)} style={styles.card}>
       <Badge icon={icon} tone={tone} />
-      <View style={styles.words}>
+      <Words style={styles.words}>
         <Text variant="strong">{title}</Text>
         <Text color={isFresh ? 'ink' : 'mute'}>{body}</Text>
         <View style={styles.foot}>
@@ -45,20 +45,20 @@ export function NotificationCard({ notification, isFresh, today, onOpen }) {
             </>
           )}
         </View>
-      </View>
+      </Words>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
+    ...WRAPPING_ROW,
     alignItems: 'flex-start',
     gap: space.md,
     padding: space.lg,
     paddingBottom: space.md,
   },
-  words: { flex: 1, gap: space.xs / 2 },
+  words: { gap: space.xs / 2 },
   foot: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.xs },
   when: { flex: 1 },
   dot: { width: space.sm, height: space.sm, borderRadius: radii.pill, backgroundColor: colors.sea },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Line, Svg } from 'react-native-svg';
 import { useFormats } from '../../locales';
-import { Card, Icon, ScanCode, Text, useIsNarrow } from '../../ui';
+import { Card, Icon, ScanCode, Text, WRAPPING_ROW, Words, useIsNarrow } from '../../ui';
 import { StateTag } from '../bookings/StateTag';
 import { WorksOffline } from './WorksOffline';
 
@@ -15,30 +15,34 @@ const NO_CODE_ICONS = {
   expired: 'timer-sand-complete',
 };
 
-export function Ticket({ establishment, booking, today, children }) {
+// The figure is one spot's for one day, so of a longer stay it is not what was paid.
+function priceLabel({ bookings }, state) {
+  if (bookings.length > 1) return 'pass.dayPrice';
+  return state === 'held' || state === 'expired' ? 'pass.price' : 'pass.paid';
+}
+
+export function Ticket({ order, booking, today, children }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const state = passState(booking, today);
-  const wasPaid = state !== 'held' && state !== 'expired';
+  const { establishment } = order;
 
   return (
     <Card>
       <View style={styles.stub}>
         <View style={styles.spread}>
-          <View style={styles.place}>
+          <Words>
             <Text variant="heading">{establishment.name}</Text>
             <Text variant="note" color="mute">
               {fullAddress(establishment)}
             </Text>
-          </View>
+          </Words>
           <StateTag state={state} />
         </View>
         <View style={styles.spread}>
           <Fact label={t('pass.spot')}>{booking.spotLabel}</Fact>
           <Fact label={t('pass.date')}>{capitalise(formats.date(booking.date, 'short'))}</Fact>
-          <Fact label={t(wasPaid ? 'pass.paid' : 'pass.price')}>
-            {formats.money(booking.amountCents)}
-          </Fact>
+          <Fact label={t(priceLabel(order, state))}>{formats.money(booking.amountCents)}</Fact>
         </View>
       </View>
       <Svg aria-hidden width="100%" height={2}>
@@ -93,14 +97,7 @@ function NoCode({ state }) {
 
 const styles = StyleSheet.create({
   stub: { gap: space.md, padding: space.lg },
-  spread: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-  },
-  place: { flex: 1, minWidth: '50%' },
+  spread: { ...WRAPPING_ROW, justifyContent: 'space-between', gap: space.sm },
   code: { alignItems: 'center', padding: space.lg, paddingTop: space.xl },
   mark: {
     marginBottom: space.md,

@@ -1,6 +1,7 @@
 import { space } from '@battigia/theme';
 import { createContext, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from '../../platform/useReducedMotion';
 import { useScrollWindow } from './useScrollWindow';
 
 export const PlanViewport = createContext(null);
@@ -13,15 +14,17 @@ export function PlanPage({ header, onScroll, children }) {
   const scroller = useRef(null);
   const [headerHeight, setHeaderHeight] = useState(null);
   const { start, end, size, setSize, follow } = useScrollWindow();
+  const animated = !useReducedMotion();
 
   const viewport = useMemo(
     () => ({
       isMeasured: size > 0 && headerHeight !== null,
       top: start - headerHeight,
       bottom: end - headerHeight,
-      centreOn: (y) => scroller.current.scrollTo({ y: Math.max(0, headerHeight + y - size / 2) }),
+      centreOn: (y) =>
+        scroller.current.scrollTo({ y: Math.max(0, headerHeight + y - size / 2), animated }),
     }),
-    [start, end, size, headerHeight],
+    [start, end, size, headerHeight, animated],
   );
 
   function followScroll({ nativeEvent }) {

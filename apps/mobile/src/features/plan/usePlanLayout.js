@@ -1,8 +1,8 @@
 import { layOutPlan, rowPrice } from '@battigia/rules';
 import { space, typeScale } from '@battigia/theme';
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useFormats } from '../../locales';
+import { useFontScale } from '../../platform/textSize';
 
 export const UMBRELLA_SIZE = 38;
 export const WALKWAY_SIZE = 20;
@@ -12,7 +12,7 @@ const CHARACTER_WIDTH = 8;
 
 /** Sizes the plan so that its longest label and price fit, at any text size. */
 export function usePlanLayout(spots, showPrices) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const formats = useFormats();
 
   return useMemo(() => {

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useReducedMotion } from '../../platform/useReducedMotion';
 import { useScrollWindow } from './useScrollWindow';
 
 // A page of scrolling keeps a little of the last one in view.
@@ -10,9 +11,10 @@ export function useSidewaysScroll(contentWidth) {
   const scrolled = useRef(0);
   const [edge, setEdge] = useState('left');
   const { start, end, size, setSize, follow } = useScrollWindow();
+  const animated = !useReducedMotion();
   const overflows = size > 0 && contentWidth > size;
 
-  const scrollTo = (x) => scroller.current.scrollTo({ x: Math.max(0, x) });
+  const scrollTo = (x) => scroller.current.scrollTo({ x: Math.max(0, x), animated });
   const turnPage = (direction) => scrollTo(scrolled.current + direction * size * PAGE_SHARE);
 
   function onScroll({ nativeEvent }) {

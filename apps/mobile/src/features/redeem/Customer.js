@@ -2,7 +2,7 @@ import { useDeskWords } from '@battigia/app-kit';
 import { space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Text } from '../../ui';
+import { IconButton, Text, WRAPPING_ROW, Words } from '../../ui';
 
 export function Customer({ sale, canLeave, onLeave }) {
   const { t } = useTranslation();
@@ -17,14 +17,14 @@ export function Customer({ sale, canLeave, onLeave }) {
         disabled={!canLeave}
         onPress={onLeave}
       />
-      <View style={styles.words}>
+      <Words>
         <Text role="heading" variant="heading" numberOfLines={2}>
           {words.name(sale.customerName)}
         </Text>
         <Text variant="note" color="mute">
           {t('desk.spot', { spot: sale.spotLabel })}
         </Text>
-      </View>
+      </Words>
       <View accessible role="status">
         <Text variant="note" color="mute" align="right">
           {t('redeem.balance')}
@@ -38,6 +38,5 @@ export function Customer({ sale, canLeave, onLeave }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
+  row: { ...WRAPPING_ROW, gap: space.md },
 });

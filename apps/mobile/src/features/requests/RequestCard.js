@@ -4,17 +4,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../connection';
+import { useFormats } from '../../locales';
 import { Button, ButtonRow, Card, ListRow, Notice, Option } from '../../ui';
 import { DeskProblem } from '../desk/DeskProblem';
 import { RejectSheet } from './RejectSheet';
 import { useDecision } from './useRequests';
 
-const seasonOf = ({ seasonStart, seasonEnd }, words) =>
-  [seasonStart, seasonEnd].map((date) => words.date(date, 'dayMonth')).join(' – ');
-
 export function RequestCard({ request }) {
   const { t } = useTranslation();
   const words = useDeskWords();
+  const formats = useFormats();
   const isOnline = useIsOnline();
   const confirm = useDecision(request);
   const [putOnline, setPutOnline] = useState(true);
@@ -22,7 +21,7 @@ export function RequestCard({ request }) {
 
   const { spotLabel: spot, number } = request;
   const name = words.name(request.customerName);
-  const facts = [number && t('requests.number', { number }), seasonOf(request, words)];
+  const facts = [number && t('requests.number', { number }), formats.season(request)];
   const isConfirming = confirm.isPending || confirm.isSuccess;
   const isRuledOut = request.rivals.length > 0;
 
@@ -70,10 +69,11 @@ export function RequestCard({ request }) {
 function Clashes({ request: { spotLabel: spot, rivals, bookedDates } }) {
   const { t } = useTranslation();
   const words = useDeskWords();
+  const formats = useFormats();
   const count = bookedDates.length;
 
   if (rivals.length > 0) {
-    const describe = (rival) => `${words.name(rival.customerName)}, ${seasonOf(rival, words)}`;
+    const describe = (rival) => `${words.name(rival.customerName)}, ${formats.season(rival)}`;
     return (
       <Notice tone="danger" icon="account-alert-outline" title={t('requests.rival', { spot })}>
         {rivals.map(describe).join('\n')}

@@ -31,7 +31,7 @@ export function VerdictWords({ icon, title, figure, subject, detail, ink }) {
         {title}
       </Text>
       {figure && (
-        <Text {...look} variant="figure" allowFontScaling={false} style={fitted(figure)}>
+        <Text {...look} variant="figure" maxFontSizeMultiplier={1} style={fitted(figure)}>
           {figure}
         </Text>
       )}

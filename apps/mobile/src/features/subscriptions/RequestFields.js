@@ -2,9 +2,9 @@ import { LIMITS } from '@battigia/rules';
 import { space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormats } from '../../locales';
 import { Button, FormField, Text } from '../../ui';
 import { SeasonDateField } from './SeasonDateField';
-import { useSeasonWords } from './useSeasonWords';
 
 const CODE_KEYBOARD = {
   autoCapitalize: 'characters',
@@ -15,7 +15,7 @@ const CODE_KEYBOARD = {
 
 export function RequestFields({ control, season, onOpenPlan }) {
   const { t } = useTranslation();
-  const seasonWords = useSeasonWords();
+  const formats = useFormats();
   const explain = (max) => (rule) => t(`subscriptions.form.rules.${rule}`, { max });
 
   return (
@@ -46,7 +46,7 @@ export function RequestFields({ control, season, onOpenPlan }) {
         <SeasonDateField control={control} name="seasonEnd" season={season} />
       </View>
       <Text variant="note" color="mute">
-        {t('subscriptions.form.datesHint', { season: seasonWords(season) })}
+        {t('subscriptions.form.datesHint', { season: formats.season(season) })}
       </Text>
     </>
   );

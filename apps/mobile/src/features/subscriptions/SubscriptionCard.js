@@ -2,17 +2,17 @@ import { space } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormats } from '../../locales';
 import { BeachPhoto, Button, Card, Divider, Tag, Text } from '../../ui';
 import { CreditStrip } from '../credit/CreditStrip';
 import { RequestStatus } from './RequestStatus';
-import { useSeasonWords } from './useSeasonWords';
 
 const TONES = { pending: 'sun', confirmed: 'ok', rejected: 'danger', ended: 'mute' };
 
 export function SubscriptionCard({ subscription }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const seasonWords = useSeasonWords();
+  const formats = useFormats();
   const { id, status, establishment, spotLabel, number } = subscription;
   const isRequest = status === 'pending' || status === 'rejected';
 
@@ -30,7 +30,7 @@ export function SubscriptionCard({ subscription }) {
           {establishment.name}, {establishment.town}
         </Text>
         <Text color="mute">
-          {seasonWords(subscription)}
+          {formats.season(subscription)}
           {number && ` · ${t('subscriptions.number', { number })}`}
         </Text>
         {isRequest && <RequestStatus subscription={subscription} />}

@@ -5,8 +5,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../locales';
 import { useToast } from '../../ui';
-import { useSeasonWords } from './useSeasonWords';
 import { useSendRequest } from './useSubscriptions';
 
 const resolver = zodResolver(subscriptionRequestField);
@@ -33,7 +33,7 @@ export function useRequestForm(original) {
   const { t } = useTranslation();
   const toast = useToast();
   const queryClient = useQueryClient();
-  const seasonWords = useSeasonWords();
+  const formats = useFormats();
   const sending = useSendRequest(original?.id);
   const [establishmentId, setEstablishmentId] = useState(original?.establishmentId);
   const form = useForm({ resolver, defaultValues: valuesOf(original) });
@@ -49,7 +49,10 @@ export function useRequestForm(original) {
 
   function explain(error, request) {
     const { code, details } = error;
-    const words = { label: details.spotLabel, season: details.seasonStart && seasonWords(details) };
+    const words = {
+      label: details.spotLabel,
+      season: details.seasonStart && formats.season(details),
+    };
     for (const field of fieldsAtFault(error, request)) {
       const message = t(`subscriptions.form.refused.${code}`, words);
       form.setError(field, { type: 'server', message }, { shouldFocus: true });
