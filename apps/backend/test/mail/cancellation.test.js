@@ -59,7 +59,7 @@ test('a part cancellation says what still stands, with a code that still works',
   await cancel(order, [first.id]);
   const mail = await newestMail(server, anna);
 
-  assert.equal(mail.subject, `Una parte della tua prenotazione da ${beach.name} è cancellata`);
+  assert.equal(mail.subject, `Una parte della tua prenotazione da ${beach.name} è annullata`);
   assertSays(mail, 'Posto A1 · Mer 14 lug', '25,00 € torna sulla carta', 'Posto A1 15–16 lug');
   assert.deepEqual(scanPictures(mail), [second.qr]);
 });

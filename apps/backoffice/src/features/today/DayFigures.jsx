@@ -5,7 +5,7 @@ import { useEstablishment } from '../../session';
 import { FigureCard, Figures } from '../../ui';
 
 export function DayFigures({ day }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'today.figures' });
+  const { t } = useTranslation();
   const { money, price } = useFormats();
   const { role, today } = useEstablishment();
   const counts = countDay(day.bookings);
@@ -16,46 +16,56 @@ export function DayFigures({ day }) {
   });
   const resold = keptBookings(day.bookings).filter(({ source }) => source === 'resale').length;
   const released = resold + day.plan.filter(({ state }) => state === 'released').length;
-  const toPay = t('toPay', { count: counts.unpaid });
+  const toPay = t('today.figures.toPay', { count: counts.unpaid });
 
   return (
     <Figures mb="lg">
       <FigureCard
-        label={t('occupied')}
+        label={t('today.figures.occupied')}
         value={`${percent}%`}
-        note={t('ofSpots', { used: day.occupiedSpots, count: day.spots })}
+        note={t('today.figures.ofSpots', { used: day.occupiedSpots, count: day.spots })}
       />
       {day.date > today ? (
-        <FigureCard label={t('booked')} value={counts.all} note={toPay} />
+        <FigureCard label={t('today.figures.booked')} value={counts.all} note={toPay} />
       ) : (
         <FigureCard
-          label={t('arrived')}
+          label={t('today.figures.arrived')}
           value={`${counts.arrived} / ${counts.all}`}
-          note={t(day.date === today ? 'toCome' : 'notCheckedIn', { guests: counts.to_arrive })}
+          note={t(day.date === today ? 'today.figures.toCome' : 'today.figures.notCheckedIn', {
+            guests: counts.to_arrive,
+          })}
         />
       )}
       {runsBeach(role) ? (
         <FigureCard
-          label={t('takings')}
+          label={t('today.figures.takings')}
           value={money(day.takingsCents)}
-          note={t('split', {
+          note={t('today.figures.split', {
             online: price(day.onlineCents),
             desk: price(day.cashCents + day.cardCents),
           })}
         />
       ) : (
-        <FigureCard label={t('free')} value={day.freeSpots} note={t('freeNote')} />
+        <FigureCard
+          label={t('today.figures.free')}
+          value={day.freeSpots}
+          note={t('today.figures.freeNote')}
+        />
       )}
       {runsBeach(role) ? (
         <FigureCard
-          label={t('resold')}
-          value={released > 0 ? t('partOf', { part: resold, all: released }) : 0}
-          note={t(released > 0 ? 'credit' : 'noneReleased', {
+          label={t('today.figures.resold')}
+          value={released > 0 ? t('today.figures.partOf', { part: resold, all: released }) : 0}
+          note={t(released > 0 ? 'today.figures.credit' : 'today.figures.noneReleased', {
             amount: money(day.creditEarnedCents),
           })}
         />
       ) : (
-        <FigureCard label={t('toCollect')} value={money(day.unpaidCents)} note={toPay} />
+        <FigureCard
+          label={t('today.figures.toCollect')}
+          value={money(day.unpaidCents)}
+          note={toPay}
+        />
       )}
     </Figures>
   );
