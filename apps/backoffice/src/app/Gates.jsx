@@ -1,4 +1,5 @@
 import { queryKeys } from '@battigia/api';
+import { WorkplaceContext } from '@battigia/app-kit';
 import { hasRole } from '@battigia/rules';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -13,8 +14,8 @@ import {
   useSession,
   useToday,
 } from '../session';
-import { EstablishmentContext, useWorkplace } from '../session/establishment';
 import { stored } from '../session/stored';
+import { usePost } from '../session/usePost';
 import { QueryView } from '../ui';
 import { NotAllowed, NotFound } from './DeadEnds';
 import { ESTABLISHMENT_PAGES } from './pages';
@@ -36,15 +37,15 @@ function NameGate({ children }) {
 
 export function Home() {
   const { isOperator } = useProfile().data;
-  const workplace = useWorkplace();
-  return <Navigate replace to={workplace?.establishmentId ?? (isOperator ? 'network' : 'join')} />;
+  const post = usePost();
+  return <Navigate replace to={post?.establishmentId ?? (isOperator ? 'network' : 'join')} />;
 }
 
 export function EstablishmentGate() {
   const { establishmentId } = useParams();
-  const workplace = useWorkplace();
-  if (workplace?.establishmentId !== establishmentId) return <NotFound />;
-  return <AtEstablishment key={establishmentId} id={establishmentId} role={workplace.role} />;
+  const post = usePost();
+  if (post?.establishmentId !== establishmentId) return <NotFound />;
+  return <AtEstablishment key={establishmentId} id={establishmentId} role={post.role} />;
 }
 
 function AtEstablishment({ id, role }) {
@@ -64,9 +65,9 @@ function AtEstablishment({ id, role }) {
   return (
     <QueryView query={details}>
       {(establishment) => (
-        <EstablishmentContext value={{ ...establishment, role, today }}>
+        <WorkplaceContext value={{ ...establishment, role, today }}>
           <Outlet />
-        </EstablishmentContext>
+        </WorkplaceContext>
       )}
     </QueryView>
   );

@@ -3,7 +3,7 @@ import { logoSvg } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { NavLink } from 'react-router';
 import { useProfile } from '../session';
-import { useWorkplace } from '../session/establishment';
+import { usePost } from '../session/usePost';
 import { Drawing, Icon } from '../ui';
 import { ESTABLISHMENT_PAGES, OPERATOR_PAGES } from './pages';
 import classes from './SideBar.module.css';
@@ -12,7 +12,7 @@ import { AccountMenu, EstablishmentMenu } from './SideBarMenus';
 export function SideBar() {
   const { t } = useTranslation();
   const { isOperator } = useProfile().data;
-  const workplace = useWorkplace();
+  const post = usePost();
 
   return (
     <header className={classes.bar} data-screen-only>
@@ -21,11 +21,11 @@ export function SideBar() {
           <Drawing svg={logoSvg()} width={32} />
           <span className={classes.wideOnly}>{t('common.appName')}</span>
         </div>
-        {workplace && (
+        {post && (
           <Links
-            label={workplace.establishmentName}
-            base={`/${workplace.establishmentId}`}
-            pages={ESTABLISHMENT_PAGES.filter((page) => hasRole(workplace.role, page.role))}
+            label={post.establishmentName}
+            base={`/${post.establishmentId}`}
+            pages={ESTABLISHMENT_PAGES.filter((page) => hasRole(post.role, page.role))}
           />
         )}
         {isOperator && <Links label={t('frame.operator')} base="" pages={OPERATOR_PAGES} />}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
 import { chooseLanguage } from '../locales';
 import { useProfile, useSession, useUpdateProfile } from '../session';
-import { useWorkplace } from '../session/establishment';
+import { usePost } from '../session/usePost';
 import { Icon } from '../ui';
 import classes from './SideBar.module.css';
 
@@ -36,23 +36,18 @@ function BarMenu({ icon, label, title, note, children }) {
 export function EstablishmentMenu() {
   const { t } = useTranslation();
   const { roles } = useProfile().data;
-  const workplace = useWorkplace();
-  if (!workplace) return null;
+  const post = usePost();
+  if (!post) return null;
 
   return (
     <BarMenu
       icon={mdiSwapHorizontal}
       label={t('frame.switch')}
-      title={workplace.establishmentName}
-      note={t(`common.roles.${workplace.role}`)}
+      title={post.establishmentName}
+      note={t(`common.roles.${post.role}`)}
     >
       {roles.map(({ establishmentId: id, establishmentName }) => (
-        <Menu.Item
-          key={id}
-          component={Link}
-          to={`/${id}`}
-          {...tickIf(id === workplace.establishmentId)}
-        >
+        <Menu.Item key={id} component={Link} to={`/${id}`} {...tickIf(id === post.establishmentId)}>
           {establishmentName}
         </Menu.Item>
       ))}

@@ -4,10 +4,9 @@ export {
   useLiveStatus,
   useProfile,
   useSendOnce,
-  useServerNow,
   useSession,
   useToday,
   useUpdateProfile,
+  useWorkplace as useEstablishment,
 } from '@battigia/app-kit';
-export { useEstablishment } from './establishment';
 export { useIsOnline } from './useIsOnline';

@@ -1,8 +1,7 @@
 import { Group, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
-import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EstablishmentContext } from '../session/establishment';
+import { useEstablishment } from '../session';
 
 export function usePageTitle(title) {
   const { t } = useTranslation();
@@ -11,7 +10,7 @@ export function usePageTitle(title) {
 
 /** `children` are the page's actions. `above` is the establishment's name unless given. */
 export function PageHeader({ title, above, children }) {
-  const establishment = use(EstablishmentContext);
+  const establishment = useEstablishment();
   usePageTitle(title);
   return (
     <Group justify="space-between" mb="lg">

@@ -1,5 +1,6 @@
 import { illustrationSvg } from '@battigia/theme';
 import { Button, Center, Loader, Stack, Text, Title } from '@mantine/core';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../locales';
 import { Drawing } from './Drawing';
@@ -28,7 +29,7 @@ export function EmptyState({ illustration = 'search', title, body, action, order
   );
 }
 
-export function ErrorState({ error, onRetry }) {
+function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   return (
@@ -43,11 +44,16 @@ export function ErrorState({ error, onRetry }) {
   );
 }
 
+// What one outage broke, one Retry mends.
+const FAILED_ON_THIS_PAGE = { type: 'active', predicate: ({ state }) => state.status === 'error' };
+
 /** Draws `children(data)`, or else that the query is loading or has failed. `empty` stands for a list without items. */
 export function QueryView({ query, empty, children }) {
-  const { data, error, isFetching, refetch } = query;
+  const queryClient = useQueryClient();
+  const retry = () => queryClient.refetchQueries(FAILED_ON_THIS_PAGE);
+  const { data, error, isFetching } = query;
   if (data === undefined) {
-    return error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <Loading />;
+    return error && !isFetching ? <ErrorState error={error} onRetry={retry} /> : <Loading />;
   }
   return empty && (data.items ?? data).length === 0 ? empty : children(data);
 }

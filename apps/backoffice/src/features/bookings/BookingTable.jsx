@@ -7,8 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { useApi, useEstablishment } from '../../session';
 import { Card, EmptyState, PagedTable, usePagedQuery } from '../../ui';
 import { BookingPanel } from '../desk/BookingPanel';
+import { Guest } from '../desk/Guest';
 import { PanelDrawer } from '../desk/Panel';
-import { Guest, StatusTag } from '../desk/parts';
+import { StatusTag } from '../desk/StatusTag';
 import { useAddress } from '../desk/useAddress';
 import { BookingFilters, FILTER_FIELDS } from './BookingFilters';
 

@@ -4,7 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
 import { Card, Tag } from '../../ui';
-import { Guest, PhoneLink, REFUND_TONES, StatusTag } from '../desk/parts';
+import { Guest } from '../desk/Guest';
+import { PhoneLink } from '../desk/PhoneLink';
+import { REFUND_TONES } from '../desk/refundTones';
+import { StatusTag } from '../desk/StatusTag';
 
 const ROWS_AT_A_TIME = 100;
 

@@ -4,10 +4,10 @@ import { Button, Group, Paper, Stack, Text } from '@mantine/core';
 import { mdiCheckCircle } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../ui';
+import { Dialog, DialogActions, Icon, SendButton } from '../../ui';
 import { CancelDialog } from './CancelDialog';
+import { DeskProblem } from './DeskProblem';
 import { MoveDialog } from './MoveDialog';
-import { DeskProblem } from './parts';
 
 /** Checks a guest in, then the rest of their party, and undoes it. */
 export function Arrival({ booking, canCheckIn, companions }) {
@@ -25,21 +25,21 @@ export function Arrival({ booking, canCheckIn, companions }) {
     <>
       <DeskProblem error={arrivals.error} />
       {canCheckIn ? (
-        <Button
+        <SendButton
           variant="main"
           size="lg"
           autoFocus={arrivals.isSuccess}
           {...marking([booking], true)}
         >
           {t('desk.arrival.checkIn', { spot: booking.spotLabel })}
-        </Button>
+        </SendButton>
       ) : (
         <Group bg="okSoft" c="ok" bdrs="xl" gap="sm" wrap="nowrap" p="xs" pl="lg">
           <Icon path={mdiCheckCircle} />
           <Text role="status" fw={700} mr="auto">
             {t('desk.arrival.done', { time: words.time(booking.checkedInAt) })}
           </Text>
-          <Button
+          <SendButton
             variant="subtle"
             radius="xl"
             autoFocus={arrivals.isSuccess}
@@ -47,13 +47,13 @@ export function Arrival({ booking, canCheckIn, companions }) {
             {...marking([booking], false)}
           >
             {t('desk.arrival.undo')}
-          </Button>
+          </SendButton>
         </Group>
       )}
       {companions.length > 0 && (
-        <Button variant="main" size="lg" {...marking(companions, true)}>
+        <SendButton variant="main" size="lg" {...marking(companions, true)}>
           {t('desk.arrival.companions', { spots: stayOf(companions).spotLabels.join(', ') })}
-        </Button>
+        </SendButton>
       )}
     </>
   );
@@ -63,25 +63,35 @@ export function PaymentDue({ sale }) {
   const { t } = useTranslation();
   const { money } = useDeskWords();
   const payment = useSaleChange(sale.id, 'takePayment');
+  const [paidWith, setPaidWith] = useState(null);
+  const amount = money(sale.dueCents);
+  const stopAsking = () => setPaidWith(null);
   return (
     <Paper component={Stack} bg="sunSoft" p="md" gap="sm" display="flex">
       <Text size="lg" fw={700} c="sunInk">
-        {t('desk.due.title', { amount: money(sale.dueCents) })}
+        {t('desk.due.title', { amount })}
       </Text>
       <DeskProblem error={payment.error} />
       <Group grow gap="sm">
-        {['cash', 'card'].map((paidWith) => (
-          <Button
-            key={paidWith}
-            variant="outline"
-            disabled={payment.isPending}
-            loading={payment.isPending && payment.variables.paidWith === paidWith}
-            onClick={() => payment.mutate({ paidWith })}
-          >
-            {t(`desk.due.${paidWith}`)}
-          </Button>
+        {['cash', 'card'].map((way) => (
+          <SendButton key={way} variant="outline" onClick={() => setPaidWith(way)}>
+            {t(`desk.due.${way}`)}
+          </SendButton>
         ))}
       </Group>
+      {paidWith && (
+        <Dialog title={t(`desk.due.ask.${paidWith}`, { amount })} onClose={stopAsking}>
+          <Text mb="lg">{t('desk.due.final')}</Text>
+          <DialogActions onCancel={stopAsking}>
+            <SendButton
+              loading={payment.isPending}
+              onClick={() => payment.mutate({ paidWith }, { onSettled: stopAsking })}
+            >
+              {t('desk.due.confirm')}
+            </SendButton>
+          </DialogActions>
+        </Dialog>
+      )}
     </Paper>
   );
 }

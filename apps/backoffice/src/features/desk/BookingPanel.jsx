@@ -13,8 +13,10 @@ import { useEstablishment } from '../../session';
 import { QueryView } from '../../ui';
 import { Arrival, Changes, PaymentDue } from './BookingActions';
 import { History, Refunds } from './BookingRecord';
+import { Fact } from './Fact';
 import { PanelHeader } from './Panel';
-import { Fact, PhoneLink, StatusTag } from './parts';
+import { PhoneLink } from './PhoneLink';
+import { StatusTag } from './StatusTag';
 
 export function BookingPanel({ orderId, bookingId, onClose }) {
   const { t } = useTranslation();

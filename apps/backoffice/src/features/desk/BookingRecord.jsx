@@ -3,7 +3,7 @@ import { filterDay, paidCents, refundsOf } from '@battigia/rules';
 import { Stack, Text, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui';
-import { REFUND_TONES } from './parts';
+import { REFUND_TONES } from './refundTones';
 
 export function Refunds({ sale: { bookings, paidWith } }) {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useCancellation, useDeskWords } from '@battigia/app-kit';
 import { paidCents } from '@battigia/rules';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui';
-import { ScopeOptions } from './parts';
 import { ReasonDialog } from './ReasonDialog';
+import { ScopeOptions } from './ScopeOptions';
 
 export function CancelDialog({ sale, booking, onClose }) {
   const { t } = useTranslation();

@@ -1,8 +1,9 @@
 import { useDeskWords, useMove } from '@battigia/app-kit';
-import { Button, Stack, Text } from '@mantine/core';
+import { Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { DeskProblem, ScopeOptions } from './parts';
+import { DeskProblem } from './DeskProblem';
 import { PlanDialog } from './PlanDialog';
+import { ScopeOptions } from './ScopeOptions';
 
 export function MoveDialog({ sale, booking, onClose }) {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function MoveDialog({ sale, booking, onClose }) {
           {t('desk.move.hint', { name: words.name(sale.customerName), context: sale.paidWith })}
         </Text>
         <DeskProblem error={move.error} />
-        <Button
+        <SendButton
           variant="main"
           size="lg"
           disabled={!target}
@@ -31,7 +32,7 @@ export function MoveDialog({ sale, booking, onClose }) {
           onClick={confirm}
         >
           {target ? t('desk.move.confirm', { spot: target.label }) : t('desk.pickSpot')}
-        </Button>
+        </SendButton>
       </Stack>
     </PlanDialog>
   );

@@ -2,8 +2,8 @@ import { LIMITS, reasonField } from '@battigia/rules';
 import { Button, Group, Stack, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Dialog, DialogActions, useSendForm } from '../../ui';
-import { DeskProblem } from './parts';
+import { Dialog, DialogActions, SendButton, useSendForm } from '../../ui';
+import { DeskProblem } from './DeskProblem';
 
 const schema = z.object({ reason: reasonField });
 
@@ -44,9 +44,9 @@ export function ReasonDialog(props) {
         </Group>
         <DeskProblem error={form.problem} />
         <DialogActions onCancel={onClose} cancelLabel={cancelLabel}>
-          <Button type="submit" color="danger" loading={form.isSending}>
+          <SendButton type="submit" color="danger" loading={form.isSending}>
             {confirmLabel}
-          </Button>
+          </SendButton>
         </DialogActions>
       </Stack>
     </Dialog>

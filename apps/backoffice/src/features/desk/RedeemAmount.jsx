@@ -3,8 +3,9 @@ import { Button, Group, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText, useFormats } from '../../locales';
-import { DialogActions, MoneyInput, Notice, amountText } from '../../ui';
-import { Fact, Guest } from './parts';
+import { DialogActions, MoneyInput, Notice, SendButton, amountText } from '../../ui';
+import { Fact } from './Fact';
+import { Guest } from './Guest';
 
 export function RedeemAmount({ flow, isWaiting, onClose }) {
   const { t } = useTranslation();
@@ -66,9 +67,9 @@ export function RedeemAmount({ flow, isWaiting, onClose }) {
         </Notice>
       )}
       <DialogActions onCancel={onClose}>
-        <Button type="submit" loading={isWaiting}>
+        <SendButton type="submit" loading={isWaiting}>
           {cents ? t('redeem.confirmAmount', { amount: money(cents) }) : t('redeem.confirm')}
-        </Button>
+        </SendButton>
       </DialogActions>
     </Stack>
   );

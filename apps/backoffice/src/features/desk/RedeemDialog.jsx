@@ -3,8 +3,8 @@ import { SHORT_CODE_LENGTH, readCode } from '@battigia/rules';
 import { Button, Stack, Text, TextInput } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, DialogActions, Notice } from '../../ui';
-import { Guest } from './parts';
+import { Dialog, DialogActions, Notice, SendButton } from '../../ui';
+import { Guest } from './Guest';
 import { RedeemAmount } from './RedeemAmount';
 
 const TONES = { done: 'ok', void: 'danger' };
@@ -64,9 +64,9 @@ function CodeStep({ flow: { lookUp }, onClose }) {
         onChange={(event) => setCode(event.target.value)}
       />
       <DialogActions onCancel={onClose}>
-        <Button type="submit" loading={lookUp.isPending}>
+        <SendButton type="submit" loading={lookUp.isPending}>
           {t('scanner.typed.submit.redeem')}
-        </Button>
+        </SendButton>
       </DialogActions>
     </Stack>
   );

@@ -11,8 +11,8 @@ import {
 import { Button, Fieldset, Group, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useEstablishment } from '../../session';
-import { DateField, Notice, useToast } from '../../ui';
-import { DeskProblem } from './parts';
+import { DateField, Notice, SendButton, useToast } from '../../ui';
+import { DeskProblem } from './DeskProblem';
 import { PlanDialog } from './PlanDialog';
 import { useDeskSale } from './useDeskSale';
 
@@ -139,10 +139,10 @@ function Payment({ dates, gone, selling, isReady, pay }) {
         <DeskProblem error={selling.refusal} />
       )}
       <Group grow gap="sm">
-        <Button variant="main" size="lg" {...paying('cash')} />
-        <Button variant="main" size="lg" {...paying('card')} />
+        <SendButton variant="main" size="lg" {...paying('cash')} />
+        <SendButton variant="main" size="lg" {...paying('card')} />
       </Group>
-      <Button variant="outline" {...paying('later')} />
+      <SendButton variant="outline" {...paying('later')} />
       {dates.includes(today) && (
         <Text size="sm" c="mute" ta="center">
           {t('deskSale.checksIn')}

@@ -4,7 +4,7 @@ import { mdiMagnify } from '@mdi/js';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../ui';
-import { Guest } from '../desk/parts';
+import { Guest } from '../desk/Guest';
 import { BookingLine } from './Latest';
 import { SpotTag } from './SpotPanel';
 import classes from './Today.module.css';

@@ -3,7 +3,8 @@ import { latestBookings, remarkOn } from '@battigia/rules';
 import { Text, Title, UnstyledButton } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui';
-import { Guest, StatusTag } from '../desk/parts';
+import { Guest } from '../desk/Guest';
+import { StatusTag } from '../desk/StatusTag';
 import classes from './Today.module.css';
 
 const SHOWN = 6;

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useEstablishment } from '../../session';
 import { Tag } from '../../ui';
+import { Fact } from '../desk/Fact';
 import { PanelHeader } from '../desk/Panel';
-import { Fact } from '../desk/parts';
 
 const TONES = { paying: 'sun', season: 'season', released: 'sun', blocked: 'danger' };
 
