@@ -8,9 +8,9 @@ import { layoutCalls } from './calls/layout.js';
 import { networkCalls } from './calls/network.js';
 import { notificationCalls } from './calls/notifications.js';
 import { priceCalls } from './calls/prices.js';
+import { reportCalls } from './calls/reports.js';
 import { settingsCalls } from './calls/settings.js';
 import { staffCalls } from './calls/staff.js';
-import { reportCalls } from './calls/reports.js';
 import { subscriberCalls } from './calls/subscribers.js';
 import { subscriptionCalls } from './calls/subscriptions.js';
 import { createClient } from './client.js';
@@ -35,9 +35,9 @@ export function createApi(options) {
     network: networkCalls(http),
     notifications: notificationCalls(http),
     prices: priceCalls(http),
+    reports: reportCalls(http),
     settings: settingsCalls(http),
     staff: staffCalls(http),
-    reports: reportCalls(http),
     subscribers: subscriberCalls(http),
     subscriptions: subscriptionCalls(http),
   };

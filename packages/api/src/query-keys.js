@@ -3,6 +3,7 @@ export const queryKeys = {
   me: ['me'],
   options: ['options'],
   deletion: ['deletion'],
+  chosenBeach: ['chosen-beach'],
 
   establishments: ['establishments'],
   searches: ['establishments', 'search'],

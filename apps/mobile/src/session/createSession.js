@@ -1,4 +1,4 @@
-import { createApi, createConnection, queryKeys } from '@battigia/api';
+import { createApi, createConnection, createObservable, queryKeys } from '@battigia/api';
 import { matchQuery } from '@tanstack/react-query';
 import { forgetFiles } from '../platform/files';
 import { links } from '../platform/links';
@@ -20,8 +20,7 @@ async function forgetToken(token) {
  * server ended the sign-in.
  */
 export function createSession({ apiUrl, httpAdapter, openSocket, pushChannel, getLanguage }) {
-  const listeners = new Set();
-  let status = 'restoring';
+  const status = createObservable('restoring');
   let token = null;
   let isLeaving = false;
 
@@ -33,9 +32,8 @@ export function createSession({ apiUrl, httpAdapter, openSocket, pushChannel, ge
   const savedCache = createSavedCache({ api, queryClient });
 
   function become(nextStatus, nextToken) {
-    status = nextStatus;
     token = nextToken;
-    listeners.forEach((listener) => listener());
+    status.set(nextStatus);
   }
 
   async function end(nextStatus) {
@@ -76,12 +74,8 @@ export function createSession({ apiUrl, httpAdapter, openSocket, pushChannel, ge
     api,
     connection: { ...connection, pushChannel, savedHashes: savedCache.savedHashes },
     queryClient,
-    getStatus: () => status,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getStatus: status.get,
+    subscribe: status.subscribe,
 
     async restore() {
       const stored = await tokenStore.read().catch(ignore);

@@ -49,6 +49,9 @@ export function useRedeem() {
     sale,
     kept,
     stage,
+    needsNewCode,
+    // Leaving now would hide whether the money was taken.
+    isWaiting: stage === 'sending' || (stage === 'checking' && !debit.cannotFindOut),
     // Another code in view must not swap the customer under the thumb.
     isBusy: lookUp.isPending || ['open', 'sending', 'checking'].includes(stage),
     isIdle: lookUp.isIdle,

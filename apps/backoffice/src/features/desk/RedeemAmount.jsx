@@ -7,7 +7,7 @@ import { DialogActions, MoneyInput, Notice, SendButton, amountText } from '../..
 import { Fact } from './Fact';
 import { Guest } from './Guest';
 
-export function RedeemAmount({ flow, isWaiting, onClose }) {
+export function RedeemAmount({ flow, onClose }) {
   const { t } = useTranslation();
   const { money, price } = useFormats();
   const errorText = useErrorText();
@@ -20,7 +20,7 @@ export function RedeemAmount({ flow, isWaiting, onClose }) {
   function submit(event) {
     event.preventDefault();
     setTried(typed);
-    if (cents && !isWaiting) flow.confirm(cents);
+    if (cents && !flow.isWaiting) flow.confirm(cents);
   }
 
   return (
@@ -43,7 +43,7 @@ export function RedeemAmount({ flow, isWaiting, onClose }) {
           cancellableCents > 0 &&
           t('redeem.cancellable', { amount: money(Math.min(cancellableCents, balanceCents)) })
         }
-        readOnly={isWaiting}
+        readOnly={flow.isWaiting}
         value={typed}
         error={isWrong && t(`redeem.problems.${problem}`, { balance: money(balanceCents) })}
         onChange={(event) => flow.type(event.target.value)}
@@ -53,7 +53,7 @@ export function RedeemAmount({ flow, isWaiting, onClose }) {
           <Button
             key={each}
             variant="light"
-            disabled={isWaiting}
+            disabled={flow.isWaiting}
             onClick={() => flow.type(amountText(each))}
           >
             {each === balanceCents ? t('redeem.all', { amount: price(each) }) : price(each)}
@@ -67,7 +67,7 @@ export function RedeemAmount({ flow, isWaiting, onClose }) {
         </Notice>
       )}
       <DialogActions onCancel={onClose}>
-        <SendButton type="submit" loading={isWaiting}>
+        <SendButton type="submit" loading={flow.isWaiting}>
           {cents ? t('redeem.confirmAmount', { amount: money(cents) }) : t('redeem.confirm')}
         </SendButton>
       </DialogActions>

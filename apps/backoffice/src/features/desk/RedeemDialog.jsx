@@ -12,8 +12,7 @@ const TONES = { done: 'ok', void: 'danger' };
 export function RedeemDialog({ onClose }) {
   const { t } = useTranslation();
   const flow = useRedeem();
-  const isWaiting = flow.stage === 'sending' || (flow.stage === 'checking' && !flow.cannotFindOut);
-  const step = { flow, isWaiting, onClose: () => isWaiting || onClose() };
+  const step = { flow, onClose: () => flow.isWaiting || onClose() };
 
   function content() {
     if (!flow.sale) return <CodeStep {...step} />;
@@ -72,10 +71,10 @@ function CodeStep({ flow: { lookUp }, onClose }) {
   );
 }
 
-function Outcome({ flow: { stage, sale, receipt, cannotFindOut, next }, isWaiting, onClose }) {
+function Outcome({ flow, onClose }) {
   const { t } = useTranslation();
   const { money } = useDeskWords();
-  const needsNewCode = stage === 'ranOut' || stage === 'void';
+  const { stage, sale, receipt, cannotFindOut, needsNewCode, isWaiting, next } = flow;
   const [title, detail] = {
     done: ['redeem.done.title', 'redeem.done.detail'],
     checking: ['redeem.checking.title', 'redeem.checking.detail'],

@@ -5,7 +5,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../ui';
 import { Guest } from '../desk/Guest';
-import { BookingLine } from './Latest';
+import { BookingLine } from './BookingLine';
 import { SpotTag } from './SpotPanel';
 import classes from './Today.module.css';
 

@@ -1,27 +1,11 @@
-import { useDeskWords } from '@battigia/app-kit';
-import { latestBookings, remarkOn } from '@battigia/rules';
+import { latestBookings } from '@battigia/rules';
 import { Text, Title, UnstyledButton } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui';
-import { Guest } from '../desk/Guest';
-import { StatusTag } from '../desk/StatusTag';
+import { BookingLine } from './BookingLine';
 import classes from './Today.module.css';
 
 const SHOWN = 6;
-
-export function BookingLine({ booking }) {
-  const { t } = useTranslation();
-  const words = useDeskWords();
-  const { remark, alert } = remarkOn(booking);
-  const time = booking.checkedInAt && words.time(booking.checkedInAt);
-  const note = `${t(`manage.remarks.${remark}`, { time })} · ${words.money(booking.amountCents)}`;
-  return (
-    <>
-      <Guest label={booking.spotLabel} name={booking.customerName} note={note} alert={alert} />
-      <StatusTag status={booking.status} />
-    </>
-  );
-}
 
 export function Latest({ day: { bookings, dayState }, onSelect }) {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { useDeskWords, useWorkplace } from '@battigia/app-kit';
+import { yearOf } from '@battigia/rules';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui';
 import { ScanProblem } from '../scanner/ScanProblem';
@@ -11,8 +12,6 @@ const LOOKS = {
   wrong_day: { tone: 'wait', icon: 'calendar-alert' },
   already_checked_in: { tone: 'wait', icon: 'account-clock' },
 };
-
-const yearOf = (date) => date.slice(0, 4);
 
 export function TurnedAway({ error, onRedeem, onNext }) {
   const { t } = useTranslation();

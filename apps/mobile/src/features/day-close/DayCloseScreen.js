@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../connection';
 import { BackHeader, Card, Divider, ListRow, QueryView, Screen, Text } from '../../ui';
-import { readDate } from '../desk/readDate';
+import { routeDate } from '../desk/routeDate';
 import { SectionTitle } from '../desk/SectionTitle';
 import { Workplace } from '../desk/Workplace';
 import { TakingsCard } from './TakingsCard';
@@ -17,7 +17,7 @@ export function DayCloseScreen({ route: { params } }) {
   const header = <BackHeader title={t('dayClose.title')} />;
   return (
     <Workplace establishmentId={params.establishmentId} lowestRole="manager" header={header}>
-      <DayClose header={header} date={readDate(params)} />
+      <DayClose header={header} date={routeDate(params)} />
     </Workplace>
   );
 }

@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { BackHeader, Screen, useToast } from '../../ui';
-import { readDate } from '../desk/readDate';
+import { routeDate } from '../desk/routeDate';
 import { SpotPicker } from '../desk/SpotPicker';
 import { Workplace } from '../desk/Workplace';
 import { DatesLine } from './DatesLine';
@@ -22,7 +22,7 @@ export function DeskSaleScreen({ route: { params } }) {
   return (
     <Workplace establishmentId={params.establishmentId} header={header}>
       <Screen header={header}>
-        <DeskSale date={readDate(params)} spotId={params.spotId} />
+        <DeskSale date={routeDate(params)} spotId={params.spotId} />
         <SafeAreaView edges={['bottom']} />
       </Screen>
     </Workplace>

@@ -3,7 +3,7 @@ import { runsBeach } from '@battigia/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Loading } from '../../ui';
-import { readDate } from '../desk/readDate';
+import { routeDate } from '../desk/routeDate';
 import { Workplace } from '../desk/Workplace';
 import { DayLine } from './DayLine';
 import { DayScreen } from './DayScreen';
@@ -31,7 +31,7 @@ function ManagerHome({ params, switcher }) {
   const navigation = useNavigation();
   const { role, today } = useWorkplace();
   const [view, setView] = useState('list');
-  const date = (runsBeach(role) && readDate(params)) || today;
+  const date = (runsBeach(role) && routeDate(params)) || today;
 
   // Today is the absence of a date, so that the screen follows it past midnight.
   const showDate = (picked) =>

@@ -1,8 +1,9 @@
+import { queryKeys } from '@battigia/api';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useProfile } from '../../session';
 import { chosenBeachStore } from '../../session/chosenBeachStore';
 
-const queryKey = ['chosen-beach'];
+const queryKey = queryKeys.chosenBeach;
 
 /** The establishment to manage: the one a link names, else the last one chosen, else the first. */
 export function useChosenBeach(linkedId) {

@@ -9,8 +9,7 @@ const OUTCOMES = { checking: Checking, done: Redeemed, void: CodeVoid, empty: No
 
 export function Redeem({ flow }) {
   const { lookUp, sale, kept, stage } = flow;
-  // Leaving now would hide whether the money was taken.
-  usePreventRemove(stage === 'sending' || (stage === 'checking' && !flow.cannotFindOut), () => {});
+  usePreventRemove(flow.isWaiting, () => {});
 
   if (lookUp.isError) {
     return <ScanProblem key={lookUp.submittedAt} error={lookUp.error} onNext={flow.next} />;

@@ -1,4 +1,4 @@
 import { dateField } from '@battigia/rules';
 
 /** The date that a route names, or nothing if it names none or its link was mangled. */
-export const readDate = (params) => dateField.safeParse(params?.date).data;
+export const routeDate = (params) => dateField.safeParse(params?.date).data;
