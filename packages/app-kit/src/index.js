@@ -1,5 +1,6 @@
-export * from './desk/changes.js';
 export * from './desk/look-up.js';
+export * from './desk/move-and-cancel.js';
+export * from './desk/mutations.js';
 export * from './desk/queries.js';
 export * from './desk/redeem.js';
 export * from './desk/sell.js';

@@ -53,6 +53,7 @@ export const optional = (field) =>
 
 export const phoneField = lineField(LIMITS.phoneLength);
 
+/** The arguments for a `.refine()` that keeps two date fields in order. */
 export const isInOrder = (first, last) => [
   (dates) => dates[first] <= dates[last],
   { path: [last], error: 'must not be before the first day', params: { text: 'form.outOfOrder' } },

@@ -73,7 +73,7 @@ export function withSavedSpots(spots, saved) {
   return settle([...spots.filter((spot) => !isTwin(spot)), ...saved]);
 }
 
-/** The draft's changes, made again on a colleague's `newer` layout. Where both changed, it wins. */
+/** The draft's changes, made again on a colleague's `newer` layout. In a clash the draft wins. */
 export function rebaseDraft({ base, spots }, newer) {
   const [original, theirs] = [byId(base.spots), byId(newer.spots)];
   function merge(mine) {

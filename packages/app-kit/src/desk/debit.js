@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useApi } from '../session/context.js';
 import { useProfile } from '../session/profile.js';
 import { useSendOnce } from '../session/send-once.js';
-import { useDeskMutation } from './queries.js';
+import { useDeskMutation } from './mutations.js';
 import { debitStage } from './redeem-stages.js';
 import { useWorkplace } from './workplace.js';
 

@@ -1,6 +1,6 @@
 import { ApiError } from '@battigia/api';
 import { readCode } from '@battigia/rules';
-import { useDeskMutation } from './queries.js';
+import { useDeskMutation } from './mutations.js';
 
 const CODE_NOT_VALID = new ApiError({ code: 'code_not_valid' }, 422);
 

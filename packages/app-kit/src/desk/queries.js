@@ -1,19 +1,9 @@
 import { queryKeys } from '@battigia/api';
 import { SECOND } from '@battigia/rules';
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useApi } from '../session/context.js';
+import { useRoleCheck } from './role-check.js';
 import { useWorkplace } from './workplace.js';
-
-/** Being turned away suggests that the account's role has changed, which its profile will tell. */
-function useRoleCheck() {
-  const queryClient = useQueryClient();
-  return (error) => {
-    if (error.code === 'forbidden' || error.code === 'not_found') {
-      queryClient.invalidateQueries({ queryKey: queryKeys.me });
-    }
-    throw error;
-  };
-}
 
 // No further cue may come to mend a refresh that failed.
 const untilCaughtUp = ({ state: { data, error } }) =>
@@ -46,27 +36,3 @@ export const useFreeSpots = (dates) =>
   useDeskQuery(queryKeys.deskStayPlan, useApi().desk.stayPlan, dates, {
     placeholderData: keepPreviousData,
   });
-
-/** The desk is read again whatever the outcome, since a change can go through unanswered. */
-export function useDeskMutation(change, options) {
-  const { id } = useWorkplace();
-  const queryClient = useQueryClient();
-  const checkRole = useRoleCheck();
-  return useMutation({
-    mutationFn: (variables) => change(variables).catch(checkRole),
-    onSettled() {
-      queryClient.invalidateQueries({ queryKey: queryKeys.desk(id) });
-    },
-    ...options,
-  });
-}
-
-/** `action` names one of the desk's calls that change a sale and answer with its new state. */
-export function useSaleChange(orderId, action) {
-  const api = useApi();
-  const { id } = useWorkplace();
-  const queryClient = useQueryClient();
-  return useDeskMutation((body) => api.desk[action](id, orderId, body), {
-    onSuccess: (sale) => queryClient.setQueryData(queryKeys.deskOrder(id, orderId), sale),
-  });
-}

@@ -14,7 +14,7 @@ export function debitStage({ attempt, isInDoubt, found, userId }) {
   return found?.isGone || attempt.error?.code === 'code_not_valid' ? 'void' : 'open';
 }
 
-/** A sale stands as its debit does, unless an open one is `empty` of credit or its code `ranOut`. */
+/** The debit's stage, except that `open` becomes `empty` with no credit, or `ranOut` on expiry. */
 export function saleStage(stage, { balanceCents, hasRunOut }) {
   if (stage !== 'open') return stage;
   if (balanceCents === 0) return 'empty';

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../session/context.js';
 import { useSendOnce } from '../session/send-once.js';
-import { useDeskMutation } from './queries.js';
+import { useDeskMutation } from './mutations.js';
 import { useWorkplace } from './workplace.js';
 
 const mutationKey = ['desk-sale'];
@@ -16,6 +16,7 @@ export function useSell(onSold) {
   const { id } = useWorkplace();
   const sendOnce = useSendOnce((sale, key) => api.desk.sell(id, sale, key));
   const { mutate, reset, variables, error, isPending } = useDeskMutation(sendOnce, { mutationKey });
+  const isUnanswered = Boolean(error) && !error.isRefusal;
 
   function sell(sale) {
     // The second tap of a double tap lands before the buttons are drawn disabled.
@@ -25,7 +26,8 @@ export function useSell(onSold) {
 
   return {
     isPending,
-    isUnanswered: Boolean(error) && !error.isRefusal,
+    isUnanswered,
+    isSent: isPending || isUnanswered,
     refusal: error?.isRefusal ? error : null,
     paidWith: variables?.paidWith,
     sell,

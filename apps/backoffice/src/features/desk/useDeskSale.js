@@ -57,7 +57,7 @@ export function useDeskSale(wanted, onSold) {
   const plan = useFreeSpots(dates);
   const spots = plan.data?.spots.filter(({ id }) => spotIds.includes(id)) ?? [];
   const isPriced = Boolean(range && plan.data) && !plan.isPlaceholderData;
-  const isSent = selling.isPending || selling.isUnanswered;
+  const { isSent } = selling;
   const gone = isPriced && !isSent ? spots.filter(({ state }) => state !== 'free') : [];
 
   function toggleSpot({ id }) {

@@ -29,7 +29,7 @@ export function SaleSheet({
 
   const spotIds = spots.map((spot) => spot.id);
   const totalCents = sumCents(spots.map((spot) => spot.priceCents));
-  const isSent = selling.isPending || selling.isUnanswered;
+  const { isSent } = selling;
   const gone = isSent || !isPriced ? [] : spots.filter((spot) => spot.state !== 'free');
 
   function sell(paidWith) {

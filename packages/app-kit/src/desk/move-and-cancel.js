@@ -1,6 +1,7 @@
 import { deskCancellationChoices, moveChoices, stayOf } from '@battigia/rules';
 import { useState } from 'react';
-import { useFreeSpots, useSaleChange } from './queries.js';
+import { useSaleChange } from './mutations.js';
+import { useFreeSpots } from './queries.js';
 
 /** The part of a stay that a change is for: the smallest, until another is chosen. */
 function useScope(choices) {
