@@ -6,6 +6,7 @@ import { Text } from '../../ui';
 import { AddressForm } from '../sign-in/AddressForm';
 import { CodeForm } from '../sign-in/CodeForm';
 import { StepHeading } from '../sign-in/WelcomeFrame';
+import { unbroken } from './formatPhone';
 
 export function VerifyNumber({ onVerified }) {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function VerifyNumber({ onVerified }) {
     return (
       <>
         <StepHeading title={t('signIn.checkMail', { context: 'phone' })}>
-          {t('signIn.codeSentTo', { digits })} <Text variant="strong">{phone}</Text>
+          {t('signIn.codeSentTo', { digits })} <Text variant="strong">{unbroken(phone)}</Text>
         </StepHeading>
         <CodeForm
           channel="phone"

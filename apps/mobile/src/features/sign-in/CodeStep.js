@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useBackButton } from '../../platform/useBackButton';
 import { useApi, useSession } from '../../session';
 import { Text } from '../../ui';
+import { unbroken } from '../profile/formatPhone';
 import { CodeForm } from './CodeForm';
 import { StepHeading } from './WelcomeFrame';
 
@@ -18,7 +19,7 @@ export function CodeStep({ channel, address, onChangeAddress }) {
     <>
       <StepHeading title={t('signIn.checkMail', { context: channel })}>
         {t('signIn.codeSentTo', { context: channel, digits })}{' '}
-        <Text variant="strong">{address}</Text>
+        <Text variant="strong">{unbroken(address)}</Text>
       </StepHeading>
       <CodeForm
         channel={channel}
