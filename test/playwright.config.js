@@ -1,20 +1,28 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+import { WORKERS } from './runner/workers.js';
+import { launchOptions } from './support/chromium.js';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const onPath = CHROMIUM_NAMES.map((name) => which.sync(name, { nothrow: true }));
-  const found = [process.env.CHROMIUM_PATH, ...onPath].find(Boolean);
-  if (!found) throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.');
-  return found;
-}
+// A journey is over before optimised code or collecting on many threads has paid for itself.
+const SHORT_LIVED = [
+  '--js-flags=--no-turbofan --no-maglev --no-flush-bytecode --single-threaded-gc --min-semi-space-size=32',
+  '--in-process-gpu',
+  '--animation-duration-scale=0',
+  '--disable-smooth-scrolling',
+];
 
 export default defineConfig({
   testDir: 'journeys',
   testMatch: '*.spec.js',
+  // The tour is by far the longest, so it starts first.
+  projects: [
+    { name: 'tour', testMatch: 'tour.spec.js' },
+    { name: 'journey', testIgnore: 'tour.spec.js' },
+  ],
   fullyParallel: true,
-  workers: 2,
+  // Journeys often wait for a sweep or a poll, and one more worker uses that time.
+  workers: WORKERS + 1,
+  // Plain JavaScript needs no compiling.
+  build: { external: ['**/{apps,dev,packages}/**'] },
   forbidOnly: Boolean(process.env.CI),
   timeout: 60_000,
   expect: { timeout: 10_000 },
@@ -25,6 +33,6 @@ export default defineConfig({
     timezoneId: 'Europe/Rome',
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-background-networking'] },
+    launchOptions: { ...launchOptions, args: [...launchOptions.args, ...SHORT_LIVED] },
   },
 });

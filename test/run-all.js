@@ -1,14 +1,16 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { runSuite } from './runner/run-suite.js';
+import { runSuite, startBuild } from './runner/run-suite.js';
 import { SUITES } from './runner/suites.js';
 
 const reports = mkdtempSync(join(tmpdir(), 'battigia-tests-'));
-const results = SUITES.map((suite, index) => ({
-  name: suite.name,
-  ...runSuite(suite, join(reports, `${index}.report`)),
-}));
+const build = startBuild();
+const results = [];
+for (const [index, suite] of SUITES.entries()) {
+  if (suite.needsBuild) await build;
+  results.push({ name: suite.name, ...runSuite(suite, join(reports, `${index}.report`)) });
+}
 rmSync(reports, { recursive: true });
 
 const total = (count) => results.reduce((sum, result) => sum + result[count], 0);

@@ -3,8 +3,6 @@ import { LIMITS, formatDate } from '@battigia/rules';
 import { expect, test } from '../support/fixtures.js';
 import { button, heading } from '../support/steps.js';
 
-// Tests share a database, so each has a town to itself.
-
 const cards = (page) => button(page, /a day$/);
 
 test('searching as you type finds a beach, and says when there is none', async ({

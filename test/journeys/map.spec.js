@@ -3,8 +3,6 @@ import { text } from '../support/booking.js';
 import { expect, test } from '../support/fixtures.js';
 import { button, heading } from '../support/steps.js';
 
-// Tests share a database, so each has a town to itself.
-
 const cards = (page) => button(page, /a day$/);
 
 async function openTown(stack, town, lng, latitudes) {

@@ -1,11 +1,15 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { ROOT } from './suites.js';
 
 const NO_CALLING_HOME = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', DO_NOT_TRACK: '1' };
 
+// Far from Italy and from UTC, so that code which leans on the machine's zone fails on any machine.
+const ENV = { ...process.env, ...NO_CALLING_HOME, TZ: 'Pacific/Auckland' };
+
 function succeeds([command, ...args], extraEnv) {
-  const env = { ...process.env, ...NO_CALLING_HOME, ...extraEnv };
+  const env = { ...ENV, ...extraEnv };
   const { status, error } = spawnSync(command, args, { cwd: ROOT, env, stdio: 'inherit' });
   if (error) console.error(error.message);
   return status === 0;
@@ -28,4 +32,9 @@ export function runSuite(suite, reportPath) {
   const { passed, failed } = readCounts(suite, reportPath);
   const crashed = failed === 0 && (!endedWell || passed === 0);
   return { passed, failed: crashed ? 1 : failed, crashed };
+}
+
+/** Builds while other suites wait on the database. The next `npm run build` finds it cached. */
+export function startBuild() {
+  return once(spawn('npm', ['run', 'build'], { cwd: ROOT, env: ENV, stdio: 'ignore' }), 'exit');
 }

@@ -1,32 +1,13 @@
 import { fileURLToPath } from 'node:url';
-import { globSync } from 'tinyglobby';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-
-const NODE_TESTS = '{packages,apps/backend,dev,bench}/**/test/**/*.test.js';
-
-const tapTotal = (tap, kind) => Number(tap.match(new RegExp(`^# ${kind} (\\d+)$`, 'm'))[1]);
 
 // Each suite's commands print for people and write a report, from which `count` takes the totals.
 export const SUITES = [
   {
     name: 'Rules, server and dev tools',
-    commands: (report) => [
-      [
-        process.execPath,
-        '--test',
-        '--test-concurrency=2',
-        '--test-reporter=spec',
-        '--test-reporter-destination=stdout',
-        '--test-reporter=tap',
-        `--test-reporter-destination=${report}`,
-        ...globSync(NODE_TESTS, { cwd: ROOT, ignore: '**/node_modules/**' }),
-      ],
-    ],
-    count: (tap) => ({
-      passed: tapTotal(tap, 'pass'),
-      failed: tapTotal(tap, 'fail') + tapTotal(tap, 'cancelled'),
-    }),
+    commands: (report) => [[process.execPath, 'test/runner/node-tests.js', report]],
+    count: JSON.parse,
   },
   {
     name: 'Phone app, as iOS and Android',
@@ -40,6 +21,7 @@ export const SUITES = [
   },
   {
     name: 'Browser journeys',
+    needsBuild: true,
     commands: () => [
       ['npm', 'run', 'build'],
       ['npm', 'test', '--workspace=test', '--', '--reporter=list,json'],

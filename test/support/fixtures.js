@@ -1,18 +1,23 @@
 import { createScratchDatabase } from '@battigia/dev/databases.js';
-import { caller, dayFromNow, openBeach, signIn } from '@battigia/dev/scenario.js';
+import { caller, openBeach, signIn } from '@battigia/dev/scenario.js';
 import { startStack } from '@battigia/dev/stack.js';
-import { DEFAULT_TIME_ZONE, instantAt } from '@battigia/rules';
 import { test as base, expect } from '@playwright/test';
 import { collectComplaints } from './console.js';
+import { createDevices } from './devices.js';
+import { startAfresh, windDown } from './fresh-start.js';
 
 export { expect };
 
-const settings = { WEB_APP_DIR: process.env.WEB_APP_DIR, OFFICE_DIR: process.env.OFFICE_DIR };
-const STARTING_HOUR = 10;
+export const settings = {
+  WEB_APP_DIR: process.env.WEB_APP_DIR,
+  OFFICE_DIR: process.env.OFFICE_DIR,
+};
 
-function signedInAs({ token }, origin) {
-  const localStorage = [{ name: 'battigia.token', value: token }];
-  return { cookies: [], origins: [{ origin, localStorage }] };
+const storedToken = ({ token }) => ({ name: 'battigia.token', value: token });
+const store = ({ name, value }) => localStorage.setItem(name, value);
+
+export function signedInAs(account, origin) {
+  return { cookies: [], origins: [{ origin, localStorage: [storedToken(account)] }] };
 }
 
 export const test = base.extend({
@@ -21,7 +26,7 @@ export const test = base.extend({
     async ({ browserName: _ }, use) => {
       const database = await createScratchDatabase();
       try {
-        const stack = await startStack({ databaseUrl: database.url, settings });
+        const stack = await startStack({ databaseUrl: database.url, settings, sweep: false });
         await use(stack);
         await stack.stop();
       } finally {
@@ -31,12 +36,15 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  /** Each test starts on a new morning, so none meets midnight or a deadline by chance. */
+  devices: [
+    ({ browser, workerStack }, use) => use(createDevices(browser, workerStack.apiUrl)),
+    { scope: 'worker' },
+  ],
+
   async stack({ workerStack: stack }, use) {
-    stack.clock.set(instantAt(dayFromNow(stack, 1), STARTING_HOUR, DEFAULT_TIME_ZONE));
+    await startAfresh(stack);
     await use(stack);
-    stack.gateway.clearFaults();
-    stack.inbox.setDown(false);
+    await windDown(stack);
   },
 
   /** So `page.goto('bookings')` opens that link of the app, and `page.goto('.')` its start. */
@@ -47,17 +55,17 @@ export const test = base.extend({
   traveller: async ({ stack }, use) => use(await signIn(stack)),
 
   /** Gives the page of another phone: signed in as `account`, or signed out without one. */
-  async openDevice({ browser, stack }, use) {
-    const contexts = [];
+  async openDevice({ devices, stack: _ }, use) {
+    const lent = [];
     const complaints = [];
-    await use(async (account, options) => {
-      const storageState = account ? signedInAs(account, stack.apiUrl) : undefined;
-      const context = await browser.newContext({ storageState, ...options });
-      contexts.push(context);
-      collectComplaints(context, complaints);
-      return context.newPage();
+    await use(async (account, options = {}) => {
+      const device = await devices.lend(options);
+      lent.push(device);
+      collectComplaints(device.page.context(), complaints);
+      if (account) await device.page.evaluate(store, storedToken(account));
+      return device.page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(lent.map(devices.takeBack));
     expect(complaints, 'errors and warnings in the browser console').toEqual([]);
   },
 

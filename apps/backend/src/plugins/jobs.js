@@ -94,7 +94,14 @@ export const jobs = fp(async (app, options) => {
   app.services.detach = (work) =>
     detached.add(work).catch((err) => app.log.error({ err }, 'detached work failed'));
 
+  function pause() {
+    clearInterval(timer);
+    return idle();
+  }
+
   app.decorate('jobs', {
+    pause,
+
     start() {
       timer = setInterval(sweep, SWEEP_INTERVAL);
     },
@@ -107,8 +114,7 @@ export const jobs = fp(async (app, options) => {
   });
 
   app.addHook('onClose', async () => {
-    clearInterval(timer);
     stop.abort();
-    await idle();
+    await pause();
   });
 });

@@ -1,6 +1,5 @@
-import { after, afterEach } from 'node:test';
-import { createScratchDatabase } from '@battigia/dev/databases.js';
-import { startStack } from '@battigia/dev/stack.js';
+import { afterEach } from 'node:test';
+import { startTestStack } from '@battigia/dev/test/stack-setup.js';
 
 // A Saturday, 10:00 in Rome.
 export const START = '2027-07-10T08:00:00.000Z';
@@ -15,9 +14,8 @@ function createFrozenClock() {
  * where each test finds it again, and jobs run only in `settle` and `pass`.
  */
 export async function startTestServer(options) {
-  const database = await createScratchDatabase();
   const clock = createFrozenClock();
-  const stack = await startStack({ databaseUrl: database.url, clock, sweep: false, ...options });
+  const stack = await startTestStack({ clock, ...options });
 
   /** Lets webhooks arrive, and runs all the work that is due. */
   async function settle() {
@@ -35,10 +33,6 @@ export async function startTestServer(options) {
     stack.gateway.clearFaults();
     await settle();
     clock.set(START);
-  });
-  after(async () => {
-    await stack.stop();
-    await database.drop();
   });
 
   return {
