@@ -55,7 +55,7 @@ export const test = base.extend({
   traveller: async ({ stack }, use) => use(await signIn(stack)),
 
   /** Gives the page of another phone: signed in as `account`, or signed out without one. */
-  async openDevice({ devices, stack: _ }, use) {
+  async openDevice({ devices, stack: _ }, use, testInfo) {
     const lent = [];
     const complaints = [];
     await use(async (account, options = {}) => {
@@ -65,7 +65,8 @@ export const test = base.extend({
       if (account) await device.page.evaluate(store, storedToken(account));
       return device.page;
     });
-    await Promise.all(lent.map(devices.takeBack));
+    // After a failure the worker ends, and its report should show the pages as they were.
+    if (testInfo.status === 'passed') await Promise.all(lent.map(devices.takeBack));
     expect(complaints, 'errors and warnings in the browser console').toEqual([]);
   },
 
