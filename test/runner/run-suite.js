@@ -5,8 +5,14 @@ import { ROOT } from './suites.js';
 
 const NO_CALLING_HOME = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', DO_NOT_TRACK: '1' };
 
-// Far from Italy and from UTC, so that code which leans on the machine's zone fails on any machine.
-const ENV = { ...process.env, ...NO_CALLING_HOME, TZ: 'Pacific/Auckland' };
+const ENV = {
+  // Compilers make much short-lived garbage, which a larger young heap collects far less often.
+  NODE_OPTIONS: '--max-semi-space-size=64',
+  ...process.env,
+  ...NO_CALLING_HOME,
+  // Far from Italy and from UTC, so that code which leans on the machine's zone fails everywhere.
+  TZ: 'Pacific/Auckland',
+};
 
 function succeeds([command, ...args], extraEnv) {
   const env = { ...ENV, ...extraEnv };
