@@ -4,10 +4,7 @@ import { askForCode, button, heading, newAddress, newestCode } from '../support/
 
 const menuItem = (page, name) => page.getByRole('menuitem', { name });
 
-async function enterCode(page, code) {
-  await page.getByLabel('Sign-in code').fill(code);
-  await page.keyboard.press('Enter');
-}
+const enterCode = (page, code) => page.getByLabel('Sign-in code').fill(code);
 
 test('a link survives a first sign-in, a wrong code included', async ({
   stack,
@@ -91,4 +88,22 @@ test('a lost connection is told, and a failed page mends when it is back', async
   await office.context().setOffline(false);
   await expect(heading(office, 'Photos')).toBeVisible();
   await expect(office.getByText('nothing can be saved')).toBeHidden();
+});
+
+test('one Retry mends a whole page, and a form waits for the connection', async ({ office }) => {
+  await office.route(/establishments\/.+\/(layout|price)/, (route) =>
+    route.fulfill({ status: 500 }),
+  );
+  await office.routeWebSocket('**/live', () => {});
+  await office.goto('prices');
+  await expect(heading(office, 'That didn’t load')).toBeVisible();
+  await office.unrouteAll({ behavior: 'wait' });
+  await button(office, 'Retry').click();
+  await button(office, 'Add a period').click();
+
+  await office.context().setOffline(true);
+  await expect(office.getByRole('dialog')).toContainText('nothing can be saved');
+  await expect(button(office, 'Save')).toBeDisabled();
+  await office.context().setOffline(false);
+  await expect(button(office, 'Save')).toBeEnabled();
 });

@@ -1,13 +1,14 @@
 import { text } from 'node:stream/consumers';
 import { ok } from '@battigia/dev/scenario.js';
+import { addYears } from '@battigia/rules';
 import { expect, expectAccessible, test } from '../support/office.js';
 
-const SHEET = `Abbonati del bagno
+const sheetFrom = (date) => `Abbonati del bagno
 
-Cognome;Nome;Dove;E-mail
+Cognome;Nome;Dove;E-mail;Dal
 Rè;Niccolò;b 7;nico@example.com
 Neri;Anna;Z9;
-Cantù;Mosè;A1;`;
+Cantù;Mosè;A1;;${date}`;
 
 const choose = (page, buffer) =>
   page
@@ -18,9 +19,10 @@ test('a sheet is previewed, matched by hand and imported once', async ({ beach, 
   const listed = async () =>
     (await ok(beach.owner.get(`/establishments/${beach.id}/subscriptions`))).items;
   async function chooseAndMatch() {
-    await choose(office, Buffer.from(SHEET, 'latin1'));
+    await choose(office, Buffer.from(sheetFrom(addYears(beach.seasonStart, -1)), 'latin1'));
     await expect(office.getByText('Which column holds the “Spot”?')).toBeVisible();
     await office.getByLabel('Dove').selectOption('Spot');
+    await office.getByLabel('Move them to the same days of this season').check();
   }
 
   await office.goto('subscriptions');

@@ -70,6 +70,7 @@ test('a stay is sold once, whatever gets in the way, and paid later', async ({
 
   await expect(panel(office)).toContainText('€150.00 to pay');
   await button(office, 'Take cash').click();
+  await button(office, 'Yes, it’s paid').click();
   await expect(figure(office, 'Takings')).toContainText('€0 online · €50 at the desk');
   const { items } = await ok(beach.owner.get(`/establishments/${beach.id}/bookings?q=neri`));
   expect(items.map(({ paidWith }) => paidWith)).toEqual(Array(6).fill('cash'));

@@ -49,6 +49,10 @@ export function addDays(date, days) {
   return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
 }
 
+export function addYears(date, years) {
+  return DateTime.fromISO(date, { zone: 'utc' }).plus({ years }).toISODate();
+}
+
 export function daysBetween(first, last) {
   return (Date.parse(last) - Date.parse(first)) / DAY;
 }

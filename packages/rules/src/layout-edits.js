@@ -83,11 +83,16 @@ export function insertLine(spots, axis, model, side) {
   return opened && withCopies(opened, models);
 }
 
-/** Spaces the online spots evenly along each row, so every row gives its share to within one. */
-export function spreadOnline(spots, percent) {
+/**
+ * Spaces the online spots evenly along each row, so every row gives its share to within one.
+ * Short of 100, subscribers' spots stay as they are: they sell only when released, for credit.
+ */
+export function spreadOnline(spots, percent, subscribedIds) {
+  if (percent === 100) return spots.map((spot) => ({ ...spot, soldOnline: true }));
   const shareOf = (count) => Math.round((count * percent) / 100);
-  return inReadingOrder(spots).map((spot, index) => ({
+  const shared = inReadingOrder(removeSpots(spots, subscribedIds)).map((spot, index) => ({
     ...spot,
     soldOnline: shareOf(index + 1) > shareOf(index),
   }));
+  return inReadingOrder([...shared, ...spots.filter(({ id }) => subscribedIds.has(id))]);
 }

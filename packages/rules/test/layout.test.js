@@ -41,7 +41,7 @@ const anyEdits = fc.array(
     editWith(rules.openWalkway, anyAxis, upTo(9)),
     editWith(rules.closeWalkway, anyAxis, upTo(9)),
     editWith(rules.insertLine, anyAxis, upTo(9), fc.constantFrom('before', 'after')),
-    editWith(rules.spreadOnline, upTo(100, 0)),
+    editWith(rules.spreadOnline, upTo(100, 0), fc.constant(new Set())),
   ),
   { maxLength: 12 },
 );
@@ -82,11 +82,25 @@ test('undo restores each earlier plan, and redo each later one', () => {
 
 test('a percentage is met in all, and by every row to within one spot', () => {
   const property = fc.property(anyBeach, anyEdits, upTo(100, 0), (saved, edits, percent) => {
-    const spots = rules.spreadOnline(applyAll(draftOf(saved), edits).spots, percent);
+    const spots = rules.spreadOnline(applyAll(draftOf(saved), edits).spots, percent, new Set());
     const missedBy = (some) =>
       Math.abs(some.filter((spot) => spot.soldOnline).length - (some.length * percent) / 100);
     assert.ok(missedBy(spots) <= 0.5);
     for (const row of rules.layoutRows(spots)) assert.ok(missedBy(row.spots) < 1);
+  });
+  fc.assert(property, seeded);
+});
+
+test('a percentage is met by the other spots, and leaves subscribers’ as they are', () => {
+  const property = fc.property(anyBeach, upTo(99, 0), (saved, percent) => {
+    const { spots } = draftOf(saved);
+    const subscribed = spots.filter((_, index) => index % 3 === 0);
+    const ids = rules.idsOf(subscribed);
+    const spread = rules.spreadOnline(spots, percent, ids);
+    const others = rules.removeSpots(spread, ids);
+    const online = others.filter((spot) => spot.soldOnline);
+    assert.ok(rules.isSameLayout(subscribed, rules.removeSpots(spread, rules.idsOf(others))));
+    assert.equal(online.length, Math.round((others.length * percent) / 100));
   });
   fc.assert(property, seeded);
 });

@@ -103,6 +103,25 @@ test('month-first dates are never guessed, and are read once the caller says so'
   assertHas(rows[1], { status: 'new', seasonStart: '2027-06-07', seasonEnd: '2027-08-09' });
 });
 
+test('last year’s dates move to this season, cut to fit it, once the caller says so', async () => {
+  const sheet = `name,spot,from,to
+Ada,A1,23/5/2026,20/9/2026
+Bice,A2,1/7/26,31/7/26
+Ciro,A3,1/5/26,20/5/26
+Dora,A4,20/5/27,`;
+  const asked = await ok(send(sheet));
+  assert.equal(asked.imported, 0);
+  assert.deepEqual(briefly(asked)[0], [2, 'earlier_season', '23/5/2026']);
+
+  const moved = await ok(send(sheet, '?moveDates=true'));
+  assertHas(moved.rows[0], { status: 'new', seasonStart: '2027-06-01', seasonEnd: '2027-09-15' });
+  assertHas(moved.rows[1], { status: 'new', seasonStart: '2027-07-01', seasonEnd: '2027-07-31' });
+  assert.deepEqual(briefly(moved), [
+    [4, 'outside_season', '20/5/26'],
+    [5, 'outside_season', '20/5/27'],
+  ]);
+});
+
 test('columns that are unclear stop the import until they are matched', async () => {
   await assertRefused(send('Chi;Dove\nAda;A1'), 422, 'missing_column');
   await assertRefused(send('Nome;Posto;Posto\nAda;A1;A2'), 422, 'column_twice');

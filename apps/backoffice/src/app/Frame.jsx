@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet, useLocation } from 'react-router';
 import { useConnection, useIsOnline } from '../session';
-import { Notice } from '../ui';
+import { OfflineNotice } from '../ui';
 import classes from './Frame.module.css';
 import { SideBar } from './SideBar';
 
@@ -29,11 +29,7 @@ export function Frame() {
       </a>
       <SideBar />
       <main id="page" tabIndex={-1} className={classes.page}>
-        {!isOnline && (
-          <Notice tone="sun" title={t('common.unreachable')} mb="lg" data-screen-only>
-            {t('frame.offline')}
-          </Notice>
-        )}
+        <OfflineNotice />
         <Outlet />
       </main>
     </div>

@@ -2,7 +2,9 @@ import { Button, Group, Modal, Stack } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OfflineNotice } from './OfflineNotice';
 import { Problem } from './Problem';
+import { SendButton } from './SendButton';
 
 /** Open for as long as it is drawn, so that each opening starts afresh. */
 export function Dialog({ children, ...props }) {
@@ -19,6 +21,7 @@ export function Dialog({ children, ...props }) {
       closeButtonProps={{ 'aria-label': t('common.close'), size: 'xl', iconSize: 22 }}
       {...props}
     >
+      <OfflineNotice />
       {children}
     </Modal>
   );
@@ -54,13 +57,13 @@ export function ConfirmDialog({
         <div>{children}</div>
         <Problem error={confirm.error} />
         <DialogActions onCancel={onClose} cancelLabel={cancelLabel}>
-          <Button
+          <SendButton
             color={danger ? 'danger' : 'sea'}
             loading={confirm.isPending}
             onClick={() => confirm.mutate()}
           >
             {confirmLabel}
-          </Button>
+          </SendButton>
         </DialogActions>
       </Stack>
     </Dialog>

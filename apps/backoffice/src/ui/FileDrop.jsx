@@ -1,6 +1,7 @@
 import { Text, UnstyledButton } from '@mantine/core';
 import { mdiTrayArrowUp } from '@mdi/js';
 import { useDropzone } from 'react-dropzone';
+import { useIsOnline } from '../session';
 import { Icon } from './Drawing';
 import classes from './FileDrop.module.css';
 
@@ -11,10 +12,11 @@ export function FileDrop({
   icon = mdiTrayArrowUp,
   accept,
   multiple = false,
-  disabled,
+  isBusy,
   onFiles,
   ...props
 }) {
+  const disabled = !useIsOnline() || isBusy;
   const { getRootProps, getInputProps, isDragActive, open } = useDropzone({
     multiple,
     disabled,

@@ -1,6 +1,6 @@
+import { useRetryFailed } from '@battigia/app-kit';
 import { illustrationSvg } from '@battigia/theme';
 import { Button, Center, Loader, Stack, Text, Title } from '@mantine/core';
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../locales';
 import { Drawing } from './Drawing';
@@ -44,13 +44,9 @@ function ErrorState({ error, onRetry }) {
   );
 }
 
-// What one outage broke, one Retry mends.
-const FAILED_ON_THIS_PAGE = { type: 'active', predicate: ({ state }) => state.status === 'error' };
-
 /** Draws `children(data)`, or else that the query is loading or has failed. `empty` stands for a list without items. */
 export function QueryView({ query, empty, children }) {
-  const queryClient = useQueryClient();
-  const retry = () => queryClient.refetchQueries(FAILED_ON_THIS_PAGE);
+  const retry = useRetryFailed();
   const { data, error, isFetching } = query;
   if (data === undefined) {
     return error && !isFetching ? <ErrorState error={error} onRetry={retry} /> : <Loading />;

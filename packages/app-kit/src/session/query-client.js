@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, useQueryClient } from '@tanstack/react-query';
 
 // A call is made once, at once: never repeated, and never held back until the network returns.
 const ONE_ATTEMPT = { retry: false, networkMode: 'always' };
@@ -10,4 +10,12 @@ export function createOneAttemptClient() {
       mutations: ONE_ATTEMPT,
     },
   });
+}
+
+const FAILED_ON_SCREEN = { type: 'active', predicate: ({ state }) => state.status === 'error' };
+
+/** What one outage broke, one Retry mends. */
+export function useRetryFailed() {
+  const queryClient = useQueryClient();
+  return () => queryClient.refetchQueries(FAILED_ON_SCREEN);
 }

@@ -87,7 +87,7 @@ export async function establishmentStaffRoutes(app, { services }) {
     schema: {
       summary: 'Read the beach plan for editing',
       params: idParams('establishmentId'),
-      response: { 200: layout },
+      response: { 200: layout.extend({ subscribedSpotIds: z.array(spot.shape.id) }) },
     },
     handler: ({ staff }) => readLayout(services, staff.establishmentId),
   });

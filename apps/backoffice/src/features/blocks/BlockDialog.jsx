@@ -1,8 +1,16 @@
 import { blockField } from '@battigia/rules';
-import { Button, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
+import { SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useEstablishment } from '../../session';
-import { DateField, Dialog, DialogActions, Problem, useSendForm, useToast } from '../../ui';
+import {
+  DateField,
+  Dialog,
+  DialogActions,
+  Problem,
+  SendButton,
+  useSendForm,
+  useToast,
+} from '../../ui';
 import { useBlockCalls } from './useBlocks';
 
 export function BlockDialog({ spots, names, onBlocked, onClose }) {
@@ -43,9 +51,9 @@ export function BlockDialog({ spots, names, onBlocked, onClose }) {
         />
         <Problem error={form.problem} />
         <DialogActions onCancel={onClose}>
-          <Button type="submit" loading={form.isSending}>
+          <SendButton type="submit" loading={form.isSending}>
             {t('blocks.confirm')}
-          </Button>
+          </SendButton>
         </DialogActions>
       </Stack>
     </Dialog>

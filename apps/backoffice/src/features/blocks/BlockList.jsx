@@ -1,8 +1,8 @@
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Group, Stack, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
-import { Card, QueryView, useToast } from '../../ui';
+import { Card, QueryView, SendButton, useToast } from '../../ui';
 import { useLabelList } from '../layout/useLabelList';
 import { useBlockCalls, useBlocks } from './useBlocks';
 
@@ -48,7 +48,7 @@ function Block({ block }) {
           {block.reason}
         </Text>
       </div>
-      <Button
+      <SendButton
         variant="light"
         flex="none"
         aria-label={t('blocks.liftNamed', { names })}
@@ -56,7 +56,7 @@ function Block({ block }) {
         onClick={() => lift.mutate()}
       >
         {t('blocks.lift')}
-      </Button>
+      </SendButton>
     </Group>
   );
 }

@@ -1,6 +1,7 @@
 import { useDeskWords, useMove } from '@battigia/app-kit';
 import { Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import { SendButton } from '../../ui';
 import { DeskProblem } from './DeskProblem';
 import { PlanDialog } from './PlanDialog';
 import { ScopeOptions } from './ScopeOptions';

@@ -58,7 +58,7 @@ export function PhotosCard({ settings: { photos, photoIds } }) {
             className={classes.drop}
             icon={mdiImagePlusOutline}
             accept={PHOTO_TYPES.join()}
-            disabled={waiting > 0}
+            isBusy={waiting > 0}
             label={
               waiting > 0
                 ? t('establishment.photos.uploading', { count: waiting })

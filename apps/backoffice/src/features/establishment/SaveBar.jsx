@@ -1,6 +1,6 @@
 import { Button, Group, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { Card, Problem } from '../../ui';
+import { Card, Problem, SendButton } from '../../ui';
 
 /** It stays in view wherever the long form is scrolled to, and so does a refusal. */
 export function SaveBar({ form }) {
@@ -24,9 +24,9 @@ export function SaveBar({ form }) {
         <Button variant="outline" disabled={form.isSending} onClick={form.discard}>
           {t('establishment.discard')}
         </Button>
-        <Button type="submit" variant="main" loading={form.isSending}>
+        <SendButton type="submit" variant="main" loading={form.isSending}>
           {t('establishment.save')}
-        </Button>
+        </SendButton>
       </Group>
     </Card>
   );

@@ -1,5 +1,14 @@
 import { DATE_ORDERS, SHEET_FIELDS, rowLetters } from '@battigia/rules';
-import { Button, Group, NativeSelect, Radio, SimpleGrid, Stack, Text } from '@mantine/core';
+import {
+  Button,
+  Checkbox,
+  Group,
+  NativeSelect,
+  Radio,
+  SimpleGrid,
+  Stack,
+  Text,
+} from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Card, Notice } from '../../ui';
 import { useProblemText } from './useProblemText';
@@ -8,6 +17,7 @@ import { useProblemText } from './useProblemText';
 const DOUBTS = ['unmatched_dates', 'several_sheets'];
 const DATE_DOUBTS = ['month_first_date', 'ambiguous_date'];
 const LEFT_OUT = { color: 'var(--color-mute)', background: 'var(--color-bg)' };
+const ON_NOTICE = { borderColor: 'var(--color-mute)' };
 const ONE_LINE = {
   display: 'block',
   overflow: 'hidden',
@@ -26,6 +36,8 @@ export function ColumnMatch({ preview: { columns, problems, sheet, sheets }, cho
   const accept = (code) =>
     onChoice(code === 'several_sheets' ? { ...choice, sheet } : { ...choice, columns: fields });
   const asksDateOrder = choice.dateOrder || problems.some(({ code }) => DATE_DOUBTS.includes(code));
+  const isOldSheet =
+    choice.moveDates !== undefined || problems.some(({ code }) => code === 'earlier_season');
 
   const sheetPicker = sheets.length > 1 && (
     <NativeSelect
@@ -74,6 +86,17 @@ export function ColumnMatch({ preview: { columns, problems, sheet, sheets }, cho
               )}
             </Notice>
           ))}
+        {isOldSheet && (
+          <Notice tone={choice.moveDates ? 'sea' : 'sun'} title={t('import.moveDates.title')}>
+            <Checkbox
+              py="sm"
+              styles={{ input: ON_NOTICE }}
+              label={t('import.moveDates.label')}
+              checked={Boolean(choice.moveDates)}
+              onChange={(event) => onChoice({ ...choice, moveDates: event.target.checked })}
+            />
+          </Notice>
+        )}
         {asksDateOrder && (
           <Notice tone={choice.dateOrder ? 'sea' : 'sun'}>
             <Radio.Group
@@ -85,7 +108,7 @@ export function ColumnMatch({ preview: { columns, problems, sheet, sheets }, cho
               <Group gap="xl" mt="sm">
                 {DATE_ORDERS.map((order) => (
                   <Radio
-                    styles={{ radio: { borderColor: 'var(--color-mute)' } }}
+                    styles={{ radio: ON_NOTICE }}
                     key={order}
                     value={order}
                     label={t(`import.dateOrder.${order}`)}

@@ -2,7 +2,7 @@ import { Box, Button, Group, Text, Title } from '@mantine/core';
 import { mdiCheck, mdiFileTableOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { Badge, Card, Icon, Problem, QueryView } from '../../ui';
+import { Badge, Card, Icon, Problem, QueryView, SendButton } from '../../ui';
 import { ChooseFile } from './ChooseFile';
 import { ColumnMatch } from './ColumnMatch';
 import { Rows } from './Rows';
@@ -31,14 +31,14 @@ export function Preview({ upload, onFile, onDiscard }) {
               note={t('import.nothingSaved', { count: problemCount })}
               onDiscard={onDiscard}
             >
-              <Button
+              <SendButton
                 variant="main"
                 disabled={count === 0}
                 loading={confirmation.isPending || preview.isFetching}
                 onClick={() => confirmation.mutate()}
               >
                 {t('import.confirm', { count })}
-              </Button>
+              </SendButton>
             </Summary>
             <Problem error={confirmation.error} />
             <ColumnMatch preview={sheet} choice={choice} onChoice={setChoice} />

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useApi, useEstablishment } from '../../session';
 import { useThenRefresh } from '../subscriptions/useSubscribers';
 
-/** The `choice` is the user's say on the `sheet`, its `columns` and the `dateOrder`. */
+/** The `choice` is the user's say on the `sheet`, its `columns`, the `dateOrder` and `moveDates`. */
 export function useImport(upload) {
   const api = useApi();
   const { id } = useEstablishment();

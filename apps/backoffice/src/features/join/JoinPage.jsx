@@ -2,7 +2,7 @@ import { Button, Grid, Group, Stack, Stepper } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Navigate } from 'react-router';
 import { useProfile } from '../../session';
-import { Card, Notice, PageHeader, Problem, UnsavedGuard } from '../../ui';
+import { Card, Notice, PageHeader, Problem, SendButton, UnsavedGuard } from '../../ui';
 import { AddressFields, MapField, NameField, SeasonFields } from '../establishment/DetailsFields';
 import { GridFields, PlanPreview, PriceFields } from './PlanSteps';
 import { useJoinForms } from './useJoinForms';
@@ -66,9 +66,15 @@ export function JoinPage() {
                     {t('common.back')}
                   </Button>
                 )}
-                <Button type="submit" variant="main" size="lg" flex={1} loading={pricing.isSending}>
+                <SendButton
+                  type="submit"
+                  variant="main"
+                  size="lg"
+                  flex={1}
+                  loading={pricing.isSending}
+                >
                   {t(`join.${name}.submit`)}
-                </Button>
+                </SendButton>
               </Group>
             </Stack>
           </Card>

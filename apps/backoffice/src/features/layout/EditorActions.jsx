@@ -2,13 +2,14 @@ import { Button } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { mdiRedo, mdiUndo } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Tag } from '../../ui';
+import { useIsOnline } from '../../session';
+import { SendButton, Tag } from '../../ui';
 import { ToolButton } from './ToolButton';
 
 export function EditorActions({ editor }) {
   const { t } = useTranslation();
   const { isDirty, isSaving, undo, redo, save } = editor;
-  const canSave = isDirty && editor.duplicates.length === 0;
+  const canSave = useIsOnline() && isDirty && editor.duplicates.length === 0;
 
   useHotkeys([
     ['mod+Z', undo],
@@ -35,9 +36,9 @@ export function EditorActions({ editor }) {
       <Button variant="outline" disabled={!isDirty || isSaving} onClick={editor.discard}>
         {t('layout.discard')}
       </Button>
-      <Button variant="main" disabled={!canSave} loading={isSaving} onClick={save}>
+      <SendButton variant="main" disabled={!canSave} loading={isSaving} onClick={save}>
         {t('layout.save')}
-      </Button>
+      </SendButton>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { spreadOnline } from '@battigia/rules';
+import { removeSpots, spreadOnline } from '@battigia/rules';
 import { Button, Group, NumberInput, Slider, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -10,14 +10,16 @@ const SHARES = { none: 0, half: 50, all: 100 };
 
 export function OnlinePanel({ editor }) {
   const { t } = useTranslation();
-  const { spots } = editor;
+  const { subscribedIds } = editor;
+  const spots = removeSpots(editor.spots, subscribedIds);
+  const spread = (all, value) => spreadOnline(all, value, subscribedIds);
   const online = spots.filter((spot) => spot.soldOnline).length;
   const share = Math.round((100 * online) / Math.max(spots.length, 1));
   const percent = useLiveField({
     editor,
     value: share,
     schema: percentField,
-    change: spreadOnline,
+    change: spread,
   });
 
   return (
@@ -32,6 +34,11 @@ export function OnlinePanel({ editor }) {
         <Text size="sm" c="mute">
           {t('layout.online.note')}
         </Text>
+        {subscribedIds.size > 0 && (
+          <Text size="sm" c="mute" mt="sm">
+            {t('layout.online.subscribed', { count: subscribedIds.size })}
+          </Text>
+        )}
       </Card>
       <Card title={t('layout.online.share')} note={t('layout.online.spread')}>
         <Stack gap="lg">
@@ -41,7 +48,7 @@ export function OnlinePanel({ editor }) {
                 key={name}
                 variant="default"
                 px={0}
-                onClick={() => editor.edit((all) => spreadOnline(all, value))}
+                onClick={() => editor.edit((all) => spread(all, value))}
               >
                 {t(`layout.online.${name}`)}
               </Button>

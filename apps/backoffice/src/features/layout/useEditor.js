@@ -56,6 +56,7 @@ export function useEditor(saved) {
   return {
     spots,
     savedSpots: base.spots,
+    subscribedIds: new Set(saved.subscribedSpotIds),
     duplicates,
     selected,
     selectedIds,

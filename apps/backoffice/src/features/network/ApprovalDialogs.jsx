@@ -1,11 +1,19 @@
 import { queryKeys } from '@battigia/api';
 import { payoutAccountField } from '@battigia/rules';
-import { Button, Stack, Text, TextInput } from '@mantine/core';
+import { Stack, Text, TextInput } from '@mantine/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useApi } from '../../session';
-import { ConfirmDialog, Dialog, DialogActions, Problem, useSendForm, useToast } from '../../ui';
+import {
+  ConfirmDialog,
+  Dialog,
+  DialogActions,
+  Problem,
+  SendButton,
+  useSendForm,
+  useToast,
+} from '../../ui';
 
 const schema = z.object({ payoutAccount: payoutAccountField });
 
@@ -47,9 +55,9 @@ export function ApproveDialog({ member: { id, name, status, payoutAccount }, onC
         />
         <Problem error={form.problem} values={{ context: 'approval' }} />
         <DialogActions onCancel={onClose}>
-          <Button type="submit" loading={form.isSending}>
+          <SendButton type="submit" loading={form.isSending}>
             {text('confirm')}
-          </Button>
+          </SendButton>
         </DialogActions>
       </Stack>
     </Dialog>

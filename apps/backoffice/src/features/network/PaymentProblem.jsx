@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
 import { useApi } from '../../session';
-import { Badge, Card, ConfirmDialog, Icon, Notice, Problem, useToast } from '../../ui';
+import { Badge, Card, ConfirmDialog, Icon, Notice, Problem, SendButton, useToast } from '../../ui';
 
 const GRAVE_REASONS = ['refund_failed', 'payout_account_unusable', 'dispute'];
 
@@ -47,9 +47,9 @@ export function PaymentProblem({ problem, refresh }) {
             <Button variant="default" onClick={() => setDismissing(true)}>
               {t('paymentProblems.dismiss')}
             </Button>
-            <Button loading={retry.isPending} onClick={() => retry.mutate()}>
+            <SendButton loading={retry.isPending} onClick={() => retry.mutate()}>
               {t('common.retry')}
-            </Button>
+            </SendButton>
           </Group>
         </Stack>
       </Group>

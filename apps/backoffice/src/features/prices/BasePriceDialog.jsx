@@ -1,9 +1,9 @@
 import { changeSpots, idsOf, layoutRows } from '@battigia/rules';
-import { Button, Stack, Text } from '@mantine/core';
+import { Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Dialog, DialogActions, Problem, useSendForm, useToast } from '../../ui';
+import { Dialog, DialogActions, Problem, SendButton, useSendForm, useToast } from '../../ui';
 import { useSaveLayout } from '../layout/useLayout';
 import { RowPriceFields } from './RowPriceFields';
 import { priceText, soleCents, typedPriceField } from './typedPrices';
@@ -47,9 +47,9 @@ export function BasePriceDialog({ layout, onClose }) {
         <RowPriceFields form={form} rows={rows} hint={t('prices.base.blank')} />
         <Problem error={form.problem} />
         <DialogActions onCancel={onClose}>
-          <Button type="submit" loading={form.isSending}>
+          <SendButton type="submit" loading={form.isSending}>
             {t('common.save')}
-          </Button>
+          </SendButton>
         </DialogActions>
       </Stack>
     </Dialog>

@@ -2,7 +2,7 @@ import { Button, Checkbox, Divider, Group, SimpleGrid, Stack, TextInput } from '
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
-import { DateField, Dialog, DialogActions, Notice, Problem, useToast } from '../../ui';
+import { DateField, Dialog, DialogActions, Notice, Problem, SendButton, useToast } from '../../ui';
 import { PeriodSuggestions } from './PeriodSuggestions';
 import { RowPriceFields } from './RowPriceFields';
 import { usePeriodForm } from './usePeriodForm';
@@ -46,9 +46,9 @@ export function PeriodDialog({ period, periods, spots, onSaved, onClose }) {
         <Group justify={period ? 'space-between' : 'flex-end'} align="flex-end">
           {period && <RemoveButton period={period} onRemoved={onClose} />}
           <DialogActions onCancel={onClose}>
-            <Button type="submit" loading={form.isSending}>
+            <SendButton type="submit" loading={form.isSending}>
               {t('common.save')}
-            </Button>
+            </SendButton>
           </DialogActions>
         </Group>
       </Stack>
@@ -84,13 +84,13 @@ function RemoveButton({ period, onRemoved }) {
     },
   });
   return (
-    <Button
+    <SendButton
       variant="subtle"
       color="danger"
       loading={removal.isPending}
       onClick={() => removal.mutate()}
     >
       {t('prices.period.remove')}
-    </Button>
+    </SendButton>
   );
 }

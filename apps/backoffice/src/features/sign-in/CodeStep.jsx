@@ -34,6 +34,13 @@ export function CodeStep({ email, onBack }) {
     onError: (error) => toast.failed(error),
   });
 
+  const field = form.getInputProps('code');
+
+  function sendOnceWhole(event) {
+    field.onChange(event);
+    if (form.isValid()) event.target.form.requestSubmit();
+  }
+
   return (
     <Doorway
       title={t('signIn.checkMail')}
@@ -65,7 +72,8 @@ export function CodeStep({ email, onBack }) {
         }}
         label={t('signIn.code')}
         description={t('signIn.codeHint', { minutes: SIGN_IN_CODE_DURATION / MINUTE })}
-        {...form.getInputProps('code')}
+        {...field}
+        onChange={sendOnceWhole}
       />
     </Doorway>
   );

@@ -1,8 +1,8 @@
 import { LIMITS, ROLES, emailField } from '@battigia/rules';
-import { Button, Radio, Stack, TextInput } from '@mantine/core';
+import { Radio, Stack, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Dialog, DialogActions, Problem, useSendForm, useToast } from '../../ui';
+import { Dialog, DialogActions, Problem, SendButton, useSendForm, useToast } from '../../ui';
 import { useStaff } from './useStaff';
 
 // Adding someone twice would quietly change their role, one's own included.
@@ -53,9 +53,9 @@ export function GrantDialog({ onClose }) {
         </Radio.Group>
         <Problem error={form.problem} values={{ limit: LIMITS.staffPerEstablishment }} />
         <DialogActions onCancel={onClose}>
-          <Button type="submit" loading={form.isSending}>
+          <SendButton type="submit" loading={form.isSending}>
             {t('staff.grant')}
-          </Button>
+          </SendButton>
         </DialogActions>
       </Stack>
     </Dialog>

@@ -5,7 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
-import { useProfile } from '../../session';
+import { useIsOnline, useProfile } from '../../session';
 import { Badge, Card, ConfirmDialog, Icon, PagedTable, Tag, useToast } from '../../ui';
 import { useStaff } from './useStaff';
 
@@ -26,6 +26,7 @@ function useChangeRole(setRole) {
 
 export function StaffList() {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const me = useProfile().data;
   const { query, setRole } = useStaff();
   const changing = useChangeRole(setRole);
@@ -58,6 +59,7 @@ export function StaffList() {
           aria-label={t('staff.roleOf', { email: member.email })}
           data={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
           value={shownRole(member)}
+          disabled={!isOnline}
           onChange={(event) => change(member, event.target.value)}
         />
       ),
@@ -70,6 +72,7 @@ export function StaffList() {
         <ActionIcon
           color="danger"
           aria-label={t('staff.remove', { email: member.email })}
+          disabled={!isOnline}
           onClick={() => change(member, null)}
         >
           <Icon path={mdiTrashCanOutline} />

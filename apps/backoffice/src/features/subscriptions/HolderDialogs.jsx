@@ -1,8 +1,16 @@
 import { subscriptionHolderField, subscriptionRequestField } from '@battigia/rules';
-import { Button, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
+import { SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useApi, useEstablishment } from '../../session';
-import { DateField, Dialog, DialogActions, Problem, useSendForm, useToast } from '../../ui';
+import {
+  DateField,
+  Dialog,
+  DialogActions,
+  Problem,
+  SendButton,
+  useSendForm,
+  useToast,
+} from '../../ui';
 import { usePeriodText } from './parts';
 import { useThenRefresh } from './useSubscribers';
 
@@ -58,9 +66,9 @@ function HolderDialog({ form, title, action, onClose, children }) {
         )}
         <Problem error={form.problem} />
         <DialogActions onCancel={onClose}>
-          <Button type="submit" loading={form.isSending}>
+          <SendButton type="submit" loading={form.isSending}>
             {action}
-          </Button>
+          </SendButton>
         </DialogActions>
       </Stack>
     </Dialog>

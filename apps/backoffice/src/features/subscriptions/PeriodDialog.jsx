@@ -1,10 +1,10 @@
 import { dateField, periodChoices } from '@battigia/rules';
-import { Button, SimpleGrid, Stack, Text } from '@mantine/core';
+import { SimpleGrid, Stack, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
-import { DateField, Dialog, DialogActions } from '../../ui';
+import { DateField, Dialog, DialogActions, SendButton } from '../../ui';
 
 export function PeriodDialog({ days, onChange, onClose }) {
   const { t } = useTranslation();
@@ -49,21 +49,21 @@ export function PeriodDialog({ days, onChange, onClose }) {
         </Text>
         <DialogActions onCancel={onClose}>
           {toTakeBack.length > 0 && (
-            <Button
+            <SendButton
               variant="light"
               disabled={change.isPending}
               onClick={() => change.mutate({ dates: toTakeBack, released: false })}
             >
               {t('subscriptions.period.takeBack', { count: toTakeBack.length })}
-            </Button>
+            </SendButton>
           )}
-          <Button
+          <SendButton
             disabled={toRelease.length === 0}
             loading={change.isPending}
             onClick={() => change.mutate({ dates: toRelease, released: true })}
           >
             {t('subscriptions.period.release', { count: toRelease.length })}
-          </Button>
+          </SendButton>
         </DialogActions>
       </Stack>
     </Dialog>

@@ -10,6 +10,7 @@ import {
   DialogActions,
   MoneyInput,
   Problem,
+  SendButton,
   amountText,
   typedAmount,
   useSendForm,
@@ -71,9 +72,9 @@ export function RedeemDialog({ subscription, onClose }) {
         </Group>
         <Problem error={form.problem} values={{ context: 'subscriber' }} />
         <DialogActions onCancel={onClose}>
-          <Button type="submit" loading={form.isSending}>
+          <SendButton type="submit" loading={form.isSending}>
             {t('subscriptions.redeem.action')}
-          </Button>
+          </SendButton>
         </DialogActions>
       </Stack>
     </Dialog>

@@ -4,7 +4,15 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useApi, useEstablishment } from '../../session';
-import { Dialog, DialogActions, EmptyState, Problem, QueryView, useToast } from '../../ui';
+import {
+  Dialog,
+  DialogActions,
+  EmptyState,
+  Problem,
+  QueryView,
+  SendButton,
+  useToast,
+} from '../../ui';
 import { usePeriodText } from './parts';
 import { useRenewable, useThenRefresh } from './useSubscribers';
 
@@ -79,13 +87,13 @@ function Renewal({ items, onClose }) {
       </Stack>
       <Problem error={renew.error} />
       <DialogActions onCancel={onClose}>
-        <Button
+        <SendButton
           disabled={chosen.length === 0}
           loading={renew.isPending}
           onClick={() => renew.mutate()}
         >
           {t('subscriptions.renew.action', { count: chosen.length })}
-        </Button>
+        </SendButton>
       </DialogActions>
     </Stack>
   );

@@ -6,7 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFormats } from '../../locales';
 import { useApi } from '../../session';
-import { Dialog, DialogActions, Notice, Problem, useSendForm, useToast } from '../../ui';
+import {
+  Dialog,
+  DialogActions,
+  Notice,
+  Problem,
+  SendButton,
+  useSendForm,
+  useToast,
+} from '../../ui';
 import { Subscriber, usePeriodText } from './parts';
 import { useThenRefresh } from './useSubscribers';
 
@@ -89,9 +97,13 @@ function Confirmation({ request, decide, onReject }) {
         <Button variant="default" onClick={onReject}>
           {t('subscriptions.request.reject')}
         </Button>
-        <Button disabled={!canConfirm} loading={confirm.isPending} onClick={() => confirm.mutate()}>
+        <SendButton
+          disabled={!canConfirm}
+          loading={confirm.isPending}
+          onClick={() => confirm.mutate()}
+        >
           {t('subscriptions.request.confirm')}
-        </Button>
+        </SendButton>
       </Group>
     </>
   );
@@ -115,9 +127,9 @@ function Rejection({ decide, onBack }) {
       />
       <Problem error={form.problem} />
       <DialogActions onCancel={onBack} cancelLabel={t('common.back')}>
-        <Button type="submit" color="danger" loading={form.isSending}>
+        <SendButton type="submit" color="danger" loading={form.isSending}>
           {t('subscriptions.request.rejectAction')}
-        </Button>
+        </SendButton>
       </DialogActions>
     </Stack>
   );

@@ -6,6 +6,7 @@ import { mdiLockOutline, mdiTagOutline, mdiUmbrellaBeachOutline } from '@mdi/js'
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
+import { useIsOnline } from '../../session';
 import { Icon, Notice } from '../../ui';
 import classes from './SeasonMonths.module.css';
 
@@ -16,6 +17,7 @@ const WIDTH_OF_TWO_MONTHS = 690;
 export function SeasonMonths({ subscription: { seasonStart, seasonEnd, today }, days, onChange }) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const isOnline = useIsOnline();
   const { ref, width } = useElementSize();
   const [lockedDay, setLockedDay] = useState(null);
   const byDate = new Map(days.map((day) => [day.date, day]));
@@ -33,6 +35,7 @@ export function SeasonMonths({ subscription: { seasonStart, seasonEnd, today }, 
       'data-state': day.state,
       'aria-label': `${formats.date(date)}: ${stateText(day.state)}`,
       'aria-current': date === today ? 'date' : undefined,
+      disabled: !isOnline,
       onClick: () => press(day),
     };
   }

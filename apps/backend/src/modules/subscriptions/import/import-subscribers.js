@@ -44,7 +44,7 @@ export async function previewImport(services, staff, tables, choice) {
   const findSpot = spotFinder((await readLayout(services, establishment.id)).spots);
   const list = findList(tables, choice, findSpot);
   const rows = placeRows(
-    understandRows(list.rows, { establishment, findSpot, dateOrder: choice.dateOrder }),
+    understandRows(list.rows, { ...choice, establishment, findSpot }),
     await readSubscribers(services, establishment),
   );
   const bookedDays = await countBookedDays(services, establishment, newAmong(rows));

@@ -24,6 +24,7 @@ const MESSAGES = {
   dates_out_of_order: ({ value }) => `The last day, "${value}", is before the first`,
   outside_season: ({ value, seasonStart, seasonEnd }) =>
     `"${value}" is outside the season, which runs from ${seasonStart} to ${seasonEnd}`,
+  earlier_season: ({ value }) => `"${value}" is in an earlier season`,
   clash_in_sheet: ({ value, otherLine }) => `Line ${otherLine} has spot ${value} on those dates`,
   spot_subscribed: ({ value, otherName }) => `${otherName} has spot ${value} on those dates`,
 };

@@ -10,6 +10,10 @@ export const importQuery = z.object({
   dryRun: z.stringbool().default(false).describe('True to preview, writing nothing'),
   sheet: z.string().max(LIMITS.textLength).optional().describe('Which of a workbook’s sheets'),
   dateOrder: z.enum(DATE_ORDERS).optional(),
+  moveDates: z
+    .stringbool()
+    .optional()
+    .describe('True to move an earlier season’s dates to this one'),
   columns: z
     .string()
     .transform((list) => list.split(','))

@@ -1,6 +1,7 @@
-import { DATE_ORDERS, addDays, dateAt, readDate, yearOf } from '@battigia/rules';
+import { DATE_ORDERS, addDays, dateAt, daysBetween, readDate, yearOf } from '@battigia/rules';
 
 const MAX_LENGTH = 60;
+const DAYS_IN_YEAR = 365;
 const EXCEL_DAY_ZERO = '1899-12-30';
 const EXCEL_DAY_NUMBER = /^[45]\d{4}([.,]\d+)?$/;
 const INSTANT = /^\d{4}-\d\d-\d\d[T ]\d\d:[\d:.]+ ?(Z|UTC|[+-]\d\d:?\d\d)$/;
@@ -13,6 +14,13 @@ const IN_FIGURES = /^(\d\d?)(\W+)(\d\d?)(?=\W+\d+$|$)/;
 function inSeason(text, { seasonStart, seasonEnd }) {
   const date = readDate(text, yearOf(seasonStart));
   return date && date < seasonStart ? readDate(text, yearOf(seasonEnd)) : date;
+}
+
+/** How many seasons before this one a date belongs to: 0 for one that only misses it. */
+export function seasonsAgo(date, { seasonStart, seasonEnd }) {
+  const toMidSeason = (daysBetween(date, seasonStart) + daysBetween(date, seasonEnd)) / 2;
+  const years = Math.min(Math.round(toMidSeason / DAYS_IN_YEAR), yearOf(seasonEnd) - yearOf(date));
+  return Math.max(years, 0);
 }
 
 /** What the text means in each order of day and month. Only plain figures have two meanings. */

@@ -1,6 +1,6 @@
-import { subscriptionHolderField } from '@battigia/rules';
+import { addYears, subscriptionHolderField } from '@battigia/rules';
 import { problem } from './problems.js';
-import { dateReader } from './sheet-dates.js';
+import { dateReader, seasonsAgo } from './sheet-dates.js';
 
 const { holderName, holderEmail, holderPhone, number } = subscriptionHolderField.shape;
 
@@ -30,20 +30,33 @@ function readSpot({ spot, row }, findSpot) {
   return value ? { value } : { problem: spot ? 'unknown_spot' : 'missing_value' };
 }
 
-function readDates(row, readDate, { seasonStart, seasonEnd }) {
+function readDates(row, readDate, { seasonStart, seasonEnd }, moveDates) {
+  const season = { seasonStart, seasonEnd };
+  const isOutside = (date) => date < seasonStart || date > seasonEnd;
+
   function read(field, usual) {
     if (!row[field]) return { value: usual };
     const date = readDate(row, field);
-    const isOutside = date.value < seasonStart || date.value > seasonEnd;
-    return isOutside ? { ...date, problem: 'outside_season', seasonStart, seasonEnd } : date;
+    if (date.problem || !isOutside(date.value)) return date;
+
+    const years = seasonsAgo(date.value, season);
+    const outside = { ...date, ...season, problem: 'outside_season' };
+    if (years === 0) return outside;
+    if (!moveDates) return { ...date, problem: 'earlier_season' };
+
+    // As in a renewal: the same day, cut to the season.
+    const moved = addYears(date.value, years);
+    if (field === 'from' ? moved < usual : moved > usual) return { value: usual };
+    return isOutside(moved) ? outside : { value: moved };
   }
+
   const [from, to] = [read('from', seasonStart), read('to', seasonEnd)];
   const isReversed = !from.problem && !to.problem && to.value < from.value;
   return { from, to: isReversed ? { ...to, problem: 'dates_out_of_order' } : to };
 }
 
 /** Each row as a subscription, with null for what cannot be read, and its own `problems`. */
-export function understandRows(rows, { establishment, findSpot, dateOrder }) {
+export function understandRows(rows, { establishment, findSpot, dateOrder, moveDates }) {
   const readDate = dateReader(rows, establishment, dateOrder);
 
   return rows.map(({ line, surplus, ...cells }) => {
@@ -52,7 +65,7 @@ export function understandRows(rows, { establishment, findSpot, dateOrder }) {
       name: row.name ? readText(holderName, row.name) : { problem: 'missing_value' },
       email: readText(holderEmail, row.email.replace(/^mailto:/i, ''), 'bad_email'),
       spot: readSpot(row, findSpot),
-      ...readDates(row, readDate, establishment),
+      ...readDates(row, readDate, establishment, moveDates),
       number: readFigures(number, row.number),
       phone: readFigures(holderPhone, row.phone),
     };
