@@ -16,6 +16,7 @@ import {
   umbrella,
 } from '../support/booking.js';
 import { expect, test } from '../support/fixtures.js';
+import { loseNextAnswer } from '../support/scanner.js';
 import { button, heading } from '../support/steps.js';
 
 const statusesOf = async (traveller) =>
@@ -115,7 +116,6 @@ test('two spots for three days are one charge, and one day can be cancelled', as
   await button(page, 'Done').click();
   await button(page, 'Add days').click();
   for (const date of days.slice(1)) {
-    if (date.endsWith('-01')) await button(page, 'Next month').click();
     await page.getByRole('checkbox', { name: `${longDate(date)}, €50` }).check();
   }
   await button(page, 'Done').click();
@@ -132,8 +132,11 @@ test('two spots for three days are one charge, and one day can be cancelled', as
   await button(page, 'Cancel all or part').click();
   await page.getByRole('radio', { name: 'This whole day' }).click();
   await expect(page.getByRole('dialog')).toContainText('You get €50.00 back');
+  await loseNextAnswer(page, '/cancel');
   await button(page, 'Cancel and refund').click();
 
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(text(page, 'The rest of your booking stands')).toBeVisible();
   await expect(text(page, '€50.00 refunded')).toBeVisible();
   expect(moneyOf(stack, beach)).toEqual({ ...NO_MONEY, capturedCents: 15000, refundedCents: 5000 });
   await button(page, 'Close').click();

@@ -128,7 +128,9 @@ test('a range is released in one go, and Undo leaves what was released before', 
   await calendarDay(sheet, last).click();
   await calendarDay(sheet, first).click();
   await expect(sheet).toContainText('Earns up to €30.00 · 1 day can’t change');
+  await page.route('**/released-days', (route) => route.abort(), { times: 1 });
   await button(sheet, 'Release 2 days').click();
+  await button(page.getByRole('dialog', { name: 'These 2 days may not' }), 'Retry').click();
   await expect(text(page, '2 days released')).toBeVisible();
   await expectReleased(subscriber, subscription, [first, earlier, last]);
 

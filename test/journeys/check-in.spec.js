@@ -113,6 +113,7 @@ test('a lost answer does not make a repeat of a guest, who still has to pay', as
   await expectVerdict(gate, /Checked inC2Luca Neri/);
   await expect(text(gate, '€60.00 to pay')).toBeVisible();
   await button(gate, 'Take cash').click();
+  await button(gate, 'Yes, it’s paid').click();
   await expect(text(gate, '€60.00 to pay')).toBeHidden();
   const sheet = await ok(beach.owner.get(`/establishments/${beach.id}/orders/${sale.orderId}`));
   expect(sheet).toMatchObject({ paidWith: 'cash', dueCents: 0 });

@@ -94,7 +94,10 @@ test('a caller books two spots for two days to pay later, and then pays', async 
   await expectFact(page, 'Note: Comes with a dog');
   await expect(page.getByRole('link', { name: 'Call 333 123 4567' })).toBeVisible();
 
+  await button(page, 'Take cash').click();
+  await button(page.getByRole('dialog', { name: /^Did you take .* in cash/ }), 'Cancel').click();
   await button(page, 'Take card').click();
+  await button(page, 'Yes, it’s paid').click();
   await expectFact(page, 'Paid by card at the till: €100.00');
   await closeSheet(page);
   await expect(button(page, 'Takings: €50')).toBeVisible();

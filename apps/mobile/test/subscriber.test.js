@@ -108,6 +108,18 @@ test('a release that the server refuses rolls back, and says why', async () => {
   expect(await screen.findByLabelText('Thursday 22 July, Own use')).toBeOnTheScreen();
 });
 
+test('Undo does not follow the subscriber from the calendar to the till', async () => {
+  const { user } = await open('subscriptions/season-1', {
+    'PUT /released-days': () => ({ days: [] }),
+  });
+  await user.press(await screen.findByLabelText('Thursday 22 July, Own use'));
+  expect(await screen.findByText('Undo')).toBeOnTheScreen();
+
+  await user.press(await button('Show QR'));
+
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
 test.each([
   ['the code expires', () => act(() => jest.advanceTimersByTimeAsync(120_000))],
   ['the screen is left', async (user) => user.press(await button('Back'))],

@@ -37,6 +37,12 @@ export function hasLiveCode(booking, today) {
   return isKept(booking) && booking.date >= today;
 }
 
+/** As `passState`, but a cancelled day of a stay that goes on is only `part_cancelled`. */
+export function stayState(bookings, shown, today) {
+  const goesOn = bookings.some((booking) => hasLiveCode(booking, today));
+  return shown.status === 'cancelled' && goesOn ? 'part_cancelled' : passState(shown, today);
+}
+
 /** The booking that speaks for an order: today's, else the next, else the last that was kept. */
 export function leadingBooking({ bookings, today }) {
   return (

@@ -6,6 +6,7 @@ import {
   hasLiveCode,
   leadingBooking,
   refundState,
+  stayState,
 } from '../src/index.js';
 
 const booking = (day, status) => ({
@@ -28,6 +29,12 @@ test("a pass opens on today's code, else the next, else the last day that was ke
   assert.equal(opensOn('2027-07-14'), '2027-07-14');
   assert.equal(opensOn('2027-07-15'), '2027-07-16');
   assert.equal(opensOn('2027-08-01'), '2027-07-16');
+});
+
+test('a cancelled day reads as a cancelled booking only when nothing of the stay is left', () => {
+  assert.equal(stayState(bookings, bookings[1], '2027-07-14'), 'part_cancelled');
+  assert.equal(stayState(bookings, bookings[2], '2027-07-14'), 'confirmed');
+  assert.equal(stayState(bookings, bookings[3], '2027-07-17'), 'cancelled');
 });
 
 test('cancelled, unpaid and past bookings have no live code', () => {

@@ -14,10 +14,13 @@ const LowerContext = createContext(null);
 const ABOVE_TABS_AND_FOOTERS = 84;
 const ACTION_LOOK = { labelStyle: textStyles.strong, contentStyle: { minHeight: sizes.touch } };
 
-/** Gives `toast(message, action?)`, where `action` is `{ label, onPress }`. */
+/** Gives `toast(message, action?)`, where `action` is `{ label, onPress }`. Null hides it. */
 export const useToast = () => use(ToastContext);
 
-/** For a screen with no tabs or footer, where a raised toast would cover what was just tapped. */
+/**
+ * For a screen with no tabs or footer, where a raised toast would cover what was just tapped.
+ * One with Undo leaves with the screen: on the next, it would seem to be about something else.
+ */
 export function useLowToasts() {
   const setLow = use(LowerContext);
   useFocusEffect(
@@ -35,10 +38,14 @@ export function ToastProvider({ children }) {
     (message, action) => setToast(({ serial }) => ({ serial: serial + 1, message, action })),
     [],
   );
+  const lower = useCallback((wanted) => {
+    setLow(wanted);
+    if (!wanted) setToast((now) => (now.action ? { serial: now.serial } : now));
+  }, []);
   useSpoken(toast.message);
   return (
     <ToastContext value={show}>
-      <LowerContext value={setLow}>{children}</LowerContext>
+      <LowerContext value={lower}>{children}</LowerContext>
       {toast.message && (
         <Snackbar
           visible

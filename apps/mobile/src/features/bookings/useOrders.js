@@ -1,5 +1,5 @@
 import { queryKeys } from '@battigia/api';
-import { SECOND, isBeingPaid, refundState } from '@battigia/rules';
+import { SECOND, isBeingPaid, keptBookings, refundState } from '@battigia/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../session';
@@ -56,7 +56,18 @@ export function useAbandonOrder() {
   return useOrderChange((orderId) => api.bookings.abandon(orderId));
 }
 
+/** When the answer gets lost, the order itself tells whether they were cancelled. */
 export function useCancelBookings(orderId) {
   const api = useApi();
-  return useOrderChange((bookingIds) => api.bookings.cancel(orderId, bookingIds));
+
+  async function findOut(bookingIds, error) {
+    if (error.isRefusal) throw error;
+    const order = await api.bookings.order(orderId);
+    if (keptBookings(order.bookings).some(({ id }) => bookingIds.includes(id))) throw error;
+    return order;
+  }
+
+  return useOrderChange((bookingIds) =>
+    api.bookings.cancel(orderId, bookingIds).catch((error) => findOut(bookingIds, error)),
+  );
 }

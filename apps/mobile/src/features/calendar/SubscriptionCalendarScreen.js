@@ -23,6 +23,7 @@ import { DayLegend } from './DayLegend';
 import { NoCalendar } from './NoCalendar';
 import { PeriodSheet } from './PeriodSheet';
 import { SeasonMonth } from './SeasonMonth';
+import { UnansweredDialog } from './UnansweredDialog';
 import { useCalendar } from './useCalendar';
 import { useChangeDays } from './useChangeDays';
 import { useDayWords } from './useDayWords';
@@ -58,7 +59,8 @@ function Season({ subscription, startOn }) {
   const isNarrow = useIsNarrow();
   const today = useToday(subscription.establishment.timeZone);
   const calendar = useCalendar(subscription);
-  const change = useChangeDays(subscription.id);
+  const [failures, setFailures] = useState([]);
+  const change = useChangeDays(subscription.id, (last) => setFailures((all) => [...all, last]));
   const [month, setMonth] = useState(startOn ?? today);
   const [isPickingPeriod, setPickingPeriod] = useState(false);
   useLowToasts();
@@ -96,6 +98,9 @@ function Season({ subscription, startOn }) {
       <Text variant="note" color="mute" align="center">
         {t('calendar.cutOff')}
       </Text>
+      {failures.length > 0 && !isPickingPeriod && (
+        <UnansweredDialog failures={failures} onChange={change} onClose={() => setFailures([])} />
+      )}
       {isPickingPeriod && (
         <PeriodSheet
           days={days}

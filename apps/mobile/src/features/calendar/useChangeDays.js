@@ -1,4 +1,5 @@
 import { queryKeys } from '@battigia/api';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../session';
@@ -13,11 +14,13 @@ function withSavedDays(calendar, saved) {
 /**
  * Gives `change({ dates, released })`, which offers Undo. `useCalendar` draws a change for as long
  * as it is on its way, so one that fails rolls back by itself and leaves the others standing.
+ * While the screen is open, a change that got no answer goes to `onUnanswered` and not to a toast.
  */
-export function useChangeDays(subscriptionId) {
+export function useChangeDays(subscriptionId, onUnanswered) {
   const { t } = useTranslation();
   const api = useApi();
   const queryClient = useQueryClient();
+  const navigation = useNavigation();
   const toast = useToast();
   const words = useDayWords();
   const queryKey = queryKeys.calendar(subscriptionId);
@@ -31,7 +34,11 @@ export function useChangeDays(subscriptionId) {
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, (calendar) => withSavedDays(calendar, saved));
     },
-    onError: (error, change) => toast(words.failure(error, change)),
+    onError(error, change) {
+      const isHandedOn = onUnanswered && !error.isRefusal && navigation.isFocused();
+      toast(isHandedOn ? null : words.failure(error, change));
+      if (isHandedOn) onUnanswered({ change, error });
+    },
     onSettled() {
       queryClient.invalidateQueries({ queryKey });
       queryClient.invalidateQueries({ queryKey: queryKeys.establishments });

@@ -15,10 +15,12 @@ export function useDayWords() {
 
   const change = ({ dates, released }) => about(released ? 'released' : 'takenBack', dates);
 
+  const unsure = (dates) => about('unsure', dates);
+
   const failure = (error, { dates }) =>
     error.details.lockReason
       ? `${about('refused', dates, error.details.date)} ${lock(error.details)}`
-      : `${about('unsure', dates)} ${errorText(error)}`;
+      : `${unsure(dates)} ${errorText(error)}`;
 
-  return { change, failure, lock };
+  return { change, failure, lock, unsure };
 }

@@ -12,6 +12,7 @@ function hintFor(plan, againIds) {
   const former = plan?.spots.filter((spot) => againIds.includes(spot.id)) ?? [];
   const free = former.filter((spot) => spot.state === 'free');
   if (free.length > 0) return ['establishment.again.free', named(free)];
+  if (plan?.spots.every((spot) => spot.state !== 'free')) return ['establishment.nothingFree'];
   return former.length > 0 ? ['establishment.again.gone', named(former)] : ['establishment.hint'];
 }
 

@@ -1,4 +1,4 @@
-import { leadingBooking, passState } from '@battigia/rules';
+import { leadingBooking, stayState } from '@battigia/rules';
 import { space } from '@battigia/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,9 +34,9 @@ function Pass({ order }) {
 
   return (
     <Screen edgeToEdge scroll header={<PassBar />} contentStyle={styles.toTheEdges}>
-      <PassHeadline state={passState(booking, today)} />
+      <PassHeadline state={stayState(bookings, booking, today)} />
       <View style={styles.cards}>
-        <Ticket establishment={establishment} booking={booking} today={today}>
+        <Ticket order={order} booking={booking} today={today}>
           {order.status === 'confirmed' && bookings.length > 1 && (
             <StaySwitcher bookings={bookings} shown={booking} today={today} onShow={show} />
           )}
