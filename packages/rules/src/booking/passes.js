@@ -1,5 +1,5 @@
-import { hasPassed } from './deadlines.js';
-import { sumCents } from './money.js';
+import { hasPassed } from '../deadlines.js';
+import { sumCents } from '../money.js';
 
 const distinct = (values) => [...new Set(values)];
 const isKept = ({ status }) => status === 'confirmed' || status === 'checked_in';

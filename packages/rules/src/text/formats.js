@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
-import { SECOND, yearOf } from './dates.js';
-import { CURRENCY } from './money.js';
+import { SECOND, yearOf } from '../dates.js';
+import { CURRENCY } from '../money.js';
 
 const DATE_PATTERNS = {
   long: 'cccc d MMMM',

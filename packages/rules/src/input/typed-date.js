@@ -1,5 +1,5 @@
 import { DateTime, Info } from 'luxon';
-import { LANGUAGES } from './languages.js';
+import { LANGUAGES } from '../text/languages.js';
 
 const plain = (text) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 // Looking the names up is slow, and an imported sheet has thousands of dates.

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
-import { addDays, clampDate, monthOf } from './dates.js';
+import { addDays, clampDate, monthOf } from '../dates.js';
+import { groupByRow } from './geometry.js';
 import { numbersFrom } from './layout-grid.js';
-import { groupByRow } from './plan.js';
 
 const SATURDAY = 6;
 const MONTHS_OFFERED = 12;

@@ -1,5 +1,5 @@
-import { addDays, clampDate, monthOf } from './dates.js';
-import { LIMITS } from './limits.js';
+import { addDays, clampDate, monthOf } from '../dates.js';
+import { LIMITS } from '../limits.js';
 
 /** The ranges that takings are usually read for. A season longer than a year is cut around today. */
 export function takingsRanges({ today, seasonStart, seasonEnd }) {

@@ -1,4 +1,4 @@
-import { readAmount } from './money.js';
+import { readAmount } from '../input/typed-amount.js';
 
 const USUAL_DEBITS = [200, 500, 1000];
 

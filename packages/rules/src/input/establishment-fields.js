@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { DEFAULT_TIME_ZONE, isTimeZone } from './dates.js';
+import { DEFAULT_TIME_ZONE, isTimeZone } from '../dates.js';
+import { LIMITS } from '../limits.js';
 import {
   dateField,
   dayPriceField,
@@ -9,7 +10,6 @@ import {
   phoneField,
   reasonField,
 } from './fields.js';
-import { LIMITS } from './limits.js';
 
 const between = (number, min, max) =>
   number.min(min, `must be at least ${min}`).max(max, `must be at most ${max}`);

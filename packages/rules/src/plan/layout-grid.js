@@ -1,5 +1,5 @@
-import { LIMITS } from './limits.js';
-import { groupByRow, rowName } from './plan.js';
+import { LIMITS } from '../limits.js';
+import { groupByRow, rowName } from './geometry.js';
 
 // A place is `{ row, col }`, counted from 1. An axis is `row` or `col`.
 

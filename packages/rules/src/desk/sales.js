@@ -1,5 +1,5 @@
-import { sumCents } from './money.js';
-import { keptBookings, partsAround, refundState, stayOf } from './passes.js';
+import { keptBookings, partsAround, refundState, stayOf } from '../booking/passes.js';
+import { sumCents } from '../money.js';
 import { hasRole } from './roles.js';
 
 // What an establishment's staff may do with its bookings and spots.

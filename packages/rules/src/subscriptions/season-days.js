@@ -1,7 +1,7 @@
-import { addDays, dateAt } from './dates.js';
-import { hasPassed, releaseDeadline } from './deadlines.js';
-import { LIMITS } from './limits.js';
-import { sumCents } from './money.js';
+import { addDays, dateAt } from '../dates.js';
+import { hasPassed, releaseDeadline } from '../deadlines.js';
+import { LIMITS } from '../limits.js';
+import { sumCents } from '../money.js';
 
 // The days of a subscriber's calendar. One can change only while it has no `lockReason`.
 

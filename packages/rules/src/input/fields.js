@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { SIGN_IN_CODE_LENGTH } from './codes.js';
-import { LIMITS } from './limits.js';
+import { SIGN_IN_CODE_LENGTH } from '../booking/codes.js';
+import { LIMITS } from '../limits.js';
 
 // Each input's rules, declared once for the forms and the server.
 

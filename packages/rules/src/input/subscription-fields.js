@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { daysBetween } from './dates.js';
+import { daysBetween } from '../dates.js';
+import { LIMITS } from '../limits.js';
 import { spotLabelField } from './establishment-fields.js';
 import {
   dateField,
@@ -10,7 +11,6 @@ import {
   optional,
   phoneField,
 } from './fields.js';
-import { LIMITS } from './limits.js';
 
 const numberField = optional(lineField(LIMITS.subscriptionNumberLength));
 

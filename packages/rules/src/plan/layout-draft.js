@@ -1,7 +1,7 @@
+import { LIMITS } from '../limits.js';
 import { labelKey } from './labels.js';
 import { isDraftSpot } from './layout-edits.js';
 import { placeKey } from './layout-grid.js';
-import { LIMITS } from './limits.js';
 
 const FIELDS = ['label', 'row', 'col', 'loungers', 'dayPriceCents', 'soldOnline'];
 const UNDO_STEPS = 100;

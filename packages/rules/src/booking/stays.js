@@ -1,8 +1,8 @@
-import { addDays, clampDate, datesFrom, daysBetween } from './dates.js';
-import { hasPassed } from './deadlines.js';
-import { formatDate } from './formats.js';
-import { LIMITS } from './limits.js';
-import { sumCents } from './money.js';
+import { addDays, clampDate, datesFrom, daysBetween } from '../dates.js';
+import { hasPassed } from '../deadlines.js';
+import { LIMITS } from '../limits.js';
+import { sumCents } from '../money.js';
+import { formatDate } from '../text/formats.js';
 
 // A stay is some spots on some dates: every one of the spots on every one of the dates.
 

@@ -1,7 +1,7 @@
+import { LIMITS } from '../limits.js';
+import { groupByRow } from './geometry.js';
 import { inReadingOrder, isOnGrid, placeKey } from './layout-grid.js';
 import { createLabeller } from './layout-labels.js';
-import { LIMITS } from './limits.js';
-import { groupByRow } from './plan.js';
 
 // An edit takes a layout's spots and gives the new ones, or null if there is no room for it.
 
