@@ -1,8 +1,9 @@
 import { Group, Pagination, SegmentedControl, Text } from '@mantine/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../locales';
 import { Card, PagedTable, Tag } from '../../ui';
-import { Subscriber, usePeriodText } from '../subscriptions/parts';
+import { Subscriber } from '../subscriptions/Subscriber';
 import { useProblemText } from './useProblemText';
 
 const PAGE_SIZE = 25;
@@ -12,7 +13,7 @@ const TONES = { new: 'ok', present: 'mute', problem: 'danger' };
 /** A page at a time, so that ten thousand rows cost no more to draw than a few. */
 export function Rows({ title, rows, problems, skippedLines = [] }) {
   const { t } = useTranslation();
-  const periodText = usePeriodText();
+  const formats = useFormats();
   const card = useRef();
   const [view, setView] = useState({ filter: 'all', page: 1 });
 
@@ -43,7 +44,7 @@ export function Rows({ title, rows, problems, skippedLines = [] }) {
     },
     {
       title: t('subscriptions.dates'),
-      cell: (row) => (row.seasonStart && row.seasonEnd ? periodText(row) : '–'),
+      cell: (row) => (row.seasonStart && row.seasonEnd ? formats.season(row) : '–'),
     },
     {
       title: t('import.rows.outcome'),

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { usePeriodText } from '../subscriptions/parts';
+import { useFormats } from '../../locales';
 
 export function useProblemText() {
   const { t } = useTranslation();
-  const periodText = usePeriodText();
+  const formats = useFormats();
   return (problem) =>
     t(`import.problems.${problem.code}`, {
       ...problem,
       context: problem.field,
       field: problem.field && t(`subscriptions.fields.${problem.field}`),
-      season: problem.seasonStart && periodText(problem),
+      season: problem.seasonStart && formats.season(problem),
     });
 }

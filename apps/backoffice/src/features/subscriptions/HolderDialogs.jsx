@@ -1,6 +1,7 @@
 import { subscriptionHolderField, subscriptionRequestField } from '@battigia/rules';
 import { SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../locales';
 import { useApi, useEstablishment } from '../../session';
 import {
   DateField,
@@ -11,7 +12,6 @@ import {
   useSendForm,
   useToast,
 } from '../../ui';
-import { usePeriodText } from './parts';
 import { useThenRefresh } from './useSubscribers';
 
 const holderValues = (subscription = {}) =>
@@ -80,11 +80,11 @@ export function AddDialog({ onClose }) {
   const api = useApi();
   const toast = useToast();
   const thenRefresh = useThenRefresh();
-  const periodText = usePeriodText();
+  const formats = useFormats();
   const { id, seasonStart, seasonEnd } = useEstablishment();
   const season = { seasonStart, seasonEnd };
   const form = useSendForm({
-    schema: entrySchema(season, periodText(season)),
+    schema: entrySchema(season, formats.season(season)),
     initialValues: { ...holderValues(), ...season, spotLabel: '' },
     refusals: {
       unknown_spot: 'spotLabel',

@@ -16,7 +16,7 @@ import {
   useSendForm,
   useToast,
 } from '../../ui';
-import { Subscriber } from './parts';
+import { Subscriber } from './Subscriber';
 import { useThenRefresh } from './useSubscribers';
 
 export function RedeemDialog({ subscription, onClose }) {

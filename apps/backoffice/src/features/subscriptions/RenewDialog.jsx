@@ -3,6 +3,7 @@ import { useSet } from '@mantine/hooks';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import { useFormats } from '../../locales';
 import { useApi, useEstablishment } from '../../session';
 import {
   Dialog,
@@ -13,7 +14,6 @@ import {
   SendButton,
   useToast,
 } from '../../ui';
-import { usePeriodText } from './parts';
 import { useRenewable, useThenRefresh } from './useSubscribers';
 
 export function RenewDialog({ onClose }) {
@@ -49,7 +49,7 @@ function Renewal({ items, onClose }) {
   const api = useApi();
   const thenRefresh = useThenRefresh();
   const toast = useToast();
-  const periodText = usePeriodText();
+  const formats = useFormats();
   const leftOut = useSet();
   const ids = items.map(({ id }) => id);
   const chosen = ids.filter((id) => !leftOut.has(id));
@@ -79,7 +79,7 @@ function Renewal({ items, onClose }) {
           <Checkbox
             key={item.id}
             label={`${item.spotLabel} · ${item.customerName}`}
-            description={periodText(item)}
+            description={formats.season(item)}
             checked={!leftOut.has(item.id)}
             onChange={choose([item.id])}
           />

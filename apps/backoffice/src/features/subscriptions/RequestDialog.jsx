@@ -15,7 +15,7 @@ import {
   useSendForm,
   useToast,
 } from '../../ui';
-import { Subscriber, usePeriodText } from './parts';
+import { Subscriber } from './Subscriber';
 import { useThenRefresh } from './useSubscribers';
 
 export function RequestDialog({ request, onClose }) {
@@ -23,9 +23,9 @@ export function RequestDialog({ request, onClose }) {
   const api = useApi();
   const toast = useToast();
   const thenRefresh = useThenRefresh();
-  const periodText = usePeriodText();
+  const formats = useFormats();
   const [isRejecting, setRejecting] = useState(false);
-  const note = [periodText(request), request.number && t('subscriptions.numbered', request)];
+  const note = [formats.season(request), request.number && t('subscriptions.numbered', request)];
 
   async function decide(answer) {
     await thenRefresh(api.subscriptions.decide(request.id, answer));
@@ -52,15 +52,14 @@ export function RequestDialog({ request, onClose }) {
 
 function Clashes({ spotLabel, rivals, bookedDates }) {
   const { t } = useTranslation();
-  const { dates } = useFormats();
-  const periodText = usePeriodText();
+  const formats = useFormats();
   const count = bookedDates.length;
 
   if (rivals.length > 0) {
     return (
       <Notice tone="danger" title={t('subscriptions.request.rival', { spotLabel })}>
         {rivals.map((rival) => (
-          <Text key={rival.id}>{`${rival.customerName}, ${periodText(rival)}`}</Text>
+          <Text key={rival.id}>{`${rival.customerName}, ${formats.season(rival)}`}</Text>
         ))}
         <Text mt="sm">{t('subscriptions.request.rivalNote')}</Text>
       </Notice>
@@ -70,7 +69,7 @@ function Clashes({ spotLabel, rivals, bookedDates }) {
     return <Notice tone="ok">{t('subscriptions.request.noClash', { spotLabel })}</Notice>;
   return (
     <Notice tone="sun" title={t('subscriptions.request.bookedDays', { count })}>
-      {t('subscriptions.request.bookedNote', { count, dates: dates(bookedDates) })}
+      {t('subscriptions.request.bookedNote', { count, dates: formats.dates(bookedDates) })}
     </Notice>
   );
 }

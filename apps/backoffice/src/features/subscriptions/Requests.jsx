@@ -2,9 +2,10 @@ import { Button, Divider, Group } from '@mantine/core';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useSearchParams } from 'react-router';
+import { useFormats } from '../../locales';
 import { Card, Tag } from '../../ui';
-import { Subscriber, usePeriodText } from './parts';
 import { RequestDialog } from './RequestDialog';
+import { Subscriber } from './Subscriber';
 import { useSubscribers } from './useSubscribers';
 
 const FIRST_FEW = { status: 'pending', limit: 3 };
@@ -12,7 +13,7 @@ const FIRST_FEW = { status: 'pending', limit: 3 };
 /** The first requests that wait for an answer, unless the list below is showing them all. */
 export function Requests() {
   const { t } = useTranslation();
-  const periodText = usePeriodText();
+  const formats = useFormats();
   const [params] = useSearchParams();
   const { data: requests = [], hasNextPage } = useSubscribers(FIRST_FEW);
   const [opened, setOpened] = useState(null);
@@ -30,7 +31,7 @@ export function Requests() {
             <Fragment key={request.id}>
               <Divider color="line" />
               <Group px="lg" py="md" wrap="nowrap" justify="space-between">
-                <Subscriber subscription={request} note={periodText(request)} />
+                <Subscriber subscription={request} note={formats.season(request)} />
                 <Group wrap="nowrap" flex="none">
                   <ClashTag {...request} />
                   <Button

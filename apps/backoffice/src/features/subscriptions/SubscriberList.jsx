@@ -7,8 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { useNavigate, useSearchParams } from 'react-router';
 import { useFormats } from '../../locales';
 import { Card, EmptyState, Icon, PagedTable } from '../../ui';
-import { STATUSES, StatusTag, Subscriber, usePeriodText } from './parts';
 import { RequestDialog } from './RequestDialog';
+import { STATUSES, StatusTag } from './StatusTag';
+import { Subscriber } from './Subscriber';
 import { useSubscriberCounts, useSubscribers } from './useSubscribers';
 
 const TYPING_PAUSE_MS = 250;
@@ -45,7 +46,7 @@ function Credit({ balanceCents, owedCents, customerName }) {
 export function SubscriberList() {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const periodText = usePeriodText();
+  const formats = useFormats();
   const [filter, changeFilter] = useFilter();
   const search = useDebouncedCallback(
     (typed) => changeFilter({ q: typed.trim() }),
@@ -64,7 +65,7 @@ export function SubscriberList() {
       title: t('subscriptions.subscriber'),
       cell: (each) => <Subscriber subscription={each} note={noteOf(each)} />,
     },
-    { title: t('subscriptions.dates'), cell: periodText },
+    { title: t('subscriptions.dates'), cell: formats.season },
     { title: t('subscriptions.statusTitle'), cell: ({ status }) => <StatusTag status={status} /> },
     {
       title: t('subscriptions.credit.title'),

@@ -5,13 +5,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
+import { useFormats } from '../../locales';
 import { useApi } from '../../session';
 import { Card, ConfirmDialog, EmptyState, Icon, PageHeader, QueryView } from '../../ui';
 import { BackToList } from './BackToList';
 import { CalendarCard } from './CalendarCard';
 import { CreditCard } from './CreditCard';
 import { CorrectDialog } from './HolderDialogs';
-import { StatusTag, usePeriodText } from './parts';
+import { StatusTag } from './StatusTag';
 import { useThenRefresh } from './useSubscribers';
 
 export function SubscriberPage() {
@@ -96,12 +97,12 @@ function Details({ subscription }) {
 
 function Facts({ subscription }) {
   const { t } = useTranslation();
-  const periodText = usePeriodText();
+  const formats = useFormats();
   const { spotLabel, status, number, holderName, holderEmail, holderPhone, customerName } =
     subscription;
   const facts = [
     ['fields.spot', spotLabel],
-    ['dates', periodText(subscription)],
+    ['dates', formats.season(subscription)],
     ['fields.number', number],
     ['fields.email', holderEmail],
     ['fields.phone', holderPhone],
