@@ -34,7 +34,7 @@ test('a walk-in takes three taps and a name, and a double tap sells once', async
   await cash(page).evaluate((control) => [control.click(), control.click()]);
 
   await expect(text(page, 'B3 sold to Luca Neri: €25.00 in cash')).toBeVisible();
-  await expect(row(page, 'B3')).toHaveAccessibleName(/^B3, Luca Neri, Checked in/);
+  await expect(row(page, 'B3')).toHaveAccessibleName(/^B3, Luca Neri, .*, Checked in$/);
   await expect(button(page, 'Takings: €25')).toBeVisible();
   expect(sales).toHaveLength(1);
 });

@@ -43,7 +43,7 @@ test('a traveller’s booking appears on the open screen, lit up, and moves no r
 
   await book(stack, traveller, beach.spot('A1'), today);
   await expect(row(page, 'A1').getByTestId('glow')).toBeVisible();
-  await expect(row(page, 'A1')).toHaveAccessibleName('A1, Anna Rossi, Confirmed, Online · €25.00');
+  await expect(row(page, 'A1')).toHaveAccessibleName('A1, Anna Rossi, Online · €25.00, Confirmed');
   await change(arriving, 'arrivals', { arrived: true });
   await change(leaving, 'cancel', { reason: 'Ill' });
   await expect(row(page, 'B2')).toContainText('Checked in');

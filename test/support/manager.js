@@ -30,7 +30,7 @@ export async function openManage(page, query = '') {
   await expect(choice(page, /^All \d/)).toBeVisible();
 }
 
-export const rows = (page) => button(page, /, (Confirmed|Checked in|Cancelled), /);
+export const rows = (page) => button(page, /, (Confirmed|Checked in|Cancelled)$/);
 
 export const row = (page, label) => rows(page).and(button(page, new RegExp(`^${label},`)));
 

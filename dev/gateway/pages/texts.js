@@ -42,7 +42,7 @@ export const TEXTS = {
       code: 'Codice di sicurezza',
       codeError: 'Inserisci 3 o 4 cifre',
       pay: 'Paga',
-      promise: 'Solo il prezzo del giorno. Va dritto al lido.',
+      promise: 'Solo il prezzo del giorno. Va allo stabilimento.',
       failure: 'Il pagamento non è stato completato. Riprova.',
     },
     challenge: {

@@ -6,16 +6,18 @@ import { Text } from './Text';
 
 const SHORT_SCREEN = 660;
 
-/** `action` is the way on: `{ label, onPress, icon?, loading? }`. */
-export function EmptyState({ illustration, title, body, action, children }) {
+/** `action` is the way on: `{ label, onPress, icon?, loading? }`. `cramped` is for under a tall header. */
+export function EmptyState({ illustration, title, body, action, cramped, children }) {
   const { label, ...button } = action ?? {};
   // On a short screen the picture gives way, so that the button stays in view.
-  const pictureHeight = useWindowDimensions().height < SHORT_SCREEN ? 84 : 150;
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
   return (
     <View style={styles.state}>
-      <View aria-hidden>
-        <SvgXml xml={illustrationSvg(illustration)} width={200} height={pictureHeight} />
-      </View>
+      {!(isShort && cramped) && (
+        <View aria-hidden>
+          <SvgXml xml={illustrationSvg(illustration)} width={200} height={isShort ? 84 : 150} />
+        </View>
+      )}
       <Text role="heading" aria-level={2} variant="heading" align="center">
         {title}
       </Text>

@@ -1,12 +1,25 @@
 import { colors, space } from '@battigia/theme';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, useState } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const CoverParent = createContext(null);
 
 /** Dims the app behind a sheet or a dialog. A tap outside, Escape and Android's Back close it. */
 export function Overlay({ visible, label, onClose, style, children }) {
   const { top } = useSafeAreaInsets();
+  const [isCovered, setCovered] = useState(false);
+  const coverParent = use(CoverParent);
+  useEffect(() => {
+    if (!visible || !coverParent) return undefined;
+    coverParent(true);
+    return () => coverParent(false);
+  }, [visible, coverParent]);
+
   return (
     <Modal
+      // Phones by themselves keep screen readers out of a sheet that lies under another.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -24,7 +37,7 @@ export function Overlay({ visible, label, onClose, style, children }) {
         behavior="padding"
         style={[styles.stage, { paddingTop: top + space.lg }, style]}
       >
-        {children}
+        <CoverParent value={setCovered}>{children}</CoverParent>
       </KeyboardAvoidingView>
     </Modal>
   );

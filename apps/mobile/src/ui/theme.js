@@ -1,5 +1,5 @@
 import { colors, typeScale } from '@battigia/theme';
-import { MD3LightTheme, configureFonts } from 'react-native-paper';
+import { DefaultTheme, configureFonts } from 'react-native-paper';
 import { interFamily, interFiles } from '../platform/inter';
 import { iconFiles } from './Icon';
 
@@ -25,10 +25,10 @@ export const tones = {
 };
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({ config: { fontFamily: textStyles.body.fontFamily, fontWeight: '400' } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.sea,
     primaryContainer: colors.seaSoft,
     onPrimaryContainer: colors.deep,
@@ -50,6 +50,6 @@ export const paperTheme = {
     outline: colors.outline,
     outlineVariant: colors.line,
     backdrop: colors.scrim,
-    elevation: { ...MD3LightTheme.colors.elevation, level2: colors.white, level3: colors.white },
+    elevation: { ...DefaultTheme.colors.elevation, level2: colors.white, level3: colors.white },
   },
 };

@@ -31,9 +31,14 @@ export function SeasonMonths({ subscription: { seasonStart, seasonEnd, today }, 
   function dayProps(date) {
     const day = byDate.get(date);
     if (!day) return {};
+    // Someone who gives orders by voice says what the day shows.
+    const shown =
+      day.state === 'resold'
+        ? `${formats.date(date, 'day')} ${formats.price(day.creditCents)}, `
+        : '';
     return {
       'data-state': day.state,
-      'aria-label': `${formats.date(date)}: ${stateText(day.state)}`,
+      'aria-label': `${shown}${formats.date(date)}: ${stateText(day.state)}`,
       'aria-current': date === today ? 'date' : undefined,
       disabled: !isOnline,
       onClick: () => press(day),
@@ -44,7 +49,7 @@ export function SeasonMonths({ subscription: { seasonStart, seasonEnd, today }, 
     const { state, creditCents } = byDate.get(date) ?? {};
     return (
       <>
-        {formats.date(date, 'day')}
+        {formats.date(date, 'day')}{' '}
         {state === 'resold' && <small>{formats.price(creditCents)}</small>}
         {ICONS[state] && <Icon path={ICONS[state]} size={14} />}
       </>

@@ -28,5 +28,5 @@ export function ChoiceFooter({ choice, summary, limitText, totalCents, onDone })
 
 const styles = StyleSheet.create({
   row: { ...WRAPPING_ROW, gap: space.md },
-  done: { minWidth: '40%' },
+  done: { minWidth: '40%', marginLeft: 'auto' },
 });

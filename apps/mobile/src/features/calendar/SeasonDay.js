@@ -27,19 +27,22 @@ export function SeasonDay({ date, marking: day, onPress }) {
   const state = t(`calendar.states.${day.state}`, { context: day.lockReason });
 
   return (
-    <Touchable
-      aria-label={[formats.date(day.date, 'long'), state, earned && `+${earned}`]
-        .filter(Boolean)
-        .join(', ')}
-      aria-pressed={day.isInPeriod}
-      onPress={() => onPress(date)}
-      style={[styles.day, { backgroundColor: colors[ground] }, day.isToday && styles.today]}
-    >
-      <Text {...DAY_TEXT} variant="heading" color={ink}>
-        {date.day}
-      </Text>
-      {earned ? <Earned price={earned} /> : <Icon name={icon} size={16} color={ink} />}
-    </Touchable>
+    <View style={styles.cell}>
+      <Touchable
+        aria-label={[formats.date(day.date, 'long'), state, earned && `+${earned}`]
+          .filter(Boolean)
+          .join(', ')}
+        aria-pressed={day.isInPeriod}
+        onPress={() => onPress(date)}
+        style={[styles.day, { backgroundColor: colors[ground] }, day.isToday && styles.today]}
+      >
+        <Text {...DAY_TEXT} variant="heading" color={ink}>
+          {date.day}
+        </Text>
+        <View style={styles.mark}>{!earned && <Icon name={icon} size={16} color={ink} />}</View>
+      </Touchable>
+      {earned && <Earned price={earned} />}
+    </View>
   );
 }
 
@@ -48,7 +51,9 @@ function Earned({ price }) {
   const scale = Math.min(1, FITTING_CHARACTERS / amount.length);
   return (
     <Text
-      {...DAY_TEXT}
+      aria-hidden
+      maxFontSizeMultiplier={1}
+      align="center"
       variant="tag"
       color="white"
       style={[styles.earned, { transform: [{ scale }] }]}
@@ -59,7 +64,9 @@ function Earned({ price }) {
 }
 
 const styles = StyleSheet.create({
+  cell: { alignSelf: 'stretch', alignItems: 'center' },
   day: { ...DAY_CELL, minHeight: 56 },
   today: { boxShadow: `inset 0 0 0 2px ${colors.deep}` },
-  earned: { width: 96 },
+  mark: { height: 16 },
+  earned: { position: 'absolute', bottom: 8, width: 96, pointerEvents: 'none' },
 });

@@ -27,6 +27,8 @@ function DayClose({ header, date }) {
   const query = useDayClose(date ?? today);
   return (
     <Screen
+      // With no control in it, the keyboard could not scroll it.
+      tabIndex={0}
       scroll
       header={
         <>

@@ -101,12 +101,13 @@ const styles = StyleSheet.create({
   story: { gap: space.lg, padding: space.lg },
   amenities: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
   amenity: {
-    width: '50%',
+    minWidth: '50%',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     paddingRight: space.xs,
   },
-  amenityName: { flex: 1 },
+  amenityName: { flexShrink: 1 },
   map: { height: MAP_HEIGHT },
 });

@@ -36,7 +36,7 @@ export function DateStrip({ date, range, today, onPick }) {
         />
       ))}
       <Touchable
-        aria-label={t('common.pickDate')}
+        aria-label={`${t('common.pickDate')}, ${formats.date(date, 'month')}`}
         onPress={() => setPicking(true)}
         style={[tileStyle, styles.tile]}
       >

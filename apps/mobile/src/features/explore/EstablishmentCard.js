@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   heart: { position: 'absolute', top: space.sm, right: space.sm },
   facts: { ...WRAPPING_ROW, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
   availability: { alignItems: 'flex-start', marginTop: space.sm },
-  price: { alignItems: 'flex-end', justifyContent: 'center' },
+  price: { alignItems: 'flex-end', marginLeft: 'auto' },
 });

@@ -40,7 +40,7 @@ export const BookingRow = memo(function BookingRow({ booking, isFirst, isLast, c
 
   return (
     <Touchable
-      aria-label={[spotLabel, name, t(`desk.status.${status}`), note].join(', ')}
+      aria-label={[spotLabel, name, note, t(`desk.status.${status}`)].join(', ')}
       onPress={open}
       style={[styles.row, { height }, isFirst && styles.first, isLast && styles.last]}
     >

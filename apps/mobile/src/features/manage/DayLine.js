@@ -23,7 +23,7 @@ export function DayLine({ date }) {
   const down = since ? t('manage.live.since', { time: words.moment(since) }) : t('manage.live.off');
   return (
     <View style={styles.line}>
-      <Text variant="note" color="mute" numberOfLines={1} style={styles.day}>
+      <Text variant="note" color="mute" style={styles.day}>
         {words.day(date)}
       </Text>
       <View role="status">
@@ -36,7 +36,7 @@ export function DayLine({ date }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   day: { flexShrink: 1 },
   mark: { paddingHorizontal: space.sm, paddingVertical: space.xs / 2 },
 });

@@ -28,6 +28,7 @@ export function DayList({ day, header }) {
       }
       empty={
         <EmptyState
+          cramped
           illustration={reason === 'closed' || reason === 'out_of_season' ? 'closed' : 'bookings'}
           title={t(`manage.empty.${reason}.title`)}
           body={t(`manage.empty.${reason}.body`)}

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   corner: {
     alignSelf: 'flex-end',
     marginRight: space.lg,
-    marginVertical: space.md,
+    marginBottom: space.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -38,5 +38,5 @@ export function Customer({ sale, canLeave, onLeave }) {
 }
 
 const styles = StyleSheet.create({
-  row: { ...WRAPPING_ROW, gap: space.md },
+  row: { ...WRAPPING_ROW, justifyContent: 'flex-end', gap: space.md },
 });
