@@ -1,4 +1,4 @@
-import axe from 'axe-core';
+import { seriousFindings } from './axe.js';
 import { test as base, expect } from './fixtures.js';
 
 export { expect };
@@ -25,10 +25,5 @@ export const test = base.extend({
 
 /** axe finds nothing serious or critical in what the page shows now. */
 export async function expectAccessible(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run());
-  const findings = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
-  expect(findings).toEqual([]);
+  expect(await seriousFindings(page)).toEqual([]);
 }

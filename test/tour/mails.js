@@ -1,0 +1,31 @@
+import { book, ok, signIn } from '@battigia/dev/scenario.js';
+
+/** Has the server send one e-mail of each kind, and gives their pages by name. */
+export async function collectMails({ stack, offer, people, beach }, language) {
+  const guest = await signIn(stack, { language });
+  const pages = {};
+
+  async function keepNewest(name) {
+    await stack.app.jobs.drain();
+    const [{ html, attachments }] = stack.inbox.list(guest.email);
+    pages[name] = html.replaceAll(/cid:([^"]+)/g, (_, wanted) => {
+      const { contentType, content } = attachments.find(({ cid }) => cid === wanted);
+      return `data:${contentType};base64,${content.toString('base64')}`;
+    });
+  }
+
+  await ok(guest.post('/auth/code', { email: guest.email }, { 'accept-language': language }));
+  await keepNewest('code');
+
+  const order = await book(stack, guest, ...(await offer('C4', 30)));
+  await keepNewest('confirmed');
+
+  const [{ id: spotId }] = await offer('D5', 30);
+  const move = { bookingIds: [order.bookings[0].id], spotId };
+  await ok(people.manager.post(`/establishments/${beach}/orders/${order.id}/move`, move));
+  await keepNewest('moved');
+
+  await ok(guest.post(`/orders/${order.id}/cancel`, {}));
+  await keepNewest('cancelled');
+  return pages;
+}

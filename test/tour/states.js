@@ -1,0 +1,32 @@
+const STILL_ANSWERED = /^\/(app\/|office\/|me$|health$)/;
+const FAILURE = { code: 'server_error', message: 'The tour broke it' };
+
+/** How a new visitor comes to see a stop in each of its states. */
+export const STATES = {
+  empty: { person: 'newcomer', show: ({ visit }, stop) => visit(stop) },
+  failed: {
+    async show({ page, visit }, stop) {
+      await page.route(
+        ({ pathname }) => !STILL_ANSWERED.test(pathname),
+        async (route) =>
+          route.fulfill({ response: await route.fetch(), status: 500, json: FAILURE }),
+      );
+      await visit(stop);
+    },
+  },
+  offline: {
+    async show({ page, visit, settle }, stop) {
+      await visit(stop);
+      await page.context().setOffline(true);
+      await page.waitForFunction(() => !navigator.onLine);
+      await settle();
+    },
+  },
+  printed: {
+    async show({ page, visit }, stop) {
+      await visit(stop);
+      await page.emulateMedia({ media: 'print' });
+      await page.evaluate(() => dispatchEvent(new Event('beforeprint')));
+    },
+  },
+};

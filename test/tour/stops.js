@@ -1,0 +1,104 @@
+const EVERY_STATE = ['empty', 'failed', 'offline'];
+const TROUBLES = ['failed', 'offline'];
+
+/**
+ * Every screen and page, by who opens it. A stop is `[name, path, { press, states }]`.
+ *
+ * - `press` lists controls to press in turn, each by the key of its text or by a pattern.
+ * - `code` names one of the demo's codes, to be typed into the scanner.
+ * - `states` shows it again: `empty` to a new account, `failed` with a failing server, `offline`.
+ */
+const routeOf = ({ beach, quietDay, spot, stay, pastStay, subscription, sale }) => ({
+  app: {
+    nobody: [
+      ['sign-in', ''],
+      ['sign-in-mistake', '', { press: ['signIn.sendCode'] }],
+      ['sign-in-by-sms', '', { press: ['signIn.switchTo.phone'] }],
+    ],
+    nameless: [['first-name', '']],
+    traveller: [
+      ['explore', '', { states: TROUBLES }],
+      ['explore-no-match', '?q=zzzz'],
+      ['explore-dates', '', { press: ['explore.filter.today'] }],
+      ['explore-amenities', '', { press: ['explore.amenities.filter'] }],
+      ['explore-map', '?view=map'],
+      ['beach', `beach/${beach}`, { states: TROUBLES }],
+      ['beach-dates', `beach/${beach}`, { press: ['common.pickDate'] }],
+      ['summary', `beach/${beach}/book?${spot}`, { states: TROUBLES }],
+      ['summary-days', `beach/${beach}/book?${spot}`, { press: ['booking.days.action_one'] }],
+      ['summary-spots', `beach/${beach}/book/spots?${spot}`],
+      ['bookings', 'bookings', { states: EVERY_STATE }],
+      ['pass', `bookings/${stay}`, { states: TROUBLES }],
+      ['pass-cancel', `bookings/${stay}`, { press: ['pass.cancel.action_other'] }],
+      ['pass-over', `bookings/${pastStay}`],
+      ['favourites', 'favourites', { states: EVERY_STATE }],
+      ['profile', 'profile', { states: ['offline'] }],
+      ['profile-language', 'profile', { press: ['profile.language.title'] }],
+      ['profile-phone', 'profile/phone'],
+      ['profile-delete', 'profile/delete', { states: ['failed'] }],
+    ],
+    payer: [['payment', 'bookings', { press: ['payment.resume'] }]],
+    subscriber: [
+      ['subscriptions', 'subscriptions', { states: EVERY_STATE }],
+      ['register', 'subscriptions/request'],
+      ['calendar', `subscriptions/${subscription}`, { states: TROUBLES }],
+      ['calendar-period', `subscriptions/${subscription}`, { press: ['calendar.period.title'] }],
+      ['credit', `subscriptions/${subscription}/credit`, { states: TROUBLES }],
+      ['credit-code', `subscriptions/${subscription}`, { press: ['credit.showQr'] }],
+      ['notifications', 'notifications', { states: EVERY_STATE }],
+      ['register-details', 'subscriptions/request', { press: [/^Bagno/] }],
+    ],
+    manager: [
+      ['manage', 'manage', { states: TROUBLES }],
+      ['manage-quiet-day', `manage?date=${quietDay}`],
+      ['manage-plan', 'manage', { press: ['manage.show.plan'] }],
+      ['manage-spot', 'manage', { press: ['manage.show.plan', /^A1,/] }],
+      ['manage-search', 'manage', { press: ['manage.search.open'] }],
+      ['manage-booking', `manage?orderId=${sale.orderId}`],
+      ['manage-cancel', `manage?orderId=${sale.orderId}`, { press: ['desk.cancel.action'] }],
+      ['manage-move', `manage/${beach}/move/${sale.orderId}?bookingId=${sale.id}`],
+      ['requests', `manage/${beach}/requests`, { states: ['failed'] }],
+      ['requests-reject', `manage/${beach}/requests`, { press: ['requests.reject'] }],
+      ['sell', `manage/${beach}/sell`],
+      ['sell-details', `manage/${beach}/sell`, { press: [/^C4,/] }],
+      ['day-close', `manage/${beach}/close`, { states: ['failed'] }],
+      ['check-in', `manage/${beach}/scan/check-in`, { states: ['offline'] }],
+      ['redeem-typed', `manage/${beach}/scan/redeem`, { press: ['scanner.typed.title'] }],
+      ['redeem-amount', `manage/${beach}/scan/redeem`, { code: 'credit' }],
+      ['check-in-refused', `manage/${beach}/scan/check-in`, { code: 'laterPass' }],
+    ],
+  },
+  office: {
+    nobody: [['sign-in', '']],
+    newcomer: [['join', 'join']],
+    manager: [
+      ['today', `${beach}/today`, { states: [...TROUBLES, 'printed'] }],
+      ['today-sell', `${beach}/today`, { press: ['desk.sale.title'] }],
+      ['today-redeem', `${beach}/today`, { press: ['manage.redeem'] }],
+      ['bookings', `${beach}/bookings`, { states: ['failed'] }],
+      ['close-day', `${beach}/bookings/close`],
+      ['subscriptions', `${beach}/subscriptions`, { states: ['failed'] }],
+      ['subscriptions-add', `${beach}/subscriptions`, { press: ['subscriptions.add.title'] }],
+      ['subscriber', `${beach}/subscriptions/${subscription}`],
+      ['import', `${beach}/subscriptions/import`],
+      ['layout', `${beach}/layout`],
+      ['prices', `${beach}/prices`],
+      ['prices-period', `${beach}/prices`, { press: ['prices.addPeriod'] }],
+      ['takings', `${beach}/takings`, { states: ['failed'] }],
+      ['establishment', `${beach}/establishment`],
+      ['staff', `${beach}/staff`],
+      ['staff-add', `${beach}/staff`, { press: ['staff.add'] }],
+    ],
+    operator: [
+      ['network', 'network'],
+      ['network-payments', 'network/payments'],
+    ],
+  },
+});
+
+export const stopsOf = (demo) =>
+  Object.entries(routeOf(demo)).flatMap(([site, people]) =>
+    Object.entries(people).flatMap(([person, stops]) =>
+      stops.map(([name, path, more]) => ({ site, person, name, path, ...more })),
+    ),
+  );

@@ -1,0 +1,93 @@
+import { sharedTexts, textsOf } from '@battigia/dev/sources.js';
+import { expect } from '@playwright/test';
+import { signedInAs } from '../support/fixtures.js';
+
+const APP_OF_SITE = { app: 'mobile', office: 'backoffice' };
+const LOCALES = { en: 'en-GB', it: 'it-IT' };
+
+function watchRequests(page) {
+  const underWay = new Set();
+  page.on('request', (request) => underWay.add(request));
+  page.on('requestfinished', (request) => underWay.delete(request));
+  page.on('requestfailed', (request) => underWay.delete(request));
+  return underWay;
+}
+
+async function isStill() {
+  await document.fonts.ready;
+  await new Promise(requestAnimationFrame);
+  await new Promise(requestIdleCallback);
+  const willEnd = ({ effect }) => effect.getTiming().iterations !== Infinity;
+  return !document.getAnimations().some((each) => each.playState === 'running' && willEnd(each));
+}
+
+/** One person's browser. The phone app is loaded once, and `visit(stop)` moves within it. */
+export async function openVisitor(browser, demo, { site, person, language, viewport, textScale }) {
+  const { apiUrl } = demo.stack;
+  const account = demo.people[person];
+  const texts = { ...sharedTexts(language), ...textsOf(APP_OF_SITE[site], language) };
+  const page = await browser.newPage({
+    viewport,
+    locale: LOCALES[language],
+    timezoneId: 'Europe/Rome',
+    reducedMotion: 'reduce',
+    serviceWorkers: 'block',
+    storageState: account && signedInAs(account, apiUrl),
+  });
+  page.setDefaultTimeout(20_000);
+  const requests = watchRequests(page);
+
+  if (textScale) {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+  }
+
+  const shown = (locator) => locator.filter({ visible: true });
+  const spinners = shown(page.locator(`[aria-label="${texts['common.loading']}"]`));
+
+  async function settle() {
+    await shown(page.locator('button')).first().waitFor();
+    const isSettled = async () =>
+      (await page.evaluate(isStill)) && (await spinners.count()) === 0 && requests.size === 0;
+    await expect.poll(isSettled, { intervals: [50], timeout: 20_000 }).toBe(true);
+  }
+
+  async function press(control) {
+    // A plan draws only the spots that are near the view.
+    const sea = shown(page.getByText(texts['plan.sea'], { exact: true }));
+    if (control instanceof RegExp && (await sea.count())) await sea.scrollIntoViewIfNeeded();
+    await page
+      .getByRole('button', { name: texts[control] ?? control })
+      .first()
+      .click();
+    await settle();
+  }
+
+  async function typeCode({ shortCode }) {
+    await press('scanner.typed.title');
+    await page.getByLabel(texts['scanner.typed.label']).fill(shortCode);
+    await Promise.all([page.waitForEvent('response'), page.keyboard.press('Enter')]);
+    await settle();
+  }
+
+  async function moveTo(url) {
+    if (site === 'office' || page.url() === 'about:blank') return page.goto(url);
+    await page.keyboard.press('Escape');
+    await page.evaluate((to) => {
+      history.pushState(null, '', to);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, url);
+  }
+
+  async function visit({ name, path, press: controls = [], code }) {
+    const url = new URL(`${apiUrl}/${site}/${path}`);
+    // At the same address, a screen would stay as the last stop left it.
+    url.searchParams.set('stop', name);
+    await moveTo(url.href);
+    await settle();
+    for (const control of controls) await press(control);
+    if (code) await typeCode(await demo.codes[code]());
+  }
+
+  return { page, visit, settle };
+}
