@@ -6,14 +6,7 @@ import { useEffect } from 'react';
 import { Navigate, Outlet, useParams } from 'react-router';
 import { NamePage } from '../features/sign-in/NamePage';
 import { SignInPage } from '../features/sign-in/SignInPage';
-import {
-  useApi,
-  useConnection,
-  useEstablishment,
-  useProfile,
-  useSession,
-  useToday,
-} from '../session';
+import { useApi, useConnection, useProfile, useSession, useToday, useWorkplace } from '../session';
 import { stored } from '../session/stored';
 import { usePost } from '../session/usePost';
 import { QueryView } from '../ui';
@@ -78,11 +71,7 @@ export function FirstPage() {
 }
 
 export function RoleGate({ lowestRole }) {
-  return hasRole(useEstablishment().role, lowestRole) ? (
-    <Outlet />
-  ) : (
-    <NotAllowed who={lowestRole} />
-  );
+  return hasRole(useWorkplace().role, lowestRole) ? <Outlet /> : <NotAllowed who={lowestRole} />;
 }
 
 export function OperatorGate() {

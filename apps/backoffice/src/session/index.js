@@ -7,6 +7,6 @@ export {
   useSession,
   useToday,
   useUpdateProfile,
-  useWorkplace as useEstablishment,
+  useWorkplace,
 } from '@battigia/app-kit';
 export { useIsOnline } from './useIsOnline';

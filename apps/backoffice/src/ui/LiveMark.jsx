@@ -1,13 +1,13 @@
 import { formatTime } from '@battigia/rules';
 import { mdiCircle, mdiCircleOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { useEstablishment, useLiveStatus } from '../session';
+import { useLiveStatus, useWorkplace } from '../session';
 import { Icon } from './Drawing';
 import { Tag } from './Tag';
 
 export function LiveMark() {
   const { t } = useTranslation();
-  const { timeZone } = useEstablishment();
+  const { timeZone } = useWorkplace();
   const { isLive, since } = useLiveStatus();
   const dot = <Icon path={isLive ? mdiCircle : mdiCircleOutline} size={8} />;
   const mark = (tone, text) => (

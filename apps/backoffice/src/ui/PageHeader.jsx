@@ -1,7 +1,7 @@
 import { Group, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
-import { useEstablishment } from '../session';
+import { useWorkplace } from '../session';
 
 export function usePageTitle(title) {
   const { t } = useTranslation();
@@ -10,7 +10,7 @@ export function usePageTitle(title) {
 
 /** `children` are the page's actions. `above` is the establishment's name unless given. */
 export function PageHeader({ title, above, children }) {
-  const establishment = useEstablishment();
+  const establishment = useWorkplace();
   usePageTitle(title);
   return (
     <Group justify="space-between" mb="lg">

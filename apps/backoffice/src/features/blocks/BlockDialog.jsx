@@ -1,7 +1,7 @@
 import { blockField } from '@battigia/rules';
 import { SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import {
   DateField,
   Dialog,
@@ -17,7 +17,7 @@ export function BlockDialog({ spots, names, onBlocked, onClose }) {
   const { t } = useTranslation();
   const toast = useToast();
   const blocks = useBlockCalls();
-  const { today, seasonStart } = useEstablishment();
+  const { today, seasonStart } = useWorkplace();
   const firstDay = today > seasonStart ? today : seasonStart;
 
   const form = useSendForm({

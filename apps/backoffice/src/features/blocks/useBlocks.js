@@ -1,12 +1,12 @@
 import { queryKeys } from '@battigia/api';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 import { useBeachChange } from '../layout/useLayout';
 
 export function useBlocks() {
   const api = useApi();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   return useQuery({ queryKey: queryKeys.blocks(id), queryFn: () => api.layout.blocks(id) });
 }
 

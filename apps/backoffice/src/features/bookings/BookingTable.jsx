@@ -4,7 +4,7 @@ import { formatShortCode, remarkOn } from '@battigia/rules';
 import { Button, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 import { Card, EmptyState, PagedTable, usePagedQuery } from '../../ui';
 import { BookingPanel } from '../desk/BookingPanel';
 import { Guest } from '../desk/Guest';
@@ -53,7 +53,7 @@ function useColumns() {
 export function BookingTable() {
   const { t } = useTranslation();
   const api = useApi();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   const columns = useColumns();
   const [filter, changeFilter] = useAddress(FILTER_FIELDS);
   const [clearings, setClearings] = useState(0);

@@ -2,7 +2,7 @@ import { Tabs } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { PageHeader } from '../../ui';
 import { CloseDayLink } from '../closure/CloseDayLink';
 import { SaleDialog } from '../desk/SaleDialog';
@@ -16,7 +16,7 @@ const FIELDS = { view: z.enum(VIEWS) };
 
 export function BookingsPage() {
   const { t } = useTranslation();
-  const { today } = useEstablishment();
+  const { today } = useWorkplace();
   const [{ view = 'list' }, change] = useAddress(FIELDS);
   const [wanted, setWanted] = useState(null);
 

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFormats } from '../../locales';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 import { Card, EmptyState, QueryView } from '../../ui';
 import { DaySwitcher } from '../desk/DaySwitcher';
 import { useAddress } from '../desk/useAddress';
@@ -20,7 +20,7 @@ const FIELDS = { start: dateField, days: z.coerce.number().int().min(1).max(LIMI
 
 export function FreeSpots({ onSell }) {
   const { t } = useTranslation();
-  const onSale = bookableRange(useEstablishment());
+  const onSale = bookableRange(useWorkplace());
   return (
     <Card flush>
       {onSale ? (

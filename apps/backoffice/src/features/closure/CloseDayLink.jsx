@@ -1,11 +1,11 @@
 import { Button } from '@mantine/core';
 import { mdiWeatherLightningRainy } from '@mdi/js';
 import { Link } from 'react-router';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { Icon } from '../../ui';
 
 export function CloseDayLink({ date, ...props }) {
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   return (
     <Button
       component={Link}

@@ -2,7 +2,7 @@ import { useDeskWords } from '@battigia/app-kit';
 import { clampDate, closureImpact, paidCents } from '@battigia/rules';
 import { Stack } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { FigureCard, Figures, PageHeader, QueryView } from '../../ui';
 import { DaySwitcher } from '../desk/DaySwitcher';
 import { useChosenDate } from '../desk/useAddress';
@@ -12,7 +12,7 @@ import { useClosure } from './useClosure';
 
 export function ClosurePage() {
   const { t } = useTranslation();
-  const { seasonStart, seasonEnd } = useEstablishment();
+  const { seasonStart, seasonEnd } = useWorkplace();
   const [chosenDate, chooseDate] = useChosenDate();
   const date = clampDate(chosenDate, seasonStart, seasonEnd);
   const query = useClosure(date);

@@ -2,14 +2,14 @@ import { useDeskWords } from '@battigia/app-kit';
 import { Button, Group, List, Progress, Stack, Text, Title } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { Card, ConfirmDialog, Notice, Tag } from '../../ui';
 import { ReasonDialog } from '../desk/ReasonDialog';
 import { useCloseDay, useReopenDay } from './useClosure';
 
 function Heading({ date, tag, note, action }) {
   const words = useDeskWords();
-  const { today } = useEstablishment();
+  const { today } = useWorkplace();
   return (
     <Group justify="space-between">
       <Stack gap="xs" flex="1 1 300px">
@@ -29,7 +29,7 @@ function Heading({ date, tag, note, action }) {
 export function OpenDay({ closure: { date, bookings }, impact: { online, atDesk }, amounts }) {
   const { t } = useTranslation();
   const words = useDeskWords();
-  const { today } = useEstablishment();
+  const { today } = useWorkplace();
   const closeDay = useCloseDay(date);
   const [isAsking, setAsking] = useState(false);
 

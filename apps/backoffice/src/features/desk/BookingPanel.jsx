@@ -9,7 +9,7 @@ import {
 } from '@battigia/rules';
 import { Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { QueryView } from '../../ui';
 import { Arrival, Changes, PaymentDue } from './BookingActions';
 import { History, Refunds } from './BookingRecord';
@@ -40,7 +40,7 @@ export function BookingPanel({ orderId, bookingId, onClose }) {
 }
 
 function Booking({ sale, booking }) {
-  const { role, today } = useEstablishment();
+  const { role, today } = useWorkplace();
   const actions = bookingActions(booking, { bookings: sale.bookings, today, role });
   return (
     <>

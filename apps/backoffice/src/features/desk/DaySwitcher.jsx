@@ -4,13 +4,13 @@ import { ActionIcon, Button, Group, Popover } from '@mantine/core';
 import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { DayPicker, Icon } from '../../ui';
 
 export function DaySwitcher({ date, min, max, onChange }) {
   const { t } = useTranslation();
   const words = useDeskWords();
-  const { today } = useEstablishment();
+  const { today } = useWorkplace();
   const [isPicking, setPicking] = useState(false);
 
   function pick(picked) {

@@ -10,7 +10,7 @@ import {
 } from '@battigia/rules';
 import { Button, Fieldset, Group, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { DateField, Notice, SendButton, useToast } from '../../ui';
 import { DeskProblem } from './DeskProblem';
 import { PlanDialog } from './PlanDialog';
@@ -57,7 +57,7 @@ export function SaleDialog({ wanted, onSold, onClose }) {
 
 function Fields({ form, disabled }) {
   const { t } = useTranslation();
-  const { first, last } = bookableRange(useEstablishment()) ?? {};
+  const { first, last } = bookableRange(useWorkplace()) ?? {};
   const lastAfter = (date) => clampDate(addDays(date, LIMITS.datesPerOrder - 1), first, last);
   const from = dateField.safeParse(form.values.from).data;
 
@@ -122,7 +122,7 @@ function Total({ spots, dates, isReady }) {
 
 function Payment({ dates, gone, selling, isReady, pay }) {
   const { t } = useTranslation();
-  const { today } = useEstablishment();
+  const { today } = useWorkplace();
   const paying = (way) => ({
     disabled: !isReady || selling.isPending,
     loading: selling.isPending && selling.paidWith === way,

@@ -1,6 +1,6 @@
 import { dateField } from '@battigia/rules';
 import { useSearchParams } from 'react-router';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 
 /** State that lives in the address, so that it survives a reload. What fails its field is left out. */
 export function useAddress(fields) {
@@ -17,7 +17,7 @@ export function useAddress(fields) {
 
 /** Today is left out of the address, so a page left open follows it past midnight. */
 export function useChosenDate() {
-  const { today } = useEstablishment();
+  const { today } = useWorkplace();
   const [{ date = today }, change] = useAddress({ date: dateField });
   return [date, (chosen) => change({ date: chosen !== today && chosen })];
 }

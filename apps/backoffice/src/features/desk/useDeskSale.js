@@ -11,7 +11,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { useSendForm } from '../../ui';
 
 const customerField = deskCustomerField.omit({ paidWith: true });
@@ -35,7 +35,7 @@ function stayField({ today, seasonStart, seasonEnd }) {
 /** A sale being put together, starting from the `wanted` dates and spots. */
 export function useDeskSale(wanted, onSold) {
   const { t } = useTranslation();
-  const establishment = useEstablishment();
+  const establishment = useWorkplace();
   const selling = useSell(onSold);
   const [spotIds, setSpotIds] = useState(wanted.spotIds ?? []);
   const stay = stayField(establishment);

@@ -1,11 +1,11 @@
 import { queryKeys } from '@battigia/api';
 import { runsBeach } from '@battigia/rules';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 
 export function useSettings() {
   const api = useApi();
-  const { id, role } = useEstablishment();
+  const { id, role } = useWorkplace();
   return useQuery({
     queryKey: queryKeys.settings(id),
     queryFn: () => api.settings.get(id),
@@ -17,7 +17,7 @@ export function useSettings() {
 export function useSettingsCalls() {
   const { settings } = useApi();
   const queryClient = useQueryClient();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
 
   const showing = (call) => async (change) => {
     const saved = await call(id, change);

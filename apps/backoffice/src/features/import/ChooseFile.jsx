@@ -2,7 +2,7 @@ import { LIMITS } from '@battigia/rules';
 import { Button, SimpleGrid, Text } from '@mantine/core';
 import { mdiTrayArrowDown } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 import { Card, FileDrop, Icon, Problem, Tag, useDownload } from '../../ui';
 
 const SHEET_LIMITS = { megabytes: LIMITS.sheetBytes / 2 ** 20, rows: LIMITS.sheetRows };
@@ -12,7 +12,7 @@ const EXPLAINED = [...NEEDED, 'email', 'from', 'to', 'number', 'phone'];
 export function ChooseFile({ error, onFile }) {
   const { t } = useTranslation();
   const api = useApi();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   const download = useDownload();
   const template = {
     fileName: t('import.template.fileName'),

@@ -1,13 +1,13 @@
 import { queryKeys } from '@battigia/api';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 import { useThenRefresh } from '../subscriptions/useSubscribers';
 
 /** The `choice` is the user's say on the `sheet`, its `columns`, the `dateOrder` and `moveDates`. */
 export function useImport(upload) {
   const api = useApi();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   const thenRefresh = useThenRefresh();
   const [choice, setChoice] = useState({});
   const send = (dryRun) =>

@@ -4,7 +4,7 @@ import { mdiCheck, mdiClockOutline, mdiExclamationThick } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useFormats } from '../../locales';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { Card, Icon, Tag } from '../../ui';
 import { useSettings } from '../establishment/useSettings';
 
@@ -61,7 +61,7 @@ export function SetUpChecklist() {
 function Step({ name, state, count, page, role: lowestRole, settings }) {
   const { t } = useTranslation();
   const { dateRange } = useFormats();
-  const { id, role } = useEstablishment();
+  const { id, role } = useWorkplace();
   const { color, icon } = MARKS[state];
   const range = dateRange(settings.seasonStart, settings.seasonEnd);
   const text = t(`join.checklist.${name}.${state}`, { count, range });

@@ -1,10 +1,10 @@
 import { queryKeys } from '@battigia/api';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 
 export function useLayout() {
   const api = useApi();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   return useQuery({ queryKey: queryKeys.layout(id), queryFn: () => api.layout.get(id) });
 }
 
@@ -12,7 +12,7 @@ export function useLayout() {
 export function useBeachChange() {
   const api = useApi();
   const queryClient = useQueryClient();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   return (call) =>
     call(api, id).finally(() =>
       queryClient.invalidateQueries({ queryKey: queryKeys.establishment(id) }),

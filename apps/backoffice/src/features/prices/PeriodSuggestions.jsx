@@ -2,13 +2,13 @@ import { capitalise, comingMonths, periodsOverlap } from '@battigia/rules';
 import { Chip, Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 
 /** The season's months and its weekends, as far as no period has them yet. One tap fills the form. */
 export function PeriodSuggestions({ form, periods }) {
   const { t } = useTranslation();
   const { date } = useFormats();
-  const season = useEstablishment();
+  const season = useWorkplace();
 
   const months = comingMonths(season).map((month) => ({
     ...month,

@@ -3,7 +3,7 @@ import { NativeSelect } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { Card, DayPicker } from '../../ui';
 import { useRowPrices } from '../layout/useRowPrices';
 import { DayPrices } from './DayPrices';
@@ -15,7 +15,7 @@ export function PriceCalendar({ rows, periods, date: wanted, onDate }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const { priceFrom } = useRowPrices();
-  const { seasonStart, seasonEnd } = useEstablishment();
+  const { seasonStart, seasonEnd } = useWorkplace();
   const [chosenRow, setChosenRow] = useState();
 
   const date = clampDate(wanted, seasonStart, seasonEnd);

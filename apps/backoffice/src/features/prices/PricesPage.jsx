@@ -4,7 +4,7 @@ import { mdiPlus } from '@mdi/js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { Card, EmptyState, Icon, PageHeader, QueryView } from '../../ui';
 import { useLayout } from '../layout/useLayout';
 import { BasePriceDialog } from './BasePriceDialog';
@@ -15,7 +15,7 @@ import { usePeriods } from './usePrices';
 
 export function PricesPage() {
   const { t } = useTranslation();
-  const { today } = useEstablishment();
+  const { today } = useWorkplace();
   const layout = useLayout();
   const periods = usePeriods();
   const [editing, setEditing] = useState(null);
@@ -69,7 +69,7 @@ export function PricesPage() {
 
 function NoSpots() {
   const { t } = useTranslation();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   return (
     <Card>
       <EmptyState

@@ -1,6 +1,6 @@
 import { queryKeys } from '@battigia/api';
 import { useQuery } from '@tanstack/react-query';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 import { useBeachChange } from '../layout/useLayout';
 
 const EVERYDAY_TONES = ['sea', 'sun', 'ok'];
@@ -20,7 +20,7 @@ function withTones({ items }) {
 
 export function usePeriods() {
   const api = useApi();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   return useQuery({
     queryKey: queryKeys.pricePeriods(id),
     queryFn: () => api.prices.periods(id),
@@ -30,7 +30,7 @@ export function usePeriods() {
 
 export function usePriceCalendar(range) {
   const api = useApi();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   return useQuery({
     queryKey: queryKeys.prices(id, range),
     queryFn: () => api.prices.calendar(id, range),

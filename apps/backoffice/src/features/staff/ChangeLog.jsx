@@ -3,14 +3,14 @@ import { dateAt, formatTime } from '@battigia/rules';
 import { Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 import { Card, EmptyState, PagedTable, usePagedQuery } from '../../ui';
 
 export function ChangeLog() {
   const { t } = useTranslation();
   const api = useApi();
   const { date } = useFormats();
-  const { id, timeZone } = useEstablishment();
+  const { id, timeZone } = useWorkplace();
   const query = usePagedQuery(queryKeys.changes(id), (cursor) => api.staff.changes(id, cursor));
 
   const columns = [

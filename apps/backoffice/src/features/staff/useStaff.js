@@ -1,11 +1,11 @@
 import { queryKeys } from '@battigia/api';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 
 export function useStaff() {
   const api = useApi();
   const queryClient = useQueryClient();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   const query = useQuery({ queryKey: queryKeys.staff(id), queryFn: () => api.staff.list(id) });
 
   const stale = [queryKeys.staff(id), queryKeys.changes(id), queryKeys.me];

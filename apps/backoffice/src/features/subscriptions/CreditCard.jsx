@@ -4,7 +4,7 @@ import { mdiArrowBottomLeft, mdiArrowTopRight, mdiArrowULeftTop } from '@mdi/js'
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 import { Badge, Card, Icon, Notice, QueryView, ShowMore, usePagedQuery } from '../../ui';
 import { RedeemDialog } from './RedeemDialog';
 
@@ -70,7 +70,7 @@ export function CreditCard({ subscription }) {
 function Entry({ kind, amountCents, date: resoldDate, createdAt }) {
   const { t } = useTranslation();
   const { money, date, moment } = useFormats();
-  const { timeZone } = useEstablishment();
+  const { timeZone } = useWorkplace();
   const event = amountCents < 0 ? 'reversed' : kind;
   const { icon, sign, ink } = LOOKS[event];
   return (

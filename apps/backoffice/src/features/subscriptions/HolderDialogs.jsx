@@ -2,7 +2,7 @@ import { subscriptionHolderField, subscriptionRequestField } from '@battigia/rul
 import { SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 import {
   DateField,
   Dialog,
@@ -81,7 +81,7 @@ export function AddDialog({ onClose }) {
   const toast = useToast();
   const thenRefresh = useThenRefresh();
   const formats = useFormats();
-  const { id, seasonStart, seasonEnd } = useEstablishment();
+  const { id, seasonStart, seasonEnd } = useWorkplace();
   const season = { seasonStart, seasonEnd };
   const form = useSendForm({
     schema: entrySchema(season, formats.season(season)),

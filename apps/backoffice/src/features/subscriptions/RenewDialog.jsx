@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useFormats } from '../../locales';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 import {
   Dialog,
   DialogActions,
@@ -18,7 +18,7 @@ import { useRenewable, useThenRefresh } from './useSubscribers';
 
 export function RenewDialog({ onClose }) {
   const { t } = useTranslation();
-  const { id, role } = useEstablishment();
+  const { id, role } = useWorkplace();
   const toSeason = role === 'owner' && (
     <Button component={Link} to={`/${id}/establishment`}>
       {t('subscriptions.renew.setSeason')}
@@ -45,7 +45,7 @@ export function RenewDialog({ onClose }) {
 
 function Renewal({ items, onClose }) {
   const { t } = useTranslation();
-  const establishment = useEstablishment();
+  const establishment = useWorkplace();
   const api = useApi();
   const thenRefresh = useThenRefresh();
   const toast = useToast();

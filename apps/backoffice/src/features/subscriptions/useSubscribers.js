@@ -1,11 +1,11 @@
 import { queryKeys } from '@battigia/api';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 import { usePagedQuery } from '../../ui';
 
 export function useSubscribers(filter) {
   const api = useApi();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   return usePagedQuery(queryKeys.subscribers(id, filter), (cursor) =>
     api.subscriptions.ofEstablishment(id, { ...filter, order: 'spot', cursor }),
   );
@@ -13,7 +13,7 @@ export function useSubscribers(filter) {
 
 export function useSubscriberCounts() {
   const api = useApi();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   return useQuery({
     queryKey: queryKeys.subscriberCounts(id),
     queryFn: () => api.subscribers.counts(id),
@@ -22,7 +22,7 @@ export function useSubscriberCounts() {
 
 export function useRenewable() {
   const api = useApi();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   return useQuery({
     queryKey: queryKeys.renewals(id),
     queryFn: () => api.subscribers.renewable(id),
@@ -32,7 +32,7 @@ export function useRenewable() {
 /** `thenRefresh(call)` settles once the pages show what came of the call, even if it failed. */
 export function useThenRefresh() {
   const queryClient = useQueryClient();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   return (call) =>
     call.finally(() => queryClient.invalidateQueries({ queryKey: queryKeys.desk(id) }));
 }

@@ -5,7 +5,7 @@ import { Box, ColorSwatch, Group, SegmentedControl, Text, Title } from '@mantine
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { Card, EmptyState, PagedTable } from '../../ui';
 
 const MOST_BARS_WITH_GAPS = 62;
@@ -85,7 +85,7 @@ function Charts({ data }) {
 
 function DayBars({ title, series, format, axis, ...props }) {
   const { t } = useTranslation();
-  const { today } = useEstablishment();
+  const { today } = useWorkplace();
   const { date } = useFormats();
   const barCategoryGap = props.data.length > MOST_BARS_WITH_GAPS ? 0 : '16%';
   const tooltip = ({ label, payload }) =>

@@ -3,7 +3,7 @@ import { Button, Menu } from '@mantine/core';
 import { mdiChevronDown, mdiFileTableOutline, mdiTrayArrowDown } from '@mdi/js';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 import { Icon, useDownload } from '../../ui';
 
 const EXPORTS = ['takings', 'credit'];
@@ -11,7 +11,7 @@ const EXPORTS = ['takings', 'credit'];
 export function ExportMenu({ range }) {
   const { t, i18n } = useTranslation();
   const api = useApi();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   const download = useDownload();
   const ownLanguageFirst = [...new Set([i18n.language, ...LANGUAGES])];
 

@@ -1,7 +1,7 @@
 import { Anchor, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { Card, Notice, PagedTable, Tag } from '../../ui';
 
 const ANCHOR = 'refunds';
@@ -28,7 +28,7 @@ function nextStepOf({ status, deferred, nextTryAt }) {
 export function OpenRefunds({ refunds }) {
   const { t } = useTranslation();
   const { moment, money } = useFormats();
-  const { timeZone } = useEstablishment();
+  const { timeZone } = useWorkplace();
   const when = (instant) => instant && moment(instant, timeZone);
   const { count, items, totalCents } = refunds;
 

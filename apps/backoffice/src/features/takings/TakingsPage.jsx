@@ -4,7 +4,7 @@ import { SimpleGrid, Stack } from '@mantine/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 import { PageHeader, QueryView } from '../../ui';
 import { CreditAccount, SalesAccount } from './Accounts';
 import { DailyCharts } from './DailyCharts';
@@ -15,7 +15,7 @@ import { TakingsFigures } from './TakingsFigures';
 
 function useBooks(range) {
   const { reports } = useApi();
-  const { id } = useEstablishment();
+  const { id } = useWorkplace();
   return useQuery({
     queryKey: queryKeys.takings(id, range),
     async queryFn() {
@@ -31,7 +31,7 @@ function useBooks(range) {
 
 export function TakingsPage() {
   const { t } = useTranslation();
-  const presets = takingsRanges(useEstablishment());
+  const presets = takingsRanges(useWorkplace());
   const isSeasonMonth =
     presets.thisMonth.from <= presets.season.to && presets.thisMonth.to >= presets.season.from;
   const [range, setRange] = useState(isSeasonMonth ? presets.thisMonth : presets.season);

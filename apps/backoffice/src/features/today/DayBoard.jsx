@@ -5,7 +5,7 @@ import { useMediaQuery } from '@mantine/hooks';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { BeachPlan, Card, EmptyState } from '../../ui';
 import { CloseDayLink } from '../closure/CloseDayLink';
 import { BookingPanel } from '../desk/BookingPanel';
@@ -36,7 +36,7 @@ function resolve(selection, plan, bookingsById) {
 export function DayBoard({ day, selection, onSelect, onSell }) {
   const { t } = useTranslation();
   const words = useDeskWords();
-  const { role } = useEstablishment();
+  const { role } = useWorkplace();
   const hasRoom = useMediaQuery(ROOM_FOR_PANEL, undefined, { getInitialValueInEffect: false });
   const bookingsById = useMemo(
     () => new Map(day.bookings.map((each) => [each.id, each])),
@@ -96,7 +96,7 @@ export function DayBoard({ day, selection, onSelect, onSell }) {
 
 function NoLayout() {
   const { t } = useTranslation();
-  const { id, role } = useEstablishment();
+  const { id, role } = useWorkplace();
   const action = runsBeach(role) && (
     <Button component={Link} to={`/${id}/layout`}>
       {t('today.noLayout.action')}

@@ -1,13 +1,13 @@
 import { countDay, keptBookings, occupancyPercent, runsBeach } from '@battigia/rules';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { FigureCard, Figures } from '../../ui';
 
 export function DayFigures({ day }) {
   const { t } = useTranslation();
   const { money, price } = useFormats();
-  const { role, today } = useEstablishment();
+  const { role, today } = useWorkplace();
   const counts = countDay(day.bookings);
   const percent = occupancyPercent({
     spots: day.spots,

@@ -2,7 +2,7 @@ import { useDeskWords } from '@battigia/app-kit';
 import { clampDate, runsBeach } from '@battigia/rules';
 import { Button, Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { useEstablishment, useIsOnline } from '../../session';
+import { useIsOnline, useWorkplace } from '../../session';
 import { Notice } from '../../ui';
 import { CloseDayLink } from '../closure/CloseDayLink';
 
@@ -10,7 +10,7 @@ import { CloseDayLink } from '../closure/CloseDayLink';
 export function DayNotice({ day: { date, dayState }, onChooseDate }) {
   const { t } = useTranslation();
   const words = useDeskWords();
-  const { role, seasonStart, seasonEnd } = useEstablishment();
+  const { role, seasonStart, seasonEnd } = useWorkplace();
   if (dayState !== 'closed' && dayState !== 'out_of_season') return null;
 
   const nearest = clampDate(date, seasonStart, seasonEnd);

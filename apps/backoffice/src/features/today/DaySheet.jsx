@@ -5,7 +5,7 @@ import { mdiCheckboxBlankOutline, mdiCheckboxMarkedOutline } from '@mdi/js';
 import { useState } from 'react';
 import { flushSync } from 'react-dom';
 import { useTranslation } from 'react-i18next';
-import { useApi, useEstablishment } from '../../session';
+import { useApi, useWorkplace } from '../../session';
 import { Icon } from '../../ui';
 import classes from './DaySheet.module.css';
 
@@ -22,7 +22,7 @@ export function DaySheet({ day }) {
 function Sheet({ day, printedAt }) {
   const { t } = useTranslation();
   const words = useDeskWords();
-  const { name, today } = useEstablishment();
+  const { name, today } = useWorkplace();
   const bookings = new Map(day.bookings.map((booking) => [booking.id, booking]));
   const isOnSale = day.dayState === 'open' || day.dayState === 'past';
 

@@ -3,7 +3,7 @@ import { canSellSpot, runsBeach } from '@battigia/rules';
 import { Button, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { Tag } from '../../ui';
 import { Fact } from '../desk/Fact';
 import { PanelHeader } from '../desk/Panel';
@@ -19,7 +19,7 @@ export function SpotTag({ state }) {
 export function SpotPanel({ spot, day: { date, dayState }, onSell, onClose }) {
   const { t } = useTranslation();
   const words = useDeskWords();
-  const { id, role } = useEstablishment();
+  const { id, role } = useWorkplace();
   const canSell = canSellSpot(spot, dayState);
 
   return (

@@ -4,7 +4,7 @@ import { mdiPrinterOutline, mdiWalletOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
-import { useEstablishment } from '../../session';
+import { useWorkplace } from '../../session';
 import { Icon, LiveMark, PageHeader, QueryView } from '../../ui';
 import { DaySwitcher } from '../desk/DaySwitcher';
 import { RedeemDialog } from '../desk/RedeemDialog';
@@ -22,7 +22,7 @@ import { useBeachDay } from './useBeachDay';
 export function TodayPage() {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { role, today } = useEstablishment();
+  const { role, today } = useWorkplace();
   const [chosenDate, chooseDate] = useChosenDate();
   const date = runsBeach(role) ? chosenDate : today;
   const query = useBeachDay(date);
