@@ -29,6 +29,9 @@ const PLUGINS = [
   frontEnds,
 ];
 
+// For a reply the size of a plan, setting up a stream costs more than the compressing itself.
+const COMPRESSION = { globalDecompression: false, threshold: 2048, syncThreshold: 64 * 1024 };
+
 /** The whole server, from the parts that an entry point hands in. */
 export async function buildApp({ logStream, ...parts }) {
   const { config } = parts;
@@ -47,7 +50,7 @@ export async function buildApp({ logStream, ...parts }) {
     exposedHeaders: [SERVER_TIME_HEADER],
     maxAge: 7200,
   });
-  await app.register(compress, { globalDecompression: false, threshold: 2048 });
+  await app.register(compress, COMPRESSION);
   for (const plugin of PLUGINS) await app.register(plugin);
   await app.register(jobs, { jobs: JOBS });
   await app.register(liveFeed);
