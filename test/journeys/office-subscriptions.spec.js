@@ -86,7 +86,7 @@ test('staff add a subscriber without the app, release days, redeem, correct and 
   await button(dialog, 'Release 3 days').click();
   await expect(dialog).toBeHidden();
   await ok(sellAtDesk(beach, beach.spot('B7'), away[0]));
-  await firstDay('Resold').click();
+  await button(office, '12 €12.50, Monday 12 July: Resold').click();
   await expect(office.getByText('it can’t be taken back')).toBeVisible();
 
   await button(office, 'Redeem credit').click();
