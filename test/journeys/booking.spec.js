@@ -29,7 +29,7 @@ test('Acceptance check 2: book a free spot', async ({ page, stack, beach, travel
   await button(page, 'C4, €25, Free').click();
 
   await expect(text(page, 'Umbrella + 2 loungers')).toBeVisible();
-  await expect(text(page, 'Booking and card fees').locator('..')).toContainText('None');
+  await expect(text(page, /^Booking and card fees\s*None$/)).toBeVisible();
   await expect(
     text(page, `Full refund until 18:00 on ${longDate(dayFromNow(stack, 0))}`),
   ).toBeVisible();
@@ -40,7 +40,7 @@ test('Acceptance check 2: book a free spot', async ({ page, stack, beach, travel
 
   await expectPass(page);
   await expect(text(page, 'Confirmed')).toBeVisible();
-  await expect(text(page, 'Total paid').locator('..')).toContainText('€25.00');
+  await expect(text(page, /^Total paid\s*€25\.00$/)).toBeVisible();
   expect(moneyOf(stack, beach)).toEqual({ ...NO_MONEY, capturedCents: 2500 });
   expect(await statusesOf(traveller)).toEqual(['confirmed']);
 

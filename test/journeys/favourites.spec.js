@@ -97,13 +97,15 @@ test('a swipe removes a favourite, Undo brings it back, and the heart removes it
 });
 
 test('favourites stay in view with no network, and a removal then is not kept', async ({
-  page,
+  openDevice,
   beach,
   traveller,
 }) => {
   await ok(traveller.put(`/favourites/${beach.id}`));
+  const page = await openDevice(traveller, { serviceWorkers: 'allow' });
   await page.goto(`.?q=${beach.name}`);
   await expect(heart(page, beach)).toBeChecked();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
 
   await page.context().setOffline(true);
   await tab(page, 'Favourites').click();

@@ -2,17 +2,12 @@ import { text } from 'node:stream/consumers';
 import { moneyOf, signIn, signInOperator } from '@battigia/dev/scenario.js';
 import { enterCard, expectPass, openCardPage, openSummary, payButton } from '../support/booking.js';
 import { dialog, figure, spot } from '../support/office-desk.js';
-import { test as base, expect, expectAccessible } from '../support/office.js';
+import { expect, expectAccessible, test } from '../support/office.js';
 import { answer, askForCode, button, newestCode } from '../support/steps.js';
 
 const EMAIL = 'paola@battigia.test';
 const STORMY_DAY = '2090-08-10';
 const payoutAccount = 'pro_paola';
-
-// Redefining a worker's fixture gives this file a worker, and so a database, of its own.
-const test = base.extend({
-  workerStack: [({ workerStack }, use) => use(workerStack), { scope: 'worker' }],
-});
 
 const goTo = (page, name) => page.getByRole('navigation').getByRole('link', { name }).click();
 
@@ -30,7 +25,6 @@ test('from an empty database to a storm in the books', async ({
   await test.step('an owner joins', async () => {
     await askForCode(office, EMAIL);
     await office.getByLabel('Sign-in code').fill(newestCode(stack, EMAIL));
-    await office.keyboard.press('Enter');
     await answer(office, { 'Your name': 'Paola Neri' });
     await answer(office, {
       'Name of the establishment': 'Bagno Paola',

@@ -126,12 +126,13 @@ test('pages add up to the whole list, with no gap or repeat', async () => {
   }
 });
 
-test('a cursor that no page gave is refused', async () => {
+test('a cursor that no page gave is refused, and a blank one is left out', async () => {
   const encode = (place) => Buffer.from(JSON.stringify(place)).toString('base64url');
-  const places = [null, [0, 'a', 'b'], [0, 'a\0', anna.id], [1e30, 'a', anna.id]];
-  for (const cursor of ['', 'nonsense', anna.id, ...places.map(encode)]) {
+  const places = [null, [0, 0, 'a', 'b'], [0, 0, 'a\0', anna.id], [1e30, 0, 'a', anna.id]];
+  for (const cursor of ['nonsense', anna.id, ...places.map(encode)]) {
     await assertRefused(ask({ q: 'bagno', cursor }), 400, 'bad_request');
   }
+  assert.deepEqual(await ok(ask({ q: 'bagno', cursor: '' })), await ok(ask({ q: 'bagno' })));
 });
 
 test('the search follows a change made in the database', async () => {
