@@ -3,17 +3,17 @@ export const LOGINS = {
   traveller: {
     email: 'traveller@battigia.test',
     name: 'Giulia Ferri',
-    about: 'Has a past booking, and a stay at Bagno Maestrale coming up',
+    about: 'Has a past booking, and a stay at Bagno Ponentino coming up',
   },
   subscriber: {
     email: 'subscriber@battigia.test',
     name: 'Carlo Benedetti',
-    about: 'Has B7 at Bagno Maestrale for the season, and credit',
+    about: 'Has B7 at Bagno Ponentino for the season, and credit',
   },
   manager: {
     email: 'manager@battigia.test',
     name: 'Marta Lucchesi',
-    about: 'Owns and runs Bagno Maestrale',
+    about: 'Owns and runs Bagno Ponentino',
     usesOffice: true,
   },
   operator: {

@@ -7,12 +7,12 @@
 //   occupancy   the share of the spots on sale that is booked on a busy day
 
 /** Where the dev desk's manager works, its subscriber has a spot and its traveller is going. */
-export const HOME_BEACH = 'maestrale';
+export const HOME_BEACH = 'ponentino';
 
 export const BEACHES = [
   {
-    key: 'maestrale',
-    name: 'Bagno Maestrale',
+    key: 'ponentino',
+    name: 'Bagno Ponentino',
     place: { town: 'Viareggio', address: 'Lungomare 48', lat: 43.8742, lng: 10.2372 },
     plan: {
       blocks: [3, 4, 4, 3],

@@ -3,7 +3,7 @@
 const USUAL = ['bar', 'showers', 'cabins'];
 
 const OWN = {
-  maestrale: {
+  ponentino: {
     description:
       'Run by the same family for three generations, a short walk from the pier. The sand is wide and the water stays shallow for fifty metres. Lunch is served under the pergola.',
     amenities: ['bar', 'restaurant', 'showers', 'cabins', 'wifi', 'play_area', 'accessible'],

@@ -98,7 +98,7 @@ for (const [when, instant] of Object.entries(STARTS)) {
       const today = dayFromNow(stack, 0);
       const beaches = await list(`/establishments?date=${today}`);
       const beach = (name) => beaches.find((each) => each.name === name);
-      const plan = `/establishments/${beach('Bagno Maestrale').id}/spots?date=${today}`;
+      const plan = `/establishments/${beach('Bagno Ponentino').id}/spots?date=${today}`;
       const spot = (await ok(traveller.get(plan))).spots.find(({ label }) => label === 'C4');
 
       assert.ok(beaches.length >= 11);
@@ -112,7 +112,7 @@ for (const [when, instant] of Object.entries(STARTS)) {
 
 test('a stay paid before a restart is refunded, and its refunds outlive the next one', async () => {
   const [order] = (await ok((await signInTraveller()).get('/orders?when=upcoming'))).items;
-  const refunded = () => moneyOf(stack, { payoutAccount: 'pro_maestrale' }).refundedCents;
+  const refunded = () => moneyOf(stack, { payoutAccount: 'pro_ponentino' }).refundedCents;
   const earlier = refunded();
 
   for (const days of [{ bookingIds: [order.bookings[0].id] }, {}]) {

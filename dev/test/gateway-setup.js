@@ -4,7 +4,7 @@ export const PAYS = '4242424242424242';
 export const ASKS_FOR_3DS = '4000000000003220';
 
 const CREATE = {
-  profile_id: 'pro_maestrale',
+  profile_id: 'pro_ponentino',
   amount: 2500,
   currency: 'EUR',
   capture_method: 'manual',

@@ -22,7 +22,7 @@ function openPass(bookings) {
 }
 
 test('a free spot leads to its summary, where a mixed stay says which days are refundable', async () => {
-  const { user } = await openApp({ link: 'beach/maestrale' });
+  const { user } = await openApp({ link: 'beach/ponentino' });
   await user.press(await button('C4, €25, Free'));
   expect(await screen.findByText('Not refundable')).toBeOnTheScreen();
 
@@ -38,15 +38,15 @@ test('a free spot leads to its summary, where a mixed stay says which days are r
 test('a closed day says so', async () => {
   const closed = ({ params: { date } }) => ({ date, dayState: 'closed', spots: [] });
   await openApp({
-    routes: { 'GET /establishments/maestrale/spots': closed },
-    link: 'beach/maestrale?date=2027-07-16',
+    routes: { 'GET /establishments/ponentino/spots': closed },
+    link: 'beach/ponentino?date=2027-07-16',
   });
 
   expect(await screen.findByText('Closed on Friday 16 July')).toBeOnTheScreen();
 });
 
 test('a tap on the plan redraws only the spot that changed', async () => {
-  const link = 'beach/maestrale/book/spots?spots=c4&dates=2027-07-14';
+  const link = 'beach/ponentino/book/spots?spots=c4&dates=2027-07-14';
   const { user } = await openApp({ link });
   const spot = await button('C5, €25, Free');
   const { size } = spot.findByType(Umbrella).props;
@@ -64,7 +64,7 @@ test('the pass offers the days that are kept to the system’s calendar, run by 
   await user.press(await button('Add to calendar'));
 
   const event = (first, last) => ({
-    title: 'Bagno Maestrale · C4',
+    title: 'Bagno Ponentino · C4',
     location: 'Lungomare 48, Viareggio',
     allDay: true,
     startDate: new Date(2027, 6, first),

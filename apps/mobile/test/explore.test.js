@@ -22,7 +22,7 @@ const button = (name) => screen.findByRole('button', { name });
 test('cards give the price and what is free, or why nothing is', async () => {
   await explore(() =>
     pageOf([
-      beach('Maestrale', { photos: ['https://api.battigia.test/photos/1'] }),
+      beach('Ponentino', { photos: ['https://api.battigia.test/photos/1'] }),
       beach('Tamerici', { freeSpots: 3, priceFromCents: 2550 }),
       beach('Pieno', { freeSpots: 0 }),
       beach('Tardivo', { freeSpots: 0, seasonStart: '2027-08-01' }),
@@ -30,7 +30,7 @@ test('cards give the price and what is free, or why nothing is', async () => {
     ]),
   );
 
-  expect(await button(/Maestrale/)).toHaveTextContent(/42 free.*€18/);
+  expect(await button(/Ponentino/)).toHaveTextContent(/42 free.*€18/);
   expect(await button(/Tamerici/)).toHaveTextContent(/3 left.*€25\.50/);
   expect(await button(/Pieno/)).toHaveTextContent(/Nothing free today/);
   expect(await button(/Tardivo/)).toHaveTextContent(/Opens 1 August/);
@@ -39,13 +39,13 @@ test('cards give the price and what is free, or why nothing is', async () => {
 
 test('typing searches once, and the last results stay until the answer comes', async () => {
   const { user, requests } = await explore(({ params }) =>
-    params.q ? new Promise(() => {}) : pageOf([beach('Maestrale')]),
+    params.q ? new Promise(() => {}) : pageOf([beach('Ponentino')]),
   );
-  await button(/Maestrale/);
+  await button(/Ponentino/);
   await user.type(screen.getByLabelText('Beach or town'), 'rimini');
 
   expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
-  expect(screen.getByText('Maestrale')).toBeOnTheScreen();
+  expect(screen.getByText('Ponentino')).toBeOnTheScreen();
   expect(requests(SEARCH).map(({ params }) => [params.q, params.date])).toEqual([
     [undefined, '2027-07-13'],
     ['rimini', '2027-07-13'],
@@ -53,7 +53,7 @@ test('typing searches once, and the last results stay until the answer comes', a
 });
 
 test('the system’s picker sets the date by the phone’s own calendar', async () => {
-  const { user, requests } = await explore(() => pageOf([beach('Maestrale')]));
+  const { user, requests } = await explore(() => pageOf([beach('Ponentino')]));
   await user.press(await button('Free spots today'));
   await user.press(await button(/Pick a date/));
 
@@ -68,25 +68,25 @@ test('the system’s picker sets the date by the phone’s own calendar', async 
 
 test('a next page that fails keeps the list and waits for Retry', async () => {
   const search = jest.fn(() => pageOf([beach('Tamerici')]));
-  search.mockReturnValueOnce(pageOf([beach('Maestrale')], { nextCursor: 'next' }));
+  search.mockReturnValueOnce(pageOf([beach('Ponentino')], { nextCursor: 'next' }));
   search.mockImplementationOnce(unreachable);
   const { user, requests } = await explore(search);
 
-  fireEvent(await button(/Maestrale/), 'endReached');
+  fireEvent(await button(/Ponentino/), 'endReached');
   await user.press(await button('Retry'));
 
   expect(await button(/Tamerici/)).toBeOnTheScreen();
-  expect(await button(/Maestrale/)).toBeOnTheScreen();
+  expect(await button(/Ponentino/)).toBeOnTheScreen();
   expect(requests(SEARCH).map(({ params }) => params.cursor)).toEqual([null, 'next', 'next']);
 });
 
 test('pulling down refreshes, and a failed refresh keeps the list', async () => {
-  const search = jest.fn(() => pageOf([beach('Maestrale')]));
+  const search = jest.fn(() => pageOf([beach('Ponentino')]));
   await explore(search);
   const pullDown = () => fireEvent(screen.UNSAFE_getByType('RCTRefreshControl'), 'refresh');
   await screen.findByText('42 free');
 
-  search.mockReturnValueOnce(pageOf([beach('Maestrale', { freeSpots: 41 })]));
+  search.mockReturnValueOnce(pageOf([beach('Ponentino', { freeSpots: 41 })]));
   pullDown();
   expect(await screen.findByText('41 free')).toBeOnTheScreen();
 

@@ -4,18 +4,18 @@ import { ESTABLISHMENT, LISTING } from './support/beach';
 import { openApp, pageOf, unreachable } from './support/openApp';
 
 const button = (name) => screen.findByRole('button', { name });
-const heart = (checked) => screen.findByRole('checkbox', { name: /Bagno Maestrale/, checked });
+const heart = (checked) => screen.findByRole('checkbox', { name: /Bagno Ponentino/, checked });
 
 function favouriteRoutes(saved) {
   return {
     'GET /favourites': () => pageOf(saved),
-    'PUT /favourites/maestrale': () => (saved = [LISTING]),
-    'DELETE /favourites/maestrale': () => (saved = []),
+    'PUT /favourites/ponentino': () => (saved = [LISTING]),
+    'DELETE /favourites/ponentino': () => (saved = []),
   };
 }
 
 test('a heart on the establishment lists it in Favourites', async () => {
-  const { user } = await openApp({ routes: favouriteRoutes([]), link: 'beach/maestrale' });
+  const { user } = await openApp({ routes: favouriteRoutes([]), link: 'beach/ponentino' });
   await user.press(await heart(false));
   await heart(true);
 
@@ -29,20 +29,20 @@ test('a swipe removes a favourite, and Undo brings it back', async () => {
     routes: favouriteRoutes([LISTING]),
     link: 'favourites',
   });
-  fireEvent(await button(/Bagno Maestrale/), 'swipeableOpen', 'right', { close: jest.fn() });
+  fireEvent(await button(/Bagno Ponentino/), 'swipeableOpen', 'right', { close: jest.fn() });
   await screen.findByText('No favourites yet');
 
   await user.press(await button('Undo'));
   expect(await heart(true)).toBeOnTheScreen();
-  expect(requests('PUT /favourites/maestrale')).toHaveLength(1);
+  expect(requests('PUT /favourites/ponentino')).toHaveLength(1);
 });
 
 test('a removal that fails puts the card back, and says so', async () => {
-  const routes = { ...favouriteRoutes([LISTING]), 'DELETE /favourites/maestrale': unreachable };
+  const routes = { ...favouriteRoutes([LISTING]), 'DELETE /favourites/ponentino': unreachable };
   const { user } = await openApp({ routes, link: 'favourites' });
   await user.press(await heart(true));
 
-  expect(await screen.findByText(/Bagno Maestrale wasn’t removed/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Bagno Ponentino wasn’t removed/)).toBeOnTheScreen();
   expect(await heart(true)).toBeOnTheScreen();
 });
 
@@ -54,7 +54,7 @@ test('yesterday’s free spots are not shown as today’s', async () => {
   list.mockImplementation(unreachable);
   jest.setSystemTime(new Date('2027-07-14T06:00:00Z'));
   await act(() => jest.advanceTimersByTimeAsync(60_000));
-  expect(await button(/Bagno Maestrale/)).not.toHaveTextContent(/free/);
+  expect(await button(/Bagno Ponentino/)).not.toHaveTextContent(/free/);
 });
 
 test('Share and the phone number go to the system', async () => {
@@ -62,14 +62,14 @@ test('Share and the phone number go to the system', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const routes = {
     'GET /auth/options': () => ({ appUrl: 'https://battigia.test/app' }),
-    'GET /establishments/maestrale': () => ({ ...ESTABLISHMENT, phone: '+39 (000) 12-34' }),
+    'GET /establishments/ponentino': () => ({ ...ESTABLISHMENT, phone: '+39 (000) 12-34' }),
   };
-  const { user } = await openApp({ routes, link: 'beach/maestrale' });
+  const { user } = await openApp({ routes, link: 'beach/ponentino' });
 
   await user.press(await button('Share'));
   const [{ url, message }] = share.mock.lastCall;
   expect(Platform.OS === 'ios' ? url : message).toContain(
-    'https://battigia.test/app/beach/maestrale',
+    'https://battigia.test/app/beach/ponentino',
   );
 
   await user.press(await screen.findByRole('link', { name: /Call the beach/ }));

@@ -25,7 +25,7 @@ test('the system’s map zooms from a group to a pin, whose sheet opens the beac
   expect(region).toMatchObject({ latitude: 43.9, longitude: 10.2 });
   fireEvent(map, 'regionChangeComplete', region);
 
-  await user.press(await button('Bagno Maestrale, from €18'));
+  await user.press(await button('Bagno Ponentino, from €18'));
   await user.press(await button('Choose your spot'));
   const pin = await screen.findByLabelText('The beach is here');
   expect(pin).toHaveProp('coordinate', {

@@ -12,7 +12,7 @@ const MOVED = {
   id: 'news-1',
   type: 'booking_moved',
   title: 'Your spot is now C4',
-  body: 'Bagno Maestrale has moved your booking.',
+  body: 'Bagno Ponentino has moved your booking.',
   orderId: ORDER.id,
   isRead: false,
   createdAt: '2027-07-12T16:05:00Z',

@@ -6,7 +6,7 @@ import { PAYING_CARD } from './support/server';
 
 const RETURN_URL = 'https://api.battigia.test/gateway/return/order-1?status=succeeded';
 const PAY = 'POST /bookings/booking-1/pay';
-const SUMMARY = 'beach/maestrale/book?spots=c4&dates=2027-07-14';
+const SUMMARY = 'beach/ponentino/book?spots=c4&dates=2027-07-14';
 
 const button = (name) => screen.findByRole('button', { name });
 const cardPage = () => screen.findByLabelText('Card payment');
@@ -26,7 +26,7 @@ async function startPaying(routes = {}) {
 
 test('from Explore to the pass, by way of the bank, for exactly the day price', async () => {
   const { user, server } = await openApp();
-  await user.press(await button(/Bagno Maestrale/));
+  await user.press(await button(/Bagno Ponentino/));
   await user.press(await button('C4, €25, Free'));
   await user.press(await button('Pay €25.00'));
   expect(await visit(`https://bank.test/challenge?back=${RETURN_URL}`)).toBe(true);

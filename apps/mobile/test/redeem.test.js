@@ -46,7 +46,7 @@ test('from scan to done takes two taps, and the next customer none', async () =>
 test('a code that another till has used meanwhile takes nothing more', async () => {
   const { user, server, franca, code } = await serveFranca();
   const colleague = server.signIn({ role: 'staff' });
-  colleague('POST /redeem', { establishmentId: 'maestrale', code, amountCents: 200 });
+  colleague('POST /redeem', { establishmentId: 'ponentino', code, amountCents: 200 });
   await user.press(await button('Redeem €5.00'));
 
   expect(await screen.findByText('Code not valid here')).toBeOnTheScreen();

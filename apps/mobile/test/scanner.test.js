@@ -52,7 +52,7 @@ test('Undo stays at hand after the result closes, and one that fails can be repe
   const undo = jest.fn(() => ({})).mockImplementationOnce(unreachable);
   const { user } = await openScanner('check-in', {
     'POST /check-ins': admit,
-    'POST /establishments/maestrale/orders/order-1/arrivals': undo,
+    'POST /establishments/ponentino/orders/order-1/arrivals': undo,
   });
   await holdUp(ANNA, 7);
   expect(screen.getByText('Last in: C4')).toBeOnTheScreen();

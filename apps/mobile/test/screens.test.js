@@ -5,13 +5,13 @@ import { deskRoutes } from './support/desk';
 import { asUsual, openApp } from './support/openApp';
 import { startServer } from './support/server';
 
-const beach = { establishmentId: 'maestrale' };
+const beach = { establishmentId: 'ponentino' };
 const stay = { ...beach, spots: 'c5', dates: '2027-07-15' };
 const season = { subscriptionId: 'subscription-1' };
 
 // For each screen: words that it shows only once its content is there, and its params.
 const TABS = {
-  Explore: ['Bagno Maestrale'],
+  Explore: ['Bagno Ponentino'],
   Bookings: ['Upcoming'],
   Favourites: ['No favourites yet'],
   Subscriptions: ['€20.00'],
@@ -29,7 +29,7 @@ const STACK = {
   AddSpot: ['D5', stay],
   PaymentReturn: ['Checking your payment', { orderId: 'capturing' }],
   BookingDetail: ['Add to calendar', { orderId: 'order-1' }],
-  SubscriptionForm: ['Bagno Maestrale'],
+  SubscriptionForm: ['Bagno Ponentino'],
   SubscriptionCalendar: [/July 2027/, season],
   Credit: ['Show QR', season],
   Requests: ['Franca Galli', beach],

@@ -21,7 +21,7 @@ const SEASON = { seasonStart: '2027-07-01', seasonEnd: '2027-07-31' };
 
 const BEACH = {
   id: 'beach-1',
-  name: 'Bagno Maestrale',
+  name: 'Bagno Ponentino',
   town: 'Viareggio',
   timeZone: 'Europe/Rome',
   photos: [],
@@ -82,7 +82,7 @@ test('the form starts from the season, and takes a date from the system’s pick
     'POST /subscriptions': () => SUBSCRIPTION,
   });
   await user.press(await button('Register subscription'));
-  await user.press(await button(/Bagno Maestrale/));
+  await user.press(await button(/Bagno Ponentino/));
   await user.paste(await screen.findByLabelText('Your spot'), 'C2');
 
   await user.press(await button('Last day, 31 Jul 2027'));

@@ -15,7 +15,7 @@ export async function exercise(processor, gateway) {
       amountCents: PRICE,
       secondsToPay: 600,
       returnUrl: 'https://battigia.test/gateway/return',
-      sellerName: 'Bagno Maestrale',
+      sellerName: 'Bagno Ponentino',
       description: 'C4',
       language: 'it',
       ...changes,

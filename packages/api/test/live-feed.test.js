@@ -41,24 +41,24 @@ function startFeed(t) {
 
 test('it greets with the token and the watched beach, and catches up once it is ready', (t) => {
   const { feed, sockets, accept, heard } = startFeed(t);
-  feed.watch('maestrale');
+  feed.watch('ponentino');
   assert.deepEqual(feed.status.get(), { isLive: false, since: null });
   accept();
 
   assert.equal(sockets[0].url, 'wss://battigia.test/live');
-  assert.deepEqual(sockets[0].sent, [{ token: 'secret', establishmentId: 'maestrale' }]);
-  assert.deepEqual(heard(), ['account_missed', 'maestrale']);
+  assert.deepEqual(sockets[0].sent, [{ token: 'secret', establishmentId: 'ponentino' }]);
+  assert.deepEqual(heard(), ['account_missed', 'ponentino']);
   assert.equal(feed.status.get().isLive, true);
 });
 
 test('another beach is greeted for and caught up on, but another screen of the same is not', async (t) => {
   const { feed, sockets, accept, say, heard } = startFeed(t);
-  const leave = feed.watch('maestrale');
+  const leave = feed.watch('ponentino');
   accept();
   heard();
 
   leave();
-  await feed.watch('maestrale');
+  await feed.watch('ponentino');
   assert.equal(sockets[0].sent.length, 1);
 
   await feed.watch('tamerici');
@@ -77,7 +77,7 @@ test('a ready that nobody asked for refreshes the account, whose roles have chan
 
 test('a line that falls silent is given up within eight seconds, and the next catches up', (t) => {
   const { feed, sockets, accept, say, heard } = startFeed(t);
-  feed.watch('maestrale');
+  feed.watch('ponentino');
   accept();
   heard();
   t.mock.timers.tick(4000);
@@ -92,7 +92,7 @@ test('a line that falls silent is given up within eight seconds, and the next ca
   t.mock.timers.tick(500);
   accept();
   assert.equal(sockets.length, 2);
-  assert.deepEqual(heard(), ['account_missed', 'maestrale']);
+  assert.deepEqual(heard(), ['account_missed', 'ponentino']);
 });
 
 test('it ends for good when the sign-in has ended, and when it is stopped', (t) => {

@@ -5,7 +5,7 @@ import { QueryClient, QueryObserver } from '@tanstack/query-core';
 import { createApi, createConnection, queryKeys } from '../src/index.js';
 
 const DATE = '2027-07-14';
-const CUE = { type: 'plan_changed', establishmentId: 'maestrale', date: DATE };
+const CUE = { type: 'plan_changed', establishmentId: 'ponentino', date: DATE };
 
 /** An open plan, on a server that takes `latency` to send what it read when it was asked. */
 function watchPlan(t, latency) {
@@ -24,8 +24,8 @@ function watchPlan(t, latency) {
   const api = createApi({ ...account, adapter, getLanguage: () => 'en' });
   const queryClient = new QueryClient();
   const plan = new QueryObserver(queryClient, {
-    queryKey: queryKeys.plan('maestrale', DATE),
-    queryFn: () => api.establishments.plan('maestrale', DATE),
+    queryKey: queryKeys.plan('ponentino', DATE),
+    queryFn: () => api.establishments.plan('ponentino', DATE),
   });
   t.after(plan.subscribe(() => {}));
 

@@ -1,6 +1,6 @@
 export const ESTABLISHMENT = {
-  id: 'maestrale',
-  name: 'Bagno Maestrale',
+  id: 'ponentino',
+  name: 'Bagno Ponentino',
   town: 'Viareggio',
   address: 'Lungomare 48',
   lat: 43.8742,

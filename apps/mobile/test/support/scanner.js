@@ -3,7 +3,7 @@ import { openApp } from './openApp';
 import { startServer } from './server';
 
 export const openScanner = (mode, routes) =>
-  openApp({ server: startServer('staff'), link: `manage/maestrale/scan/${mode}`, routes });
+  openApp({ server: startServer('staff'), link: `manage/ponentino/scan/${mode}`, routes });
 
 export const findCamera = () => waitFor(() => screen.UNSAFE_getByType('CameraView'));
 
