@@ -55,6 +55,9 @@ test('Cancel goes away when the deadline passes on the server’s clock', async 
   await page.goto(`bookings/${order.id}`);
   await expect(button(page, 'Cancel booking')).toBeVisible();
 
+  // An answer that is still on its way would set the phone back to the earlier time.
+  await page.waitForLoadState('networkidle');
+  skipAhead(stack, MINUTE + SECOND);
   await page.clock.fastForward(MINUTE + SECOND);
   await expect(button(page, 'Cancel booking')).toBeHidden();
   await expect(qrCode(page)).toBeVisible();
