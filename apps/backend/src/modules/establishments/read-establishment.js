@@ -4,7 +4,7 @@ import { today } from './offers.js';
 import { withPhotoUrls } from './photos.js';
 
 /** Until establishment `e` is approved, only its own staff can see it. */
-export const visibleTo = (userId) => sql`(
+const visibleTo = (userId) => sql`(
   e.active
   or exists (select from manager_roles m where m.user_id = ${userId} and m.establishment_id = e.id)
 )`;
