@@ -12,9 +12,11 @@ export default [
   ...expo,
   {
     languageOptions: { ecmaVersion: 'latest' },
+    settings: { 'import/cache': { lifetime: 600 } },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // With index files, the rule's search for connected components costs far more than it saves.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'max-lines': ['error', { max: 250, skipBlankLines: true, skipComments: true }],
