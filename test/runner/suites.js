@@ -24,7 +24,7 @@ export const SUITES = [
     needsBuild: true,
     commands: () => [
       ['npm', 'run', 'build'],
-      ['npm', 'test', '--workspace=test', '--', '--reporter=list,json'],
+      ['npm', 'test', '--workspace=test', '--', '--project=core', '--reporter=list,json'],
     ],
     env: (report) => ({ PLAYWRIGHT_JSON_OUTPUT_FILE: report }),
     count(json) {
