@@ -53,6 +53,7 @@ test('a copy without dev/ serves both front ends and sells a spot', async (t) =>
 
   const env = { ...settings, DATABASE_URL: database.url, PUBLIC_URL: 'https://battigia.example' };
   const { apiUrl } = await startProcess(t, env, folder);
+  standIns.gateway.sendWebhooksTo(`${apiUrl}/gateway/webhook`);
   const config = { operatorEmails: [settings.OPERATOR_EMAILS] };
   const site = { ...standIns, apiUrl, db, config, clock: createSettableClock() };
 
