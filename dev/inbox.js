@@ -22,7 +22,7 @@ async function readMessage(stream) {
 }
 
 /** A local SMTP server that delivers nothing and keeps what it is sent. */
-export async function startInbox({ clock }) {
+export async function startInbox({ clock, keptMessages = KEPT_MESSAGES }) {
   const messages = [];
   let isDown = false;
 
@@ -36,7 +36,7 @@ export async function startInbox({ clock }) {
       const to = address.toLowerCase();
       messages.unshift({ id: randomUUID(), to, receivedAt: clock.now(), ...message });
     }
-    messages.splice(KEPT_MESSAGES);
+    messages.splice(keptMessages);
   }
 
   const smtp = new SMTPServer({

@@ -7,9 +7,13 @@ import { LOGINS } from './logins.js';
  * Starts the mail and gateway stand-ins. With DATABASE_URL and PUBLIC_URL added, `settings` is all
  * that a server needs, in this process or in another.
  */
-export async function startStandIns({ clock = createSettableClock(), host = '127.0.0.1' } = {}) {
+export async function startStandIns({
+  clock = createSettableClock(),
+  host = '127.0.0.1',
+  keptMessages,
+} = {}) {
   const gateway = await startGateway({ clock, host, port: 0 });
-  const inbox = await startInbox({ clock });
+  const inbox = await startInbox({ clock, keptMessages });
   return {
     gateway,
     inbox,
