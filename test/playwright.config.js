@@ -28,6 +28,8 @@ export default defineConfig({
   // Plain JavaScript needs no compiling.
   build: { external: ['**/{apps,dev,packages}/**'] },
   forbidOnly: Boolean(process.env.CI),
+  // A journey that needs its second try is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
