@@ -1,4 +1,4 @@
-import { hasPassed } from '@battigia/rules';
+import { stillCancellable } from '@battigia/rules';
 import { inTransaction } from '../../db/database.js';
 import { brokenRule } from '../../refusal.js';
 import { lockOrder, pickBookings } from '../bookings/lock-order.js';
@@ -22,11 +22,8 @@ export function cancelInTime(services, orderId, bookingIds) {
     const order = await lockOrder(tx, orderId);
     const named = bookingIds && pickBookings(order, bookingIds);
 
-    const now = tx.clock.now();
     const wanted = (named ?? order.bookings).filter((booking) => booking.status !== 'cancelled');
-    const inTime = wanted.filter(
-      (booking) => booking.status === 'confirmed' && !hasPassed(booking.cancellableUntil, now),
-    );
+    const inTime = stillCancellable(wanted, tx.clock.now());
     if (wanted.length === 0) return;
     if (inTime.length < (named ? wanted.length : 1)) {
       throw brokenRule('too_late', 'A booking can be cancelled until 18:00 on the day before');
