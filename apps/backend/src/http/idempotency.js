@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { compiledOnce } from '../db/compiled-once.js';
 import { inTransaction } from '../db/database.js';
-import { Refusal, brokenRule } from '../refusal.js';
+import { Refusal, brokenRule, busy } from '../refusal.js';
 
 export const KEY_LIFETIME = DAY;
 
@@ -17,70 +17,73 @@ export const idempotencyHeaders = z.looseObject({
     .optional(),
 });
 
-const insertKey = compiledOnce(
-  ({ userId, key, requestHash, now, expiredUpTo }) => sql`
-    insert into idempotency_keys as earlier (user_id, key, request_hash, created_at)
-    values (${userId}, ${key}, ${requestHash}, ${now})
+const insertOutcome = compiledOnce(
+  ({ userId, key, requestHash, json, now, expiredUpTo }) => sql`
+    insert into idempotency_keys as earlier (user_id, key, request_hash, outcome, created_at)
+    values (${userId}, ${key}, ${requestHash}, ${json}, ${now})
     on conflict (user_id, key) do update
-      set request_hash = excluded.request_hash, created_at = excluded.created_at
+      set (request_hash, outcome, created_at)
+        = (excluded.request_hash, excluded.outcome, excluded.created_at)
       where earlier.created_at <= ${expiredUpTo}
     returning key`,
 );
 
-const storeOutcome = compiledOnce(
-  ({ userId, key, json }) => sql`
-    update idempotency_keys set outcome = ${json} where user_id = ${userId} and key = ${key}`,
-);
-
-/** False when the key is in use. A duplicate that is still running makes this wait for it. */
-async function claimKey({ db, clock }, claim) {
-  const now = clock.now();
-  const rows = await insertKey(db, { ...claim, now, expiredUpTo: before(now, KEY_LIFETIME) });
+/** False when the key has an outcome already. It waits for a duplicate that is storing one. */
+async function remember({ db }, call, outcome) {
+  const rows = await insertOutcome(db, { ...call, json: JSON.stringify(outcome) });
   return rows.length > 0;
 }
 
-async function recallOutcome({ db }, { userId, key, requestHash }) {
-  const earlier = await db
+function findEarlier({ db }, { userId, key, expiredUpTo }) {
+  return db
     .selectFrom('idempotencyKeys')
     .select(['requestHash', 'outcome'])
     .where('userId', '=', userId)
     .where('key', '=', key)
-    .executeTakeFirstOrThrow();
-  if (earlier.requestHash.equals(requestHash)) return earlier.outcome;
-  throw brokenRule('idempotency_key_reused', 'This Idempotency-Key was used for another request');
+    .where('createdAt', '>', expiredUpTo)
+    .executeTakeFirst();
 }
 
-async function attempt(tx, action) {
-  await sql`savepoint attempt`.execute(tx.db);
-  try {
-    return { answer: await action(tx) };
-  } catch (error) {
-    // Being told to wait is no final answer.
-    if (!(error instanceof Refusal) || error.status >= 429) throw error;
-    await sql`rollback to savepoint attempt`.execute(tx.db);
-    return { refusal: [error.status, error.code, error.message, error.details] };
+function answerAgain({ requestHash, outcome }, call) {
+  if (!requestHash.equals(call.requestHash)) {
+    throw brokenRule('idempotency_key_reused', 'This Idempotency-Key was used for another request');
   }
+  if (outcome.refusal) throw new Refusal(...outcome.refusal);
+  return outcome.answer;
 }
 
-async function attemptAndRemember(tx, { userId, key }, action) {
-  const outcome = await attempt(tx, action);
-  await storeOutcome(tx.db, { userId, key, json: JSON.stringify(outcome) });
-  return outcome;
+/** Once an attempt is rolled back, the key's first outcome counts, and failing that its error. */
+async function afterRollback(services, call, error) {
+  const refusal = [error.status, error.code, error.message, error.details];
+  // Being told to wait is no final answer.
+  const isFinal = error instanceof Refusal && error.status < 429;
+  if (isFinal && (await remember(services, call, { refusal }))) throw error;
+
+  const earlier = await findEarlier(services, call);
+  if (!earlier) throw error;
+  return answerAgain(earlier, call);
 }
 
 /**
- * Runs `action` in a transaction, at most once for the request's Idempotency-Key. The answer is
- * stored in that same transaction, so there is never an effect without its answer.
+ * Runs `action` in a transaction that commits at most once for the request's Idempotency-Key. The
+ * answer is stored in that same transaction, so there is never an effect without its answer.
  */
-export async function onceInTransaction(services, request, action) {
+export function onceInTransaction(services, request, action) {
   const key = request.headers['idempotency-key'];
   if (!key) return inTransaction(services, action);
 
-  const requestHash = hash('sha256', JSON.stringify([request.url, request.body]), 'buffer');
-  const claim = { userId: request.user.id, key, requestHash };
-  const { answer, refusal } = await inTransaction(services, async (tx) =>
-    (await claimKey(tx, claim)) ? attemptAndRemember(tx, claim, action) : recallOutcome(tx, claim),
-  );
-  if (refusal) throw new Refusal(...refusal);
-  return answer;
+  const now = services.clock.now();
+  const call = {
+    userId: request.user.id,
+    key,
+    requestHash: hash('sha256', JSON.stringify([request.url, request.body]), 'buffer'),
+    now,
+    expiredUpTo: before(now, KEY_LIFETIME),
+  };
+  return inTransaction(services, async (tx) => {
+    const answer = await action(tx);
+    // A duplicate came first, so this one's work must be undone.
+    if (!(await remember(tx, call, { answer }))) throw busy();
+    return answer;
+  }).catch((error) => afterRollback(services, call, error));
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import { grid, ok, openBeach, signIn, wanting } from '@battigia/dev/scenario.js';
 import { DAY, HOLD_DURATION, datesFrom } from '@battigia/rules';
+import { sql } from 'kysely';
 import { assertHas, assertRefused, countStatuses, onPlan, times } from '../support/checks.js';
 import { startTestServer } from '../support/server.js';
 
@@ -136,4 +137,44 @@ test('the same Idempotency-Key and body give the first answer again', async () =
   await assertRefused(hold(bruno, 'A1', DATE, key), 409, 'spot_taken');
   server.advance(1);
   await ok(hold(bruno, 'A1', DATE, key));
+});
+
+test('a repeated hold gets its first answer even while the spot is locked', async () => {
+  const key = { 'idempotency-key': 'repeated' };
+  const first = await ok(hold(anna, 'A1', DATE, key));
+
+  await server.db.transaction().execute(async (db) => {
+    await sql`select from spots where id = ${beach.spot('A1').id} for update`.execute(db);
+    assert.deepEqual(await ok(hold(anna, 'A1', DATE, key)), first);
+  });
+});
+
+test('a key used for another hold holds nothing', async () => {
+  const key = { 'idempotency-key': 'reused' };
+  const replies = await times(3, (index) => hold(anna, `A${index + 1}`, DATE, key));
+
+  assert.deepEqual(countStatuses(replies), { 201: 1, 422: 2 });
+  const states = await Promise.all(['A1', 'A2', 'A3'].map((label) => stateOf(label)));
+  assert.deepEqual(states.toSorted(), ['free', 'free', 'taken']);
+});
+
+test('a booking whose short code is taken draws another', async (t) => {
+  await sql`
+    create sequence draws;
+    create function clash() returns trigger language plpgsql as $$ begin
+      if nextval('draws') in (1, 2, 5) then new.short_code = 'AAAAAA'; end if;
+      return new;
+    end $$;
+    create trigger clash before insert on bookings for each row execute function clash()
+  `.execute(server.db);
+  t.after(() => sql`drop function clash cascade`.execute(server.db));
+
+  await ok(hold(bruno, 'B1'));
+  const { bookings } = await ok(hold(anna, ['A1', 'A2', 'A3']));
+
+  assert.deepEqual(
+    bookings.map(({ spotLabel }) => spotLabel),
+    ['A1', 'A2', 'A3'],
+  );
+  assert.ok(bookings.every(({ shortCode }) => shortCode !== 'AAAAAA'));
 });

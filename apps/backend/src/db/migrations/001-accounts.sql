@@ -41,7 +41,7 @@ create table idempotency_keys (
   user_id uuid not null references profiles on delete cascade,
   key text not null,
   request_hash bytea not null,
-  outcome json,
+  outcome json not null,
   created_at timestamptz not null,
   primary key (user_id, key)
 );

@@ -7,7 +7,6 @@ import { lockProfile } from '../accounts/profile.js';
 import { claimSpots, refuseIfPriceChanged } from './claim-spots.js';
 import { beingPaid } from './end-holds.js';
 import { insertOrder } from './insert-order.js';
-import { readBookingsOfOrders } from './read-bookings.js';
 
 const countUnpaid = compiledOnce(
   ({ userId, since, now }) => sql`
@@ -38,13 +37,6 @@ export async function holdSpots(tx, userId, { items, totalCents }) {
   const claim = await claimSpots(tx, items, { buyerId: userId });
   refuseIfPriceChanged(claim, totalCents);
   await refuseIfHoldingTooMuch(tx, userId);
-  const order = await insertOrder(tx, claim, { userId });
   for (const { date } of items) cuePlan(tx, { establishmentId: claim.establishmentId, date });
-
-  return {
-    orderId: order.id,
-    totalCents: claim.totalCents,
-    expiresAt: order.expiresAt,
-    bookings: await readBookingsOfOrders(tx, [order.id]),
-  };
+  return insertOrder(tx, claim, { userId });
 }

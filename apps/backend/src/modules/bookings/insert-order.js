@@ -1,48 +1,57 @@
+import { randomUUID } from 'node:crypto';
 import { HOLD_DURATION, after, cancellationDeadline } from '@battigia/rules';
 import { sql } from 'kysely';
 import { compiledOnce } from '../../db/compiled-once.js';
 import { drawCode } from '../../draw-code.js';
+import { readBookingsOfOrders, selectSortedBookings, withQr } from './read-bookings.js';
 
-const insertOrderRow = compiledOnce((columns, db) =>
-  db.insertInto('orders').values(columns).returning(['id', 'expiresAt']),
-);
+const insertedBookings = (order, items) => sql`(
+  insert into bookings (
+    order_id, establishment_id, user_id, status, held_until, created_at,
+    spot_id, date, amount_cents, cancellable_until, source, subscription_day_id,
+    qr_token, short_code
+  )
+  select ${order.id}, ${order.establishmentId}, ${order.userId ?? null}, 'held',
+    ${order.expiresAt}, ${order.createdAt}, item.*
+  from json_to_recordset(${items}) as item(
+    "spotId" uuid, date date, "priceCents" int, "cancellableUntil" timestamptz, source text,
+    "releasedDayId" uuid, "qrToken" text, "shortCode" text
+  )
+  on conflict (establishment_id, short_code) do nothing
+  returning *
+)`;
 
-const insertBookingRows = compiledOnce(
-  ({ orderId, items }) => sql`
-    insert into bookings (
-      order_id, establishment_id, user_id, status, held_until, created_at,
-      spot_id, date, amount_cents, cancellable_until, source, subscription_day_id,
-      qr_token, short_code
+// The new rows go by their table's name, so that the one statement also reads them back.
+const insertAndRead = compiledOnce(({ items, ...order }, db) => {
+  const written = db
+    .with('newOrder', (query) =>
+      query
+        .insertInto('orders')
+        .values(order)
+        .onConflict((conflict) => conflict.column('id').doNothing()),
     )
-    select o.id, o.establishment_id, o.user_id, 'held', o.expires_at, o.created_at, item.*
-    from orders o, json_to_recordset(${items}) as item(
-      "spotId" uuid, date date, "priceCents" int, "cancellableUntil" timestamptz, source text,
-      "releasedDayId" uuid, "qrToken" text, "shortCode" text
-    )
-    where o.id = ${orderId}
-    on conflict (establishment_id, short_code) do nothing
-    returning qr_token`,
-);
+    .with('bookings', () => insertedBookings(order, items));
+  return selectSortedBookings(written, order.createdAt);
+});
 
-async function insertBookings(tx, order, bookings) {
-  const withCodes = bookings.map((booking) => ({ ...booking, ...drawCode() }));
-  const rows = await insertBookingRows(tx.db, {
-    orderId: order.id,
-    items: JSON.stringify(withCodes),
-  });
+async function insertWithCodes(tx, order, items) {
+  const withCodes = items.map((item) => ({ ...item, ...drawCode() }));
+  const rows = await insertAndRead(tx.db, { ...order, items: JSON.stringify(withCodes) });
+  if (rows.length === items.length) return rows.map(withQr);
 
   // Six characters do clash now and then over a beach's seasons. Those bookings draw again.
   const inserted = new Set(rows.map((row) => row.qrToken));
-  const clashed = withCodes.filter((booking) => !inserted.has(booking.qrToken));
-  if (clashed.length > 0) await insertBookings(tx, order, clashed);
+  const clashed = withCodes.filter((item) => !inserted.has(item.qrToken));
+  await insertWithCodes(tx, order, clashed);
+  return readBookingsOfOrders(tx, [order.id]);
 }
 
 /** Writes a claim as a held order. It keeps today's prices and credit percentage for good. */
 export async function insertOrder(tx, claim, buyerColumns) {
   const { establishmentId, totalCents, creditPercent, timeZone } = claim;
   const now = tx.clock.now();
-  const [order] = await insertOrderRow(tx.db, {
-    ...buyerColumns,
+  const order = {
+    id: randomUUID(),
     establishmentId,
     totalCents,
     creditPercent,
@@ -50,12 +59,13 @@ export async function insertOrder(tx, claim, buyerColumns) {
     statusChangedAt: now,
     expiresAt: after(now, HOLD_DURATION),
     createdAt: now,
+    ...buyerColumns,
+  };
+  const items = claim.offers.map(({ spotId, date, priceCents, source, releasedDayId }) => {
+    const cancellableUntil = cancellationDeadline(date, timeZone);
+    return { spotId, date, priceCents, cancellableUntil, source, releasedDayId };
   });
 
-  const bookings = claim.offers.map((offer) => ({
-    ...offer,
-    cancellableUntil: cancellationDeadline(offer.date, timeZone),
-  }));
-  await insertBookings(tx, order, bookings);
-  return order;
+  const bookings = await insertWithCodes(tx, order, items);
+  return { orderId: order.id, totalCents, expiresAt: order.expiresAt, bookings };
 }

@@ -48,14 +48,13 @@ function selectBookings(db, now) {
     ]);
 }
 
-const withQr = (booking) => ({ ...booking, qr: qrText('booking', booking) });
+export const withQr = (booking) => ({ ...booking, qr: qrText('booking', booking) });
+
+export const selectSortedBookings = (db, now) =>
+  selectBookings(db, now).orderBy('date').orderBy('row').orderBy('col');
 
 const selectOfOrders = compiledOnce(({ orderIds, now }, db) =>
-  selectBookings(db, now)
-    .where('orderId', '=', anyId(orderIds))
-    .orderBy('date')
-    .orderBy('row')
-    .orderBy('col'),
+  selectSortedBookings(db, now).where('orderId', '=', anyId(orderIds)),
 );
 
 export async function readBookingsOfOrders({ db, clock }, orderIds) {

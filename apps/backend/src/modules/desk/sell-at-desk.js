@@ -15,7 +15,7 @@ export async function sellAtDesk(tx, staff, { items, totalCents, arrived, ...sal
   const claim = await claimSpots(tx, items, { deskOf: staff.establishmentId });
   refuseIfPriceChanged(claim, totalCents);
 
-  const { id } = await insertOrder(tx, claim, { ...sale, soldBy: staff.userId });
+  const { orderId: id } = await insertOrder(tx, claim, { ...sale, soldBy: staff.userId });
   await confirmOrder(tx, id, { paidAt: sale.paidWith === 'later' ? null : tx.clock.now() });
 
   const bookings = await readBookingsOfOrders(tx, [id]);
