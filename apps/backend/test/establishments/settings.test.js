@@ -140,3 +140,14 @@ test('a suspended beach sells nothing online, and carries on at the desk', async
     [[beach.id, [beach.owner.email]]],
   );
 });
+
+test('the operator finds an establishment by the beginnings of its words', async () => {
+  const operator = await signInOperator(server);
+  const { id } = await openBeach(server, { name: 'Lido dell’Oblò', town: 'Cefalù' });
+  const find = async (q) =>
+    (await ok(operator.get(`/network?${new URLSearchParams({ q })}`))).items.map((item) => item.id);
+
+  for (const typed of ['oblo', "DELL'OBL", 'cefalu lido'])
+    assert.deepEqual(await find(typed), [id]);
+  for (const typed of ['oblo rimini', '&!:*']) assert.deepEqual(await find(typed), []);
+});

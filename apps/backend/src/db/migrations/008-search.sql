@@ -36,7 +36,7 @@ alter table establishments
   add column town_keys tsvector not null generated always as (search_keys(town)) stored;
 
 create index establishments_by_keys on establishments using gin ((name_keys || town_keys))
-  with (fastupdate = off) where active;
+  with (fastupdate = off);
 create index establishments_by_name on establishments (sort_name, id, season_start, season_end)
   where active;
 create index establishments_by_season on establishments (season_start, season_end, id)

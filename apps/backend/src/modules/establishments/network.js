@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { inTransaction } from '../../db/database.js';
 import { newestFirst } from '../../db/pages.js';
-import { containsWords } from '../../db/words.js';
 import { cuePlan } from '../../live/cues.js';
 import { found } from '../../refusal.js';
 import { logChange } from './change-log.js';
@@ -20,6 +19,11 @@ const ownerEmails = sql`array(
 
 const spotCount = sql`(select count(*) from spots where establishment_id = e.id and retired_at is null)`;
 
+// Unlike the travellers' search it forgives no typo, since its list is not ranked.
+const hasWordsBeginning = (typed) => sql`(e.name_keys || e.town_keys) @@ (
+  select string_agg(word || ':*', '&')::tsquery from string_to_table(search_text(${typed}), ' ') word
+)`;
+
 export function listNetwork({ db }, { q, status, ...page }) {
   const query = db
     .selectFrom('establishments as e')
@@ -36,7 +40,7 @@ export function listNetwork({ db }, { q, status, ...page }) {
     ])
     .select([networkStatus.as('status'), ownerEmails.as('ownerEmails'), spotCount.as('spots')])
     .$if(Boolean(status), (all) => all.where(networkStatus, '=', status))
-    .$if(Boolean(q), (all) => all.where(containsWords(sql`name, town`, q)));
+    .$if(Boolean(q), (all) => all.where(hasWordsBeginning(q)));
   return newestFirst(query, 'establishments', { ...page, alias: 'e' });
 }
 
