@@ -63,6 +63,8 @@ test('a copy without dev/ serves both front ends and sells a spot', async (t) =>
     assert.equal(page.headers.get('cache-control'), 'no-cache');
     const script = await caller(site).get(page.body.match(/<script[^>]* src="([^"]+)"/)[1]);
     assert.match(`${script.status} ${script.headers.get('cache-control')}`, /^200 .*immutable/);
+    // Only a file that the build compressed has a length that is known beforehand.
+    assert.ok(script.headers.has('content-encoding') && script.headers.has('content-length'));
   }
 
   const beach = await openBeach(site);

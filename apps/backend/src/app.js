@@ -1,9 +1,9 @@
 import { LIMITS, MINUTE } from '@battigia/rules';
-import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import { JOBS } from './jobs.js';
+import { compression } from './plugins/compression.js';
 import { errors } from './plugins/errors.js';
 import { frontEnds } from './plugins/front-ends.js';
 import { guards } from './plugins/guards.js';
@@ -18,6 +18,7 @@ import { ROUTES } from './routes.js';
 import { createTurns } from './take-turns.js';
 
 const PLUGINS = [
+  compression,
   requestLog,
   securityHeaders,
   serverTime,
@@ -28,9 +29,6 @@ const PLUGINS = [
   openApi,
   frontEnds,
 ];
-
-// For a reply the size of a plan, setting up a stream costs more than the compressing itself.
-const COMPRESSION = { globalDecompression: false, threshold: 2048, syncThreshold: 64 * 1024 };
 
 /** The whole server, from the parts that an entry point hands in. */
 export async function buildApp({ logStream, ...parts }) {
@@ -50,7 +48,6 @@ export async function buildApp({ logStream, ...parts }) {
     exposedHeaders: [SERVER_TIME_HEADER],
     maxAge: 7200,
   });
-  await app.register(compress, COMPRESSION);
   for (const plugin of PLUGINS) await app.register(plugin);
   await app.register(jobs, { jobs: JOBS });
   await app.register(liveFeed);

@@ -14,7 +14,13 @@ const page = { config: { audience: 'open' }, schema: { hide: true } };
 
 async function builtApp(app, { base, root }) {
   if (!existsSync(root)) return;
-  await app.register(staticFiles, { root, serve: false, cacheControl: false, allowedPath });
+  await app.register(staticFiles, {
+    root,
+    allowedPath,
+    serve: false,
+    cacheControl: false,
+    preCompressed: true,
+  });
   app.addHook('onRequest', pagePolicy(app.services.config));
   app.get(base, page, (_request, reply) => reply.redirect(`${base}/`));
   app.get(`${base}/*`, page, (request, reply) => {
