@@ -22,6 +22,9 @@ create table establishments (
   -- Listed and selling online: approved by the operator, and not suspended.
   active boolean not null default false,
   approved_at timestamptz,
+  network_status text not null generated always as (
+    case when active then 'active' when approved_at is null then 'waiting' else 'suspended' end
+  ) stored,
   payout_account text,
   credit_percent smallint not null default 50 check (credit_percent between 0 and 100),
   layout_version integer not null default 0,
@@ -29,6 +32,7 @@ create table establishments (
   check (season_start <= season_end),
   check (not active or payout_account is not null)
 );
+create index on establishments (network_status, seq);
 
 create table photos (
   id uuid primary key default gen_random_uuid(),

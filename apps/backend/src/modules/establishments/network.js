@@ -7,10 +7,6 @@ import { logChange } from './change-log.js';
 
 export const NETWORK_STATUSES = ['waiting', 'active', 'suspended'];
 
-/** Where establishment `e` stands with the network's operator. */
-export const networkStatus = sql`
-  case when e.active then 'active' when e.approved_at is null then 'waiting' else 'suspended' end`;
-
 const ownerEmails = sql`array(
   select p.email from manager_roles m join profiles p on p.id = m.user_id
   where m.establishment_id = e.id and m.role = 'owner'
@@ -37,9 +33,10 @@ export function listNetwork({ db }, { q, status, ...page }) {
       'seasonEnd',
       'payoutAccount',
       'createdAt',
+      'networkStatus as status',
     ])
-    .select([networkStatus.as('status'), ownerEmails.as('ownerEmails'), spotCount.as('spots')])
-    .$if(Boolean(status), (all) => all.where(networkStatus, '=', status))
+    .select([ownerEmails.as('ownerEmails'), spotCount.as('spots')])
+    .$if(Boolean(status), (all) => all.where('networkStatus', '=', status))
     .$if(Boolean(q), (all) => all.where(hasWordsBeginning(q)));
   return newestFirst(query, 'establishments', { ...page, alias: 'e' });
 }

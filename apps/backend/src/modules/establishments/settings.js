@@ -4,14 +4,13 @@ import { cuePlan } from '../../live/cues.js';
 import { logChange } from './change-log.js';
 import { lockEstablishment } from './lock-establishment.js';
 import { lockAllSpots } from './lock-spots.js';
-import { networkStatus } from './network.js';
 import { readEstablishment } from './read-establishment.js';
 import { refuseIfInUse } from './spot-uses.js';
 
 /** The public details, and what only the establishment's own people see. */
 export async function readSettings(services, { userId, establishmentId }) {
   const { rows } = await sql`
-    select e.photos as photo_ids, e.credit_percent, e.payout_account, ${networkStatus} as status,
+    select e.photos as photo_ids, e.credit_percent, e.payout_account, e.network_status as status,
       count(s.id) as spots, count(s.id) filter (where s.sold_online) as online_spots
     from establishments e
     left join spots s on s.establishment_id = e.id and s.retired_at is null
