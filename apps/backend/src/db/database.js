@@ -10,6 +10,9 @@ const MAX_PREPARED_STATEMENTS = 500;
 // PostgreSQL reads the whole network's tables as soon as one beach is large.
 const PLANNER = '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
 
+// A large beach's month would be sorted on disk in the default 4 MB.
+const SORTING = '-c work_mem=16MB';
+
 // Left alone, pg turns a date into local midnight, and counts and sums into strings.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, (date) => date);
@@ -40,7 +43,7 @@ export function openPool({ databaseUrl, databasePoolSize, lockTimeoutMs = LOCK_T
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     lock_timeout: lockTimeoutMs,
     application_name: 'battigia',
-    options: `-c DateStyle=ISO ${PLANNER}`,
+    options: `-c DateStyle=ISO ${PLANNER} ${SORTING}`,
     types,
   });
 
