@@ -1,15 +1,17 @@
+export const MEGABYTE = 1024 * 1024;
+
 export const LIMITS = {
-  jsonBodyBytes: 1024 * 1024,
+  jsonBodyBytes: MEGABYTE,
   textLength: 120,
   addressLength: 200,
   noteLength: 300,
   phoneLength: 30,
   descriptionLength: 1500,
-  photoBytes: 15 * 1024 * 1024,
+  photoBytes: 15 * MEGABYTE,
   photoMegapixels: 50,
   photosPerEstablishment: 12,
   staffPerEstablishment: 100,
-  sheetBytes: 5 * 1024 * 1024,
+  sheetBytes: 5 * MEGABYTE,
   sheetRows: 10_000,
   spotLabelLength: 12,
   spotsPerEstablishment: 5000,

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
+import { MEGABYTE } from '@battigia/rules';
 import { Refusal } from '../refusal.js';
-
-const MEGABYTE = 1024 * 1024;
 
 async function readFilePart(request, maxBytes) {
   const { file } = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10 } });

@@ -1,8 +1,8 @@
+import { MEGABYTE } from '@battigia/rules';
 import fp from 'fastify-plugin';
 import { isPassingDatabaseFault, missesAccount } from '../db/faults.js';
 import { Refusal, busy, notFound, signedOut } from '../refusal.js';
 
-const MEGABYTE = 1024 * 1024;
 const MAX_PROBLEMS_LISTED = 20;
 
 function malformed(error) {

@@ -33,7 +33,9 @@ test('what is no picture, or too large a one, is refused by name', async () => {
   );
   await assertRefused(upload(''), 422, 'not_a_picture');
   await assertRefused(upload(picture(8000, 6300).jpeg().toBuffer()), 422, 'too_many_pixels');
-  await assertRefused(upload(Buffer.alloc(15 * 2 ** 20 + 1)), 413, 'too_large');
+  await assertRefused(upload(Buffer.alloc(15 * 2 ** 20 + 1)), 413, 'too_large', {
+    message: 'The file must be at most 15 MB',
+  });
 });
 
 test('a beach has up to 12 photos, which can be ordered and removed', async () => {

@@ -1,4 +1,4 @@
-import { LIMITS } from '@battigia/rules';
+import { LIMITS, MEGABYTE } from '@battigia/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSettingsCalls } from './useSettings';
@@ -6,7 +6,7 @@ import { useSettingsCalls } from './useSettings';
 export const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 export const PHOTO_LIMITS = {
-  megabytes: LIMITS.photoBytes / 1024 ** 2,
+  megabytes: LIMITS.photoBytes / MEGABYTE,
   megapixels: LIMITS.photoMegapixels,
   photos: LIMITS.photosPerEstablishment,
 };

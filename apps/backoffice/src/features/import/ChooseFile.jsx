@@ -1,11 +1,11 @@
-import { LIMITS } from '@battigia/rules';
+import { LIMITS, MEGABYTE } from '@battigia/rules';
 import { Button, SimpleGrid, Text } from '@mantine/core';
 import { mdiTrayArrowDown } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { useApi, useWorkplace } from '../../session';
 import { Card, FileDrop, Icon, Problem, Tag, useDownload } from '../../ui';
 
-const SHEET_LIMITS = { megabytes: LIMITS.sheetBytes / 2 ** 20, rows: LIMITS.sheetRows };
+const SHEET_LIMITS = { megabytes: LIMITS.sheetBytes / MEGABYTE, rows: LIMITS.sheetRows };
 const NEEDED = ['name', 'spot'];
 const EXPLAINED = [...NEEDED, 'email', 'from', 'to', 'number', 'phone'];
 

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { Worker } from 'node:worker_threads';
-import { SECOND } from '@battigia/rules';
+import { MEGABYTE, SECOND } from '@battigia/rules';
 import yauzl from 'yauzl';
 import { notASheet, workbookTooLarge } from './refusals.js';
 
@@ -44,7 +44,7 @@ async function* boundedParts(bytes) {
   for await (const entry of zip.eachEntry()) {
     if (!/\.(xml|rels)$/.test(entry.fileName)) continue;
     total.bytes += entry.uncompressedSize;
-    if (total.bytes > MAX_MEGABYTES * 1024 * 1024) throw workbookTooLarge(`${MAX_MEGABYTES} MB`);
+    if (total.bytes > MAX_MEGABYTES * MEGABYTE) throw workbookTooLarge(`${MAX_MEGABYTES} MB`);
 
     // The stream fails as soon as it runs past the size that the entry declared.
     const xml = await text(await zip.openReadStreamPromise(entry));
