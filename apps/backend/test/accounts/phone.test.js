@@ -1,16 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { caller, ok, signIn } from '@battigia/dev/scenario.js';
+import { MINUTE } from '@battigia/rules';
 import { mobileNumberField } from '../../src/modules/accounts/phone.js';
-import { assertHas, assertRefused } from '../support/checks.js';
+import { assertHas, assertRefused, countStatuses, times } from '../support/checks.js';
 import { startTestServer } from '../support/server.js';
 
 const server = await startTestServer();
 const visitor = caller(server);
 
+const textsTo = (phone) => server.inbox.list(`${phone.slice(1)}@sms.battigia.test`);
+
 async function textedCode(phone) {
   await server.settle();
-  return server.inbox.list(`${phone.slice(1)}@sms.battigia.test`)[0]?.text.match(/\d{6}/)[0];
+  return textsTo(phone)[0]?.text.match(/\d{6}/)[0];
 }
 
 async function link(account, phone) {
@@ -61,6 +64,27 @@ test('a number moves to whoever verified it last', async () => {
   const [anna, bruno] = [await signIn(server), await signIn(server)];
   for (const account of [anna, bruno]) await link(account, '+393470000004');
   assertHas(await ok(anna.get('/me')), { phone: null });
+});
+
+test('a number gets 5 texts in 15 minutes and 20 in a day, however many accounts ask', async () => {
+  const phone = '+393470000005';
+  const askAsNewcomer = async () => (await signIn(server)).post('/me/phone/code', { phone });
+  for (let quarter = 0; quarter < 4; quarter += 1) {
+    assert.deepEqual(countStatuses(await times(7, askAsNewcomer)), { 204: 5, 429: 2 });
+    server.advance(15 * MINUTE);
+  }
+
+  await assertRefused(askAsNewcomer(), 429, 'too_many_requests');
+  await assertRefused(visitor.post('/auth/code', { phone }), 429, 'too_many_requests');
+  assert.equal(textsTo(phone).length, 20);
+});
+
+test('an account sends 5 texts in 15 minutes, however many numbers it names', async () => {
+  const anna = await signIn(server);
+  const replies = await times(7, (nth) =>
+    anna.post('/me/phone/code', { phone: `+39347000001${nth}` }),
+  );
+  assert.deepEqual(countStatuses(replies), { 204: 5, 429: 2 });
 });
 
 test('the public settings hold no secret', async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import { caller, ok, signIn } from '@battigia/dev/scenario.js';
 import { DAY, MINUTE } from '@battigia/rules';
+import { networkOf } from '../../src/modules/accounts/asking-limits.js';
 import { assertHas, assertRefused, countStatuses, times } from '../support/checks.js';
 import { startTestServer } from '../support/server.js';
 
@@ -73,6 +74,32 @@ test('an address gets 5 codes in 15 minutes and 20 in a day', async () => {
     server.advance(15 * MINUTE);
   }
   await assertRefused(ask(), 429, 'too_many_requests', { retryAfterSeconds: 23 * 3600 });
+});
+
+test('a network gets 300 codes in 15 minutes, from whichever of its IPv6 addresses', async (t) => {
+  t.mock.method(server.app.services.mail, 'send', async () => true);
+  const askFrom = async (remoteAddress) => {
+    const body = { email: `${randomUUID()}@example.com` };
+    const reply = await server.app.inject({
+      method: 'POST',
+      url: '/auth/code',
+      remoteAddress,
+      body,
+    });
+    return reply.statusCode;
+  };
+  for (let nth = 1; nth <= 300; nth += 1)
+    assert.equal(await askFrom(`2001:db8:0:1:${nth}::1`), 204);
+
+  assert.equal(await askFrom('2001:db8:0:1::ffff'), 429);
+  assert.equal(await askFrom('2001:db8:0:2::1'), 204);
+});
+
+test('IPv4 callers stay apart on a server that listens on IPv6', () => {
+  assert.deepEqual(
+    ['192.0.2.1', '::ffff:192.0.2.1', '::ffff:192.0.2.2', 'fe80::1%eth0'].map(networkOf),
+    ['192.0.2.1', '192.0.2.1', '192.0.2.2', 'fe80::'],
+  );
 });
 
 test('when mail is down the caller is told, and the earlier code still works', async (t) => {

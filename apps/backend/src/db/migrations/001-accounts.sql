@@ -20,6 +20,7 @@ create unique index on profiles (push_token) where push_token is not null;
 create table sign_in_codes (
   id bigint generated always as identity primary key,
   address_hash bytea not null,
+  recipient_hash bytea not null,
   ip_hash bytea not null,
   code_hash bytea not null,
   guesses smallint not null default 0,
@@ -27,6 +28,7 @@ create table sign_in_codes (
   created_at timestamptz not null
 );
 create index on sign_in_codes (address_hash, id);
+create index on sign_in_codes (recipient_hash, created_at);
 create index on sign_in_codes (ip_hash, created_at);
 
 create table sessions (

@@ -20,8 +20,8 @@ export function textCode({ sms }, phone, purpose, language) {
   return (code) => sms.send({ to: phone, text: translator(language)(`sms.${purpose}`, { code }) });
 }
 
-// Limited by account and not by number, so that one account cannot text any number of strangers.
-const linking = (userId, phone) => ({ address: userId, subject: phone });
+// Limited by account as well as by number, so that one account cannot text strangers without end.
+const linking = (userId, phone) => ({ address: userId, recipient: phone });
 
 export function sendPhoneCode(services, userId, { phone, ip, language }) {
   return sendCode(

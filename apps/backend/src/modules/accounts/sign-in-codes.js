@@ -1,36 +1,12 @@
 import { createHmac } from 'node:crypto';
-import {
-  DAY,
-  MINUTE,
-  SECOND,
-  SIGN_IN_CODE_DURATION,
-  SIGN_IN_CODE_LENGTH,
-  after,
-  before,
-} from '@battigia/rules';
+import { SIGN_IN_CODE_DURATION, SIGN_IN_CODE_LENGTH, before } from '@battigia/rules';
 import { sql } from 'kysely';
 import { customAlphabet } from 'nanoid';
 import { inTransaction } from '../../db/database.js';
 import { Refusal, brokenRule } from '../../refusal.js';
+import { networkOf, refuseIfAskedTooOften } from './asking-limits.js';
 
 const MAX_GUESSES = 5;
-
-const ASKING_LIMITS = [
-  { by: 'addressHash', codes: 20, within: DAY, name: '20 codes a day for one address' },
-  {
-    by: 'addressHash',
-    codes: 5,
-    within: 15 * MINUTE,
-    name: '5 codes in 15 minutes for one address',
-  },
-  // A whole beach may share one IP address.
-  {
-    by: 'ipHash',
-    codes: 300,
-    within: 15 * MINUTE,
-    name: '300 codes in 15 minutes for one network',
-  },
-];
 
 const newCode = customAlphabet('0123456789', SIGN_IN_CODE_LENGTH);
 
@@ -38,37 +14,16 @@ const newCode = customAlphabet('0123456789', SIGN_IN_CODE_LENGTH);
 const keyedHash = ({ config }, text) =>
   createHmac('sha256', config.appSecret).update(text).digest();
 
-const codeHash = (services, { address, subject }, code) =>
-  keyedHash(services, [address, subject, code].join());
-
-async function refuseIfAskedTooOften({ db, clock }, asker) {
-  const now = clock.now();
-  for (const { by, codes, within, name } of ASKING_LIMITS) {
-    const oldest = await db
-      .selectFrom('signInCodes')
-      .select('createdAt')
-      .where(by, '=', asker[by])
-      .where('createdAt', '>', before(now, within))
-      // A clock that was wrongly ahead must not lock an address out.
-      .where('createdAt', '<', after(now, within))
-      .orderBy('createdAt', 'desc')
-      .offset(codes - 1)
-      .limit(1)
-      .executeTakeFirst();
-    if (!oldest) continue;
-
-    const retryAfterSeconds = Math.ceil((after(oldest.createdAt, within) - now) / SECOND);
-    throw new Refusal(429, 'too_many_requests', `The limit is ${name}`, { retryAfterSeconds });
-  }
-}
+const codeHash = (services, { address, recipient }, code) =>
+  keyedHash(services, [address, recipient, code].join());
 
 async function storeCode(tx, request, code) {
-  const { address, ip } = request;
-  const asker = { addressHash: keyedHash(tx, address), ipHash: keyedHash(tx, ip) };
-  // Requests that arrive together take turns, or each would find the limits unreached.
-  for (const key of Object.values(asker)) {
-    await sql`select pg_advisory_xact_lock(${key.readBigInt64BE()})`.execute(tx.db);
-  }
+  const { address, recipient = address, ip } = request;
+  const asker = {
+    addressHash: keyedHash(tx, address),
+    recipientHash: keyedHash(tx, recipient),
+    ipHash: keyedHash(tx, networkOf(ip)),
+  };
   await refuseIfAskedTooOften(tx, asker);
   return tx.db
     .insertInto('signInCodes')
@@ -77,7 +32,7 @@ async function storeCode(tx, request, code) {
     .executeTakeFirstOrThrow();
 }
 
-/** `address` is what the limits count by. The code is good only for that address and `subject`. */
+/** The code is good only for `address`, and for `recipient` if it is sent somewhere else. */
 export async function sendCode(services, request, deliver) {
   const code = newCode();
   const { id } = await inTransaction(services, (tx) => storeCode(tx, request, code));
