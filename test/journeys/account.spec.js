@@ -130,3 +130,17 @@ test('a sole owner is sent to hand the beach over first', async ({ openDevice, s
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(button(page, 'Delete my account')).toBeEnabled();
 });
+
+test('a sole owner with no successor leaves by way of the operator', async ({
+  openDevice,
+  beach,
+}) => {
+  const page = await openDevice(beach.owner);
+  await page.goto('profile/delete');
+  await button(page, 'Hand over to the operator').click();
+  await button(page, 'Hand over and stop sales').click();
+  await button(page, 'Delete my account').click();
+  await button(page, 'Delete for good').click();
+
+  await expect.poll(async () => (await beach.owner.get('/me')).status).toBe(401);
+});

@@ -9,11 +9,12 @@ import {
   seasonOf,
   sellAtDesk,
   signIn,
+  signInOperator,
   subscribe,
   wanting,
 } from '@battigia/dev/scenario.js';
 import { sql } from 'kysely';
-import { assertHas, assertRefused, onPlan } from '../support/checks.js';
+import { assertHas, assertRefused, latestNotification, onPlan } from '../support/checks.js';
 import { startTestServer } from '../support/server.js';
 
 const [TODAY, LATER] = ['2027-07-10', '2027-07-20'];
@@ -112,6 +113,32 @@ test('a sole owner has to hand the establishment over first', async () => {
 
   await hire(server, beach, 'owner');
   await ok(beach.owner.delete('/me'));
+});
+
+test('a sole owner with no successor hands over to the operator, which stops online sales', async () => {
+  const beach = await openBeach(server);
+  const shared = await openBeach(server, { owner: beach.owner });
+  const partner = await hire(server, shared, 'owner');
+  await book(server, partner, beach.spot('A1'), LATER);
+
+  await ok(beach.owner.post('/me/hand-over'));
+  await ok(beach.owner.delete('/me'));
+
+  const operator = await signInOperator(server);
+  assert.deepEqual(operator.roles, [
+    { establishmentId: beach.id, establishmentName: beach.name, role: 'owner' },
+  ]);
+  assertHas(await latestNotification(operator), { title: `${beach.name} was handed to you` });
+  assertHas((await ok(partner.get('/bookings'))).items[0], { status: 'confirmed' });
+  const hold = (at) => partner.post('/bookings', wanting(at.spot('A2'), LATER));
+  await assertRefused(hold(beach), 422, 'not_bookable');
+  await ok(hold(shared));
+});
+
+test('the only operator has nobody to hand a beach to, and it stays on sale', async () => {
+  const beach = await openBeach(server, { owner: await signInOperator(server) });
+  await assertRefused(beach.owner.post('/me/hand-over'), 422, 'last_owner');
+  assertHas(await onPlan(beach, 'A1', LATER), { state: 'free' });
 });
 
 test('signing out everywhere ends every sign-in', async () => {

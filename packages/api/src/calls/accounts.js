@@ -12,5 +12,6 @@ export const accountCalls = (http) => ({
   removePhone: () => http.delete('/me/phone'),
   data: () => http.get('/me/data'),
   previewDeletion: () => http.get('/me/deletion'),
+  handOver: () => http.post('/me/hand-over'),
   deleteMe: () => http.delete('/me'),
 });

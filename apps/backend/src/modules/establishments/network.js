@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { inTransaction } from '../../db/database.js';
 import { newestFirst } from '../../db/pages.js';
 import { cuePlan } from '../../live/cues.js';
 import { found } from '../../refusal.js';
@@ -41,17 +40,15 @@ export function listNetwork({ db }, { q, status, ...page }) {
   return newestFirst(query, 'establishments', { ...page, alias: 'e' });
 }
 
-/** Stops online sales until it is approved again. Bookings stand, and the desk carries on. */
-export function suspendEstablishment(services, userId, establishmentId) {
-  return inTransaction(services, async (tx) => {
-    const suspended = await tx.db
-      .updateTable('establishments')
-      .set({ active: false })
-      .where('id', '=', establishmentId)
-      .returning('id')
-      .executeTakeFirst();
-    found(suspended, 'establishment');
-    await logChange(tx, { userId, establishmentId }, 'establishment_suspended');
-    cuePlan(tx, { establishmentId });
-  });
+/** Until the establishment is approved again. Bookings stand, and the desk carries on. */
+export async function stopOnlineSales(tx, actor) {
+  const suspended = await tx.db
+    .updateTable('establishments')
+    .set({ active: false })
+    .where('id', '=', actor.establishmentId)
+    .returning('id')
+    .executeTakeFirst();
+  found(suspended, 'establishment');
+  await logChange(tx, actor, 'establishment_suspended');
+  cuePlan(tx, actor);
 }

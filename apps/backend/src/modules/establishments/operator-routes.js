@@ -1,5 +1,6 @@
 import { payoutAccountField } from '@battigia/rules';
 import { z } from 'zod';
+import { inTransaction } from '../../db/database.js';
 import {
   date,
   id,
@@ -10,7 +11,7 @@ import {
   searchedPageQuery,
 } from '../../http/shapes.js';
 import { approveEstablishment } from './approve-establishment.js';
-import { NETWORK_STATUSES, listNetwork, suspendEstablishment } from './network.js';
+import { NETWORK_STATUSES, listNetwork, stopOnlineSales } from './network.js';
 
 const member = z.object({
   id,
@@ -58,7 +59,7 @@ export async function networkRoutes(app, { services }) {
       response: { 204: noContent },
     },
     async handler({ user, params }, reply) {
-      await suspendEstablishment(services, user.id, params.establishmentId);
+      await inTransaction(services, (tx) => stopOnlineSales(tx, { ...params, userId: user.id }));
       reply.status(204);
     },
   });

@@ -19,8 +19,15 @@ export function listStaff({ db }, establishmentId) {
     .execute();
 }
 
+export const lastOwner = (establishmentId) =>
+  brokenRule(
+    'last_owner',
+    'Make someone else an owner first, or hand over to the network’s operator',
+    { establishmentId },
+  );
+
 /** Gives `userId` the role, or with null takes theirs away. Resolves to the staff as it then is. */
-async function setRole(tx, actor, userId, role) {
+export async function setRole(tx, actor, userId, role) {
   const { establishmentId } = actor;
   await lockEstablishment(tx, establishmentId);
   const earlier = await tx.db
@@ -33,9 +40,7 @@ async function setRole(tx, actor, userId, role) {
   }
 
   const staff = await listStaff(tx, establishmentId);
-  if (!staff.some((member) => member.role === 'owner')) {
-    throw brokenRule('last_owner', 'Make someone else an owner first', { establishmentId });
-  }
+  if (!staff.some((member) => member.role === 'owner')) throw lastOwner(establishmentId);
   if (staff.length > LIMITS.staffPerEstablishment) {
     throw brokenRule(
       'too_many_staff',

@@ -27,6 +27,7 @@ const notification = z.object({
     'subscription_requested',
     'credit_owed',
     'refund_failed',
+    'beach_handed_over',
   ]),
   title: z.string(),
   body: z.string(),

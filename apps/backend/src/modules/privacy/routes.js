@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { cents, id, noContent } from '../../http/shapes.js';
 import { deleteAccount, previewDeletion } from './delete-account.js';
 import { exportAccount } from './export-account.js';
+import { handOverToOperator } from './hand-over.js';
 
 const deletion = z.object({
   soleOwnerOf: z.array(z.object({ id, name: z.string() })).describe('To be handed over first'),
@@ -26,6 +27,18 @@ export async function privacyRoutes(app, { services }) {
     config: { audience: 'user' },
     schema: { summary: 'See what deleting your account would do', response: { 200: deletion } },
     handler: ({ user }) => previewDeletion(services, user.id),
+  });
+
+  app.post('/me/hand-over', {
+    config: { audience: 'user' },
+    schema: {
+      summary: 'Make the operator an owner of the beaches that only you own, and suspend them',
+      response: { 204: noContent },
+    },
+    async handler({ user }, reply) {
+      await handOverToOperator(services, user);
+      reply.status(204);
+    },
   });
 
   app.delete('/me', {

@@ -20,6 +20,7 @@ const KINDS = {
   booking_received: { icon: 'ticket-confirmation-outline', tone: 'sea', route: desk },
   subscription_requested: { icon: 'account-clock-outline', tone: 'sun', route: requests },
   credit_owed: { icon: 'scale-unbalanced', tone: 'sun', route: desk },
+  beach_handed_over: { icon: 'key-outline', tone: 'sun', route: desk },
   refund_failed: { icon: 'credit-card-remove-outline', tone: 'danger', route: desk },
 };
 

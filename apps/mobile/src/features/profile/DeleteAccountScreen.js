@@ -12,7 +12,7 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const isOnline = useIsOnline();
-  const { preview, deletion } = useDeletion();
+  const { preview, deletion, handOver } = useDeletion();
   const [isAsking, setAsking] = useState(false);
   const mustHandOver = preview.data?.soleOwnerOf.length > 0;
   const stopAsking = () => setAsking(false);
@@ -39,6 +39,7 @@ export function DeleteAccountScreen() {
         {(facts) => (
           <>
             {mustHandOver && <HandOver beaches={facts.soleOwnerOf} />}
+            {mustHandOver && <ToOperator handOver={handOver} disabled={!isOnline} />}
             <Consequences preview={facts} />
           </>
         )}
@@ -81,6 +82,31 @@ function HandOver({ beaches }) {
           />
         ))}
       </Section>
+    </>
+  );
+}
+
+function ToOperator({ handOver, disabled }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const [isAsking, setAsking] = useState(false);
+  const stopAsking = () => setAsking(false);
+  return (
+    <>
+      <Button kind="outline" disabled={disabled} onPress={() => setAsking(true)}>
+        {t('deletion.toOperator.action')}
+      </Button>
+      {handOver.isError && <Notice tone="danger">{errorText(handOver.error)}</Notice>}
+      <ConfirmDialog
+        destructive
+        visible={isAsking}
+        title={t('deletion.toOperator.ask')}
+        body={t('deletion.toOperator.body')}
+        confirmLabel={t('deletion.toOperator.confirm')}
+        loading={handOver.isPending}
+        onConfirm={() => handOver.mutate(undefined, { onSettled: stopAsking })}
+        onClose={stopAsking}
+      />
     </>
   );
 }

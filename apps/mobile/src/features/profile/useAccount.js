@@ -32,5 +32,9 @@ export function useDeletion() {
     mutationFn: deleteAccount,
     onError: (error) => error.code === 'last_owner' && preview.refetch(),
   });
-  return { preview, deletion };
+  const handOver = useMutation({
+    mutationFn: api.accounts.handOver,
+    onSuccess: () => preview.refetch(),
+  });
+  return { preview, deletion, handOver };
 }
