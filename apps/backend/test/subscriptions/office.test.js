@@ -59,6 +59,20 @@ test('a subscription follows the e-mail address that staff give it', async () =>
   assert.deepEqual([await idsOf('typo@example.com'), await idsOf('right@example.com')], [[], [id]]);
 });
 
+test('an earlier holder’s code no longer spends the credit', async () => {
+  const stranger = await signIn(server);
+  const { id } = await ok(add('B7', { holderEmail: stranger.email }));
+  await ok(owner.put(at(`subscriptions/${id}/released-days`), { dates: [DATE], released: true }));
+  await ok(sellAtDesk(beach, beach.spot('B7'), DATE));
+  const { qr } = await ok(stranger.post('/redeem-tokens', { subscriptionId: id }));
+
+  await ok(owner.put(at(`subscriptions/${id}/holder`), { holderName: 'Niccolò Rè' }));
+
+  const debit = { establishmentId: beach.id, code: qr, amountCents: 100 };
+  await assertRefused(owner.post('/redeem', debit), 422, 'code_not_valid');
+  assertHas((await ok(owner.get(at('subscriptions')))).items[0], { holderEmail: null });
+});
+
 test('another beach’s subscription cannot be reached through one’s own', async () => {
   const { id } = await subscribe(await signIn(server), await openBeach(server), 'B7');
   await assertRefused(owner.get(at(`subscriptions/${id}/credit`)), 404, 'not_found');

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { cuePlan, cueSubscription } from '../../live/cues.js';
 import { brokenRule } from '../../refusal.js';
 import { findOrCreateProfiles } from '../accounts/profile.js';
+import { dropUnusedToken } from '../credit/redeem-tokens.js';
 import { logChange } from '../establishments/change-log.js';
 import { lockSpots } from '../establishments/lock-spots.js';
 import { readEstablishment } from '../establishments/read-establishment.js';
@@ -68,6 +69,7 @@ export async function changeHolder(tx, staff, subscription, holder, language) {
     .set({ ...holder, userId: userIds.get(holder.holderEmail) ?? null })
     .where('id', '=', subscription.id)
     .execute();
+  await dropUnusedToken(tx, subscription.id);
 
   await logChange(tx, staff, 'subscriber_changed', {
     subjectId: subscription.id,
