@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import { book, dayFromNow, ok, openBeach, signIn, subscribe } from '@battigia/dev/scenario.js';
 import { DAY, MINUTE } from '@battigia/rules';
+import { clearOut } from '../../src/clear-out.js';
 import { startTestServer } from '../support/server.js';
 
 const server = await startTestServer();
@@ -80,6 +81,15 @@ test('signing out removes the token, and signing out of another device does not'
 
   await ok(anna.delete('/me/session'));
   assert.equal(await storedToken(anna), null);
+});
+
+test('a phone whose sign-in has lapsed gets no more pushes', async () => {
+  server.advance(91 * DAY);
+  await clearOut(server);
+  const laptop = await signIn(server, { email: anna.email });
+  await subscribe(laptop, await openBeach(server), 'B7');
+
+  assert.deepEqual(await titlesOn(phone), []);
 });
 
 test('a push outlasts an outage of the relay, but not one of a day', async () => {

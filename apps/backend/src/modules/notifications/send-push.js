@@ -9,6 +9,7 @@ const NEWS_FOR = DAY;
 function findWanted(services, id) {
   return selectNotifications(services)
     .innerJoin('profiles', 'profiles.id', 'notifications.userId')
+    .innerJoin('sessions', 'sessions.tokenHash', 'profiles.pushSession')
     .select(['pushToken', 'pushPlatform', 'language'])
     .where('notifications.id', '=', id)
     .where('isRead', 'is', false)
