@@ -8,6 +8,7 @@ import {
   ok,
   openBeach,
   signIn,
+  signInOperator,
   wanting,
 } from '@battigia/dev/scenario.js';
 import { HOLD_DURATION, HOUR } from '@battigia/rules';
@@ -109,6 +110,17 @@ test('an authorisation seen once the hold is over is voided', async () => {
   server.advance(HOLD_DURATION);
 
   await assertRefused(pay(), 410, 'hold_expired');
+  assert.deepEqual(moneyOf(server, beach), NO_MONEY);
+});
+
+test('a beach that is suspended during a hold gets no money', async () => {
+  const { url, pay } = await checkOut(anna, beach.spot('A1'), DATE);
+  const operator = await signInOperator(server);
+  await ok(operator.delete(`/establishments/${beach.id}/approval`));
+  await gateway.enterCard({ url, number: PAYING_CARD });
+
+  await assertRefused(pay(), 402, 'payment_refused', { reason: 'not_completed' });
+  await server.settle();
   assert.deepEqual(moneyOf(server, beach), NO_MONEY);
 });
 

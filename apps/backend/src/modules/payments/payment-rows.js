@@ -5,11 +5,12 @@ const selectPayment = compiledOnce(({ paymentId, orderId }, db) =>
   db
     .selectFrom('payments')
     .innerJoin('orders', 'orders.id', 'payments.orderId')
+    .innerJoin('establishments', 'establishments.id', 'payments.establishmentId')
     .select([
       'payments.id',
       'orderId',
       'payments.establishmentId',
-      'payoutAccount',
+      'payments.payoutAccount',
       'amountCents',
       'cardPageUrl',
       'authorised',
@@ -18,6 +19,7 @@ const selectPayment = compiledOnce(({ paymentId, orderId }, db) =>
       'status as orderStatus',
       'statusChangedAt',
       'expiresAt',
+      'active as sellsOnline',
     ])
     .where(orderId ? 'orderId' : 'payments.id', '=', orderId ?? paymentId),
 );

@@ -36,6 +36,7 @@ async function voidCharge(services, payment) {
 
 export const MOVES = {
   expire: (services, payment) => expireIfOverdue(services, [payment.orderId]),
+  release: (services, payment) => refuseOrder(services, payment.orderId, 'not_completed'),
   reserve: (services, payment) => beginCapture(services, payment.orderId),
   capture: (services, payment) =>
     orAskAgain(services, payment, services.cardProcessor.capture(payment.id, payment.amountCents)),

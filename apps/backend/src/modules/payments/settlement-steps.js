@@ -54,5 +54,6 @@ function stateOf(charge, payment, now) {
 
 export function nextStep(payment, charge, now) {
   if (payment.orderStatus === 'held' && hasPassed(payment.expiresAt, now)) return 'expire';
+  if (payment.orderStatus === 'held' && !payment.sellsOnline) return 'release';
   return STEPS[stateOf(charge, payment, now)][ORDER_STATUSES.indexOf(payment.orderStatus)];
 }
