@@ -11,6 +11,8 @@ const WITHOUT_INTERNET = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
+  // Headless also drops the check for the browser's packages, which needs no internet.
+  EXPO_NO_WEB_SETUP: '0',
   BROWSER: 'none',
 };
 
