@@ -20,7 +20,11 @@ const port = z.coerce.number('must be a port, from 1 to 65535').int().min(1).max
 
 const schema = z.object({
   DATABASE_URL: z
-    .url({ protocol: /^postgres(ql)?$/, error: 'must look like postgres://user@host:5432/name' })
+    .url({
+      protocol: /^postgres(ql)?$/,
+      error:
+        'must look like postgres://user:password@host:5432/name, with # / ? in the password as %23 %2F %3F',
+    })
     .optional(),
   DEV_HOST: z
     .hostname('must be an address of this computer, such as 192.168.1.20')
