@@ -37,6 +37,8 @@ export function startExpo({ host, port, apiUrl, deskUrl }) {
     env: {
       ...process.env,
       ...WITHOUT_INTERNET,
+      // Or the map, the calendar and the staff's screens would each be built when first opened.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_PUBLIC_API_URL: apiUrl,
       EXPO_PUBLIC_DESK_URL: deskUrl,
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
