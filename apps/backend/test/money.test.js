@@ -75,4 +75,9 @@ test('whatever happens, the money equals the bookings and the balance follows th
     payments.some(({ refundedCents }) => refundedCents > 0),
     'the play reached no refund',
   );
+  const orders = await server.db.selectFrom('orders').select('refusalReason').execute();
+  assert.ok(
+    orders.some(({ refusalReason }) => refusalReason === 'wrong_amount'),
+    'the play reached no wrong amount',
+  );
 });

@@ -25,7 +25,6 @@ const FAULTS = Object.entries({
     'authorised_late',
     'authorised_after_cancel',
     'captured_without_us',
-    'surcharged',
     'stale',
     'settles_later',
   ],
@@ -47,6 +46,7 @@ const anOrder = { nth: fc.nat(3) };
 
 export const anyMove = fc.oneof(
   move(5, 'buy', { ...purchase, number: one(CARDS) }),
+  move(1, 'buyWithFee', purchase),
   move(2, 'hold', purchase),
   move(2, 'enterCard', { ...anOrder, number: one(CARDS) }),
   move(2, 'answerBank', { ...anOrder, passed: fc.boolean() }),
@@ -104,6 +104,10 @@ export async function setUpPlay(server) {
       if (page.status !== 200) return page;
       await enterCard({ nth: 0, number: wanted.number });
       return orders[0].post(`${orders[0].booking}/pay`);
+    },
+    buyWithFee(wanted) {
+      gateway.addFault({ operation: 'card', fault: 'surcharged' });
+      return moves.buy({ ...wanted, number: PAYING_CARD });
     },
     answerBank: onCardPage(gateway.finishChallenge),
     abandon: ({ nth }) => orders[nth]?.post(`${orders[nth].path}/abandon`),
