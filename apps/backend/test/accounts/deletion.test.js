@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  PAYING_CARD,
   book,
+  checkOut,
   hire,
   moneyOf,
   ok,
@@ -13,6 +15,7 @@ import {
   subscribe,
   wanting,
 } from '@battigia/dev/scenario.js';
+import { MINUTE } from '@battigia/rules';
 import { sql } from 'kysely';
 import { assertHas, assertRefused, latestNotification, onPlan } from '../support/checks.js';
 import { startTestServer } from '../support/server.js';
@@ -102,6 +105,34 @@ test('deleting an account does what it listed, leaves no trace, and keeps the to
     states.map(({ state }) => state),
     ['free', 'taken', 'free', 'free'],
   );
+});
+
+test('a deletion waits for a payment that is being captured, and then refunds it', async () => {
+  const [beach, anna] = [await openBeach(server), await signIn(server)];
+  server.gateway.addFault({ operation: 'capture', fault: 'error', times: 1000 });
+  const { url, pay } = await checkOut(anna, beach.spot('A1'), LATER);
+  await server.gateway.enterCard({ url, number: PAYING_CARD });
+  await pay();
+  await assertRefused(anna.delete('/me'), 422, 'payment_in_progress');
+
+  server.gateway.clearFaults();
+  await server.pass(MINUTE);
+  await ok(anna.delete('/me'));
+  await server.settle();
+  assertHas(moneyOf(server, beach), { capturedCents: 2500, refundedCents: 2500 });
+});
+
+test('a deleted account’s credit can be spent neither by its last code nor by staff', async () => {
+  const [beach, carlo] = [await openBeach(server), await signIn(server)];
+  const b7 = await subscribe(carlo, beach, 'B7');
+  await ok(b7.release(LATER));
+  await ok(sellAtDesk(beach, beach.spot('B7'), LATER));
+  const debit = { establishmentId: beach.id, code: (await b7.newCode()).qr, amountCents: 100 };
+  await ok(carlo.delete('/me'));
+
+  await assertRefused(beach.owner.post('/redeem', debit), 422, 'code_not_valid');
+  const onBehalf = `/establishments/${beach.id}/subscriptions/${b7.id}/redeem`;
+  await assertRefused(beach.owner.post(onBehalf, debit), 422, 'credit_forfeited');
 });
 
 test('a sole owner has to hand the establishment over first', async () => {

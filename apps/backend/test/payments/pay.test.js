@@ -39,6 +39,42 @@ test('exactly the day price reaches the beach’s payout account', async () => {
   assert.equal((await onPlan(beach, 'C4', DATE)).state, 'taken');
 });
 
+test('the held price is charged, though it is raised before the card page opens', async () => {
+  const { bookings } = await ok(anna.post('/bookings', wanting(beach.spot('A1'), DATE)));
+  const spots = beach.spots.map((spot) => ({ ...spot, dayPriceCents: 9900 }));
+  await ok(beach.owner.put(`/establishments/${beach.id}/layout`, { spots }));
+
+  const path = `/bookings/${bookings[0].id}`;
+  const { url } = await ok(anna.post(`${path}/checkout`));
+  await gateway.enterCard({ url, number: PAYING_CARD });
+  await server.settle();
+
+  assertHas(await ok(anna.get(path)), { status: 'confirmed', amountCents: 2500 });
+  assert.deepEqual(moneyOf(server, beach), PAID);
+});
+
+for (const [field, value] of Object.entries({
+  id: 'pay_another',
+  payoutAccount: 'pro_another',
+  currency: 'USD',
+  amountCents: 2499,
+})) {
+  test(`an authorisation reported with another ${field} is voided`, async (t) => {
+    const { cardProcessor } = server.app.services;
+    const { findCharge } = cardProcessor;
+    t.mock.method(cardProcessor, 'findCharge', async (id) => ({
+      ...(await findCharge(id)),
+      [field]: value,
+    }));
+    const { url, pay } = await checkOut(anna, beach.spot('A1'), DATE);
+    await gateway.enterCard({ url, number: PAYING_CARD });
+
+    await assertRefused(pay(), 402, 'payment_refused', { reason: 'wrong_amount' });
+    await server.settle();
+    assert.deepEqual(moneyOf(server, beach), NO_MONEY);
+  });
+}
+
 test('several spots and days are one charge', async () => {
   const order = await book(server, anna, beach.spots.slice(0, 2), [
     DATE,
