@@ -5,7 +5,6 @@ import { launchOptions } from './support/chromium.js';
 // A journey is over before optimised code or collecting on many threads has paid for itself.
 const SHORT_LIVED = [
   '--js-flags=--no-turbofan --no-maglev --no-flush-bytecode --single-threaded-gc --min-semi-space-size=32',
-  '--in-process-gpu',
   '--animation-duration-scale=0',
   '--disable-smooth-scrolling',
 ];
@@ -28,8 +27,6 @@ export default defineConfig({
   // Plain JavaScript needs no compiling.
   build: { external: ['**/{apps,dev,packages}/**'] },
   forbidOnly: Boolean(process.env.CI),
-  // A journey that needs its second try is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
