@@ -183,12 +183,11 @@ test('the role staff sees today’s guests and no other day’s', async () => {
   const sara = await hire(server, beach, 'staff');
   const order = await book(server, anna, beach.spot('A1'), TOMORROW);
 
-  await ok(sara.get(`/establishments/${beach.id}/day?date=${TODAY}`));
-  await assertRefused(
-    sara.get(`/establishments/${beach.id}/day?date=${TOMORROW}`),
-    403,
-    'forbidden',
-  );
+  for (const view of ['day', 'day-plan']) {
+    const readOn = (date) => sara.get(`/establishments/${beach.id}/${view}?date=${date}`);
+    await ok(readOn(TODAY));
+    await assertRefused(readOn(TOMORROW), 403, 'forbidden');
+  }
   await assertRefused(sara.get(`/establishments/${beach.id}/orders/${order.id}`), 403, 'forbidden');
 });
 

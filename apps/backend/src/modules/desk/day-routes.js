@@ -75,12 +75,12 @@ export async function dayRoutes(app, { services }) {
   app.get('/establishments/:establishmentId/day-plan', {
     config: { audience: 'staff' },
     schema: {
-      summary: 'Read the beach plan as staff see it',
+      summary: 'Read the beach plan as staff see it; the role staff sees only today’s',
       params,
       querystring: z.object({ date: dateField }),
       response: { 200: z.object({ spots: z.array(deskSpot) }) },
     },
-    handler: ({ staff, query }) => readDayPlan(services, staff.establishmentId, query.date),
+    handler: ({ staff, query }) => readDayPlan(services, staff, query.date),
   });
 
   app.get('/establishments/:establishmentId/week', {

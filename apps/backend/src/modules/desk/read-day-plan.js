@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { allOffers, hasItsSpot } from '../establishments/offers.js';
+import { allOffers, hasItsSpot, today } from '../establishments/offers.js';
+import { refuseBelow } from '../establishments/roles.js';
 
 export const DESK_STATES = [
   'vacant',
@@ -12,7 +13,7 @@ export const DESK_STATES = [
 ];
 
 /** The plan as staff see it. It names subscribers; the day's list names the other guests. */
-export async function readDayPlan({ db, clock }, establishmentId, date) {
+export async function readDayPlan({ db, clock }, staff, date) {
   const now = clock.now();
   const { rows } = await sql`
     select o.id, o.label, o.row, o.col, o.loungers, o.price_cents, o.sold_online,
@@ -27,7 +28,8 @@ export async function readDayPlan({ db, clock }, establishmentId, date) {
         select min(k.reason) from spot_blocks k
         where k.establishment_id = e.id and k.spot_id = o.id
           and ${date}::date between k.starts_on and k.ends_on
-      ) end as block_reason
+      ) end as block_reason,
+      ${today(now)} as today
     from establishments e
     cross join lateral ${allOffers(date, now)} o
     -- "limit 1" has each spot look up its own. As joins, these compare every spot with every row.
@@ -43,8 +45,9 @@ export async function readDayPlan({ db, clock }, establishmentId, date) {
         and ${date}::date between u.season_start and u.season_end
       limit 1
     ) u on true
-    where e.id = ${establishmentId}
+    where e.id = ${staff.establishmentId}
     order by o.row, o.col
   `.execute(db);
+  if (rows.some((spot) => spot.today !== date)) refuseBelow('manager', staff);
   return { spots: rows };
 }
