@@ -15,8 +15,8 @@ export function stateOf(store, spot, date) {
   return isKept || findBooking(store, spot.id, date) ? 'taken' : 'free';
 }
 
-export function summaryOf({ id, name, town, address, lat, lng, timeZone, photos }) {
-  return { id, name, town, address, lat, lng, timeZone, photos };
+export function summaryOf({ id, name, town, address, phone = null, lat, lng, timeZone, photos }) {
+  return { id, name, town, address, phone, lat, lng, timeZone, photos };
 }
 
 const placeOf = ({ id, label, row, col, loungers }) => ({ id, label, row, col, loungers });

@@ -11,7 +11,7 @@ const visibleTo = (userId) => sql`(
 
 /** Establishment `e` as orders and subscriptions carry it. */
 export const summaryJson = sql`json_build_object(
-  'id', e.id, 'name', e.name, 'town', e.town, 'address', e.address,
+  'id', e.id, 'name', e.name, 'town', e.town, 'address', e.address, 'phone', e.phone,
   'lat', e.lat, 'lng', e.lng, 'timeZone', e.time_zone, 'photos', e.photos
 )`;
 

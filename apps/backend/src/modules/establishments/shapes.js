@@ -15,6 +15,7 @@ export const establishmentSummary = z.object({
   name: z.string(),
   town: z.string(),
   address: z.string(),
+  phone: z.string().nullable(),
   lat: z.number(),
   lng: z.number(),
   timeZone: z.string(),
@@ -23,7 +24,6 @@ export const establishmentSummary = z.object({
 
 export const establishment = establishmentSummary.extend({
   description: z.string().nullable(),
-  phone: z.string().nullable(),
   openingHours: z.string().nullable(),
   amenities: z.array(z.enum(AMENITIES)),
   seasonStart: date,

@@ -38,7 +38,9 @@ export const mapQuery = z
     error: 'must not be less than west',
   });
 
-export const listing = establishmentSummary.omit({ address: true, timeZone: true }).extend({
+const NOT_LISTED = { address: true, phone: true, timeZone: true };
+
+export const listing = establishmentSummary.omit(NOT_LISTED).extend({
   seasonStart: date,
   seasonEnd: date,
   priceFromCents: cents.nullable(),
