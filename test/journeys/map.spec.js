@@ -124,3 +124,14 @@ test('amenities filter Explore, and show on the establishment with its details',
   await page.getByRole('link', { name: details.phone }).scrollIntoViewIfNeeded();
   await expect(page.getByRole('img', { name: 'The beach is here' })).toBeVisible();
 });
+
+test('the map’s styles name no picture, which Metro would warn of and leave out', async ({
+  page,
+}) => {
+  const styles = page.waitForResponse(/\/styles-\w+\.css$/);
+  await page.goto('.?view=map');
+  const rules = await (await styles).text();
+
+  expect(rules).toContain('.leaflet-pane');
+  expect(rules).not.toContain('.png');
+});

@@ -18,7 +18,7 @@ const asHtml = (text) =>
 /**
  * A Leaflet map of Italy in `element`. The coast is always drawn, beneath any tiles, so the map
  * still makes sense when they are not set up or do not load. Import this package lazily, along
- * with `leaflet/dist/leaflet.css`. Further options go to Leaflet.
+ * with its `styles.css` or Leaflet's own. Further options go to Leaflet.
  */
 export function createBaseMap(element, { mapTilesUrl, mapTilesCredit = '', ...options } = {}) {
   const maxZoom = CLOSEST_ZOOM[mapTilesUrl ? 'tiles' : 'coast'];

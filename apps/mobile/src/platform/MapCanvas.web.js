@@ -1,4 +1,4 @@
-import 'leaflet/dist/leaflet.css';
+import '@battigia/map/styles.css';
 import { usePublicOptions } from '@battigia/app-kit';
 import { L, createBaseMap } from '@battigia/map';
 import { SECOND, cornersOf } from '@battigia/rules';
