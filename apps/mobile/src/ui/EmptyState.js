@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.sm,
   },
-  body: { width: '100%', maxWidth: 300 },
+  body: { width: '100%', maxWidth: 288 },
   action: { maxWidth: '100%', marginTop: space.md, paddingHorizontal: space.xl },
 });

@@ -1,25 +1,15 @@
-import { colors, space } from '@battigia/theme';
-import { useState } from 'react';
+import { space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useErrorText } from '../locales';
 import { Loading } from './Loading';
 import { Notice } from './Notice';
 import { QueryView } from './QueryView';
-import { useToast } from './Toast';
+import { usePullToRefresh } from './usePullToRefresh';
 
 /** An infinite query's `{ items }` pages as a list of cards, with pull to refresh. */
 export function PagedList({ query, empty, ...list }) {
-  const errorText = useErrorText();
-  const toast = useToast();
-  const [refreshing, setRefreshing] = useState(false);
-
-  async function refresh() {
-    setRefreshing(true);
-    const { error } = await query.refetch();
-    setRefreshing(false);
-    if (error) toast(errorText(error));
-  }
+  const { refreshControl } = usePullToRefresh(query);
 
   function loadMore() {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
@@ -32,14 +22,7 @@ export function PagedList({ query, empty, ...list }) {
       data={query.data?.pages.flatMap((page) => page.items)}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
-      refreshControl={
-        <RefreshControl
-          refreshing={refreshing}
-          onRefresh={refresh}
-          colors={[colors.sea]}
-          tintColor={colors.sea}
-        />
-      }
+      refreshControl={refreshControl}
       onEndReached={loadMore}
       ListEmptyComponent={
         <QueryView query={query}>{() => (query.isPlaceholderData ? <Loading /> : empty)}</QueryView>

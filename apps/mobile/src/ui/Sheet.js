@@ -1,15 +1,16 @@
 import { colors, radii, sizes, space } from '@battigia/theme';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Easing, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../platform/useReducedMotion';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useRunDown } from './useRunDown';
 
 const RISE = 96;
 const RISE_MS = 250;
+const SLOWING = Easing.out(Easing.cubic);
 
 /** `aside` sits beside the title, and `footer` stays in view while the content scrolls. */
 export function Sheet({ visible, onClose, title, aside, footer, children }) {
@@ -38,13 +39,7 @@ export function Sheet({ visible, onClose, title, aside, footer, children }) {
 }
 
 function Rising({ by, style, children }) {
-  const [translateY] = useState(() => new Animated.Value(by));
-
-  useEffect(() => {
-    const motion = { toValue: 0, duration: RISE_MS, easing: Easing.out(Easing.cubic) };
-    Animated.timing(translateY, { ...motion, useNativeDriver: Platform.OS !== 'web' }).start();
-  }, [translateY]);
-
+  const translateY = useRunDown(by, RISE_MS, SLOWING);
   return <Animated.View style={[style, { transform: [{ translateY }] }]}>{children}</Animated.View>;
 }
 

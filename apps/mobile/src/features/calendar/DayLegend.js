@@ -1,7 +1,7 @@
 import { colors, space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from '../../ui';
+import { Icon, LegendEntry, LegendRow } from '../../ui';
 import { DAY_LOOKS } from './dayLooks';
 
 // In pairs, so that a narrow phone wraps the legend into two even lines.
@@ -12,14 +12,14 @@ const PAIRS = [
 
 export function DayLegend() {
   return (
-    <View aria-hidden style={styles.legend}>
+    <LegendRow style={styles.legend}>
       {PAIRS.map(([first, second]) => (
         <View key={first} style={styles.pair}>
           <Entry state={first} />
           <Entry state={second} />
         </View>
       ))}
-    </View>
+    </LegendRow>
   );
 }
 
@@ -27,27 +27,16 @@ function Entry({ state }) {
   const { t } = useTranslation();
   const { ground, ink, icon } = DAY_LOOKS[state];
   return (
-    <View style={styles.entry}>
+    <LegendEntry words={t(`calendar.states.${state}`)}>
       <View style={[styles.swatch, { backgroundColor: colors[ground] }]}>
         <Icon name={icon} size={12} color={ink} />
       </View>
-      <Text variant="note" color="mute">
-        {t(`calendar.states.${state}`)}
-      </Text>
-    </View>
+    </LegendEntry>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    rowGap: space.xs,
-    columnGap: space.md,
-    paddingTop: space.md,
-  },
+  legend: { paddingTop: space.md },
   pair: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.md },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   swatch: { padding: 2, borderRadius: space.xs },
 });

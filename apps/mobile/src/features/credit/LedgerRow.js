@@ -1,9 +1,7 @@
 import { dateAt, formatTime, yearOf } from '@battigia/rules';
-import { colors, radii } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormats } from '../../locales';
-import { ListRow, Text } from '../../ui';
+import { ListRow, Text, joinedRow } from '../../ui';
 
 const LOOKS = {
   earned: { icon: 'arrow-bottom-left', sign: '+', ink: 'ok' },
@@ -11,7 +9,6 @@ const LOOKS = {
   reversed: { icon: 'arrow-u-left-top', sign: '−', ink: 'sunInk' },
 };
 
-/** The rows of the ledger join up into one card. */
 export function LedgerRow({ entry, subscription: { establishment, today }, isFirst, isLast }) {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -29,7 +26,7 @@ export function LedgerRow({ entry, subscription: { establishment, today }, isFir
       icon={icon}
       title={t(`credit.entries.${kind}`, { date: entry.date && dayWords(entry.date) })}
       note={`${day}, ${formatTime(entry.createdAt, establishment.timeZone)}`}
-      style={[styles.row, isFirst && styles.first, isLast && styles.last]}
+      style={joinedRow({ isFirst, isLast })}
     >
       <Text variant="strong" color={ink}>
         {sign + formats.money(Math.abs(entry.amountCents))}
@@ -37,14 +34,3 @@ export function LedgerRow({ entry, subscription: { establishment, today }, isFir
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.line,
-    backgroundColor: colors.white,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-});

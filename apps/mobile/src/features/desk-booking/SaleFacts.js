@@ -1,15 +1,15 @@
-import { keptBookings, paidCents, staysBySpot, dialLink } from '@battigia/rules';
+import { keptBookings, paidCents, staysBySpot } from '@battigia/rules';
 import { space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
-import { Chip } from '../../ui';
+import { Chip, useCall } from '../../ui';
 import { Fact } from '../desk/Fact';
 
 export function SaleFacts({ sale: { bookings, paidWith, customerPhone, note } }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const call = () => Linking.openURL(dialLink(customerPhone));
+  const call = useCall();
 
   return (
     <View style={styles.facts}>
@@ -25,7 +25,7 @@ export function SaleFacts({ sale: { bookings, paidWith, customerPhone, note } })
           role="link"
           icon="phone-outline"
           aria-label={t('desk.sheet.call', { phone: customerPhone })}
-          onPress={call}
+          onPress={() => call(customerPhone)}
         >
           {customerPhone}
         </Chip>

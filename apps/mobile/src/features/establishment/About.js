@@ -1,9 +1,8 @@
-import { dialLink } from '@battigia/rules';
 import { space } from '@battigia/theme';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
-import { AmenityIcon, Card, Divider, Icon, ListRow, Text, useToast } from '../../ui';
+import { StyleSheet, View } from 'react-native';
+import { AmenityIcon, Card, Divider, Icon, ListRow, Text, useCall } from '../../ui';
 import { useWithDistance } from '../location/useWithDistance';
 import { WithMaps } from '../map/WithMaps';
 
@@ -57,10 +56,8 @@ function Amenities({ names }) {
 
 function Whereabouts({ establishment }) {
   const { t } = useTranslation();
-  const toast = useToast();
+  const call = useCall();
   const { address, town, openingHours, phone } = establishment;
-  const call = () =>
-    Linking.openURL(dialLink(phone)).catch(() => toast(t('establishment.cannotCall', { phone })));
 
   return (
     <>
@@ -86,7 +83,7 @@ function Whereabouts({ establishment }) {
             icon="phone-outline"
             title={phone}
             note={t('establishment.call')}
-            onPress={call}
+            onPress={() => call(phone)}
           >
             <Icon name="chevron-right" color="mute" />
           </ListRow>

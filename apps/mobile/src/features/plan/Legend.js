@@ -1,31 +1,20 @@
 import { space } from '@battigia/theme';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../ui';
+import { StyleSheet } from 'react-native';
+import { LegendEntry, LegendRow } from '../../ui';
 import { Umbrella } from './Umbrella';
 
 export function Legend({ legend }) {
   return (
-    <View aria-hidden style={styles.legend}>
+    <LegendRow style={styles.legend}>
       {Object.entries(legend).map(([look, words]) => (
-        <View key={look} style={styles.entry}>
+        <LegendEntry key={look} words={words}>
           <Umbrella look={look} size={20} />
-          <Text variant="note" color="mute">
-            {words}
-          </Text>
-        </View>
+        </LegendEntry>
       ))}
-    </View>
+    </LegendRow>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: space.md,
-    rowGap: space.xs,
-    padding: space.md,
-  },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  legend: { padding: space.md },
 });

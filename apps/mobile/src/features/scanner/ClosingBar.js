@@ -1,18 +1,17 @@
 import { colors, radii, space } from '@battigia/theme';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { Animated, Easing, Platform, StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
+import { Animated, Easing, StyleSheet } from 'react-native';
+import { useRunDown } from '../../ui';
 
 /** Drains over `duration`, then calls `onEnd`. */
 export function ClosingBar({ color, duration, onEnd }) {
-  const [scaleX] = useState(() => new Animated.Value(1));
+  const scaleX = useRunDown(1, duration, Easing.linear);
   const end = useEffectEvent(() => onEnd());
 
   useEffect(() => {
-    const motion = { toValue: 0, duration, easing: Easing.linear };
-    Animated.timing(scaleX, { ...motion, useNativeDriver: Platform.OS !== 'web' }).start();
     const timer = setTimeout(() => end(), duration);
     return () => clearTimeout(timer);
-  }, [scaleX, duration]);
+  }, [duration]);
 
   const look = { backgroundColor: colors[color], transform: [{ scaleX }] };
   return <Animated.View style={[styles.bar, look]} />;
