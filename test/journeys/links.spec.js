@@ -1,3 +1,4 @@
+import { book, dayFromNow, subscribe } from '@battigia/dev/scenario.js';
 import { expect, test } from '../support/fixtures.js';
 import { button, heading, signInByCode } from '../support/steps.js';
 
@@ -17,6 +18,46 @@ test('Back, Forward and reload follow the screens', async ({ page }) => {
   await button(page, 'Back').click();
   await expect(heading(page, 'Find your spot')).toBeVisible();
   await expect(page).toHaveURL(/\/app\/?$/);
+});
+
+test('each address outlasts a reload, and Back leads to where it is opened from', async ({
+  openDevice,
+  stack,
+  beach,
+}) => {
+  const date = dayFromNow(stack, 2);
+  const order = await book(stack, beach.owner, beach.spot('A1'), date);
+  const season = await subscribe(beach.owner, beach, 'B7');
+  const stay = `spots=${beach.spot('A2').id}&dates=${date}`;
+  const page = await openDevice(beach.owner);
+
+  for (const [link, title, beneath] of [
+    ['notifications', 'Notifications', 'Explore'],
+    ['profile/phone', 'Mobile number', 'Profile'],
+    ['profile/delete', 'Delete account', 'Profile'],
+    [`beach/${beach.id}`, beach.name, 'Explore'],
+    [`beach/${beach.id}/book?${stay}`, 'Booking summary', beach.name],
+    [`beach/${beach.id}/book/spots?${stay}`, 'Choose your spots', 'Booking summary'],
+    [`bookings/${order.id}`, 'Your booking', 'Bookings'],
+    ['subscriptions/request', 'Register subscription', 'Subscriptions'],
+    [`subscriptions/${season.id}`, 'Subscription calendar', 'Subscriptions'],
+    [`subscriptions/${season.id}/credit`, 'Credit', 'Subscriptions'],
+    [`manage/${beach.id}/requests`, 'Subscriptions to confirm', 'Manage'],
+    [`manage/${beach.id}/sell`, 'Sell a spot', 'Manage'],
+    [`manage/${beach.id}/move/${order.id}`, 'Move to another spot', 'Manage'],
+    [`manage/${beach.id}/scan/redeem`, 'Scanner', 'Manage'],
+    [`manage/${beach.id}/close`, 'The day’s close', 'Manage'],
+  ]) {
+    await test.step(title, async () => {
+      await page.goto(link);
+      await expect(page).toHaveTitle(`${title} · Battigia`);
+      await page.reload();
+      await expect(page).toHaveTitle(`${title} · Battigia`);
+      await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+      await button(page, /^(Back|Close)$/).click();
+      await expect(page).toHaveTitle(`${beneath} · Battigia`);
+    });
+  }
 });
 
 test('a search outlasts a reload', async ({ page, beach }) => {

@@ -1,8 +1,11 @@
+import { getStateFromPath } from '@react-navigation/native';
 import { links } from '../platform/links';
+import { withScreensBeneath } from './screensBeneath';
 
 export const linking = {
   prefixes: links.prefixes(),
   getInitialURL: links.latest,
+  getStateFromPath: (path, config) => withScreensBeneath(getStateFromPath(path, config)),
   config: {
     path: links.basePath,
     // Whatever a link opens lies on top of the tabs, so Back always has somewhere to go.
