@@ -31,16 +31,20 @@ test('cancelling ends the code, and the refund goes from pending to done', async
   expect(moneyOf(stack, beach)).toEqual({ ...NO_MONEY, capturedCents: 2500, refundedCents: 2500 });
 });
 
-test('a refund that fails says that the money is still owed', async ({
+test('a refund that fails says that the money is still owed, and whom to call', async ({
   page,
   stack,
   beach,
   traveller,
 }) => {
+  await stack.db.updateTable('establishments').set({ phone: '0584 123456' }).execute();
   stack.gateway.addFault({ operation: 'refund', fault: 'refused', times: 10 });
   await cancel(page, await book(stack, traveller, beach.spot('A1'), dayFromNow(stack, 2)));
 
-  await expect(page.getByRole('alert')).toContainText(/Refund failed€25\.00 .* still owed/);
+  await expect(page.getByRole('alert')).toContainText(
+    /Refund failed€25\.00 .* still owed.*0584\s123456/,
+  );
+  await expect(button(page, 'Call the beach')).toBeVisible();
 });
 
 test('Cancel goes away when the deadline passes on the server’s clock', async ({

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
-import { useToast } from '../../ui';
+import { useCall, useToast } from '../../ui';
 import { usePayingOrders } from '../bookings/useOrders';
 import { BeachPlan } from '../plan/BeachPlan';
 import { PlanQueryView } from '../plan/PlanQueryView';
@@ -17,11 +17,13 @@ export function DayPlan({ query, ...props }) {
   );
 }
 
-function Spots({ establishmentId, plan, markedIds, againIds }) {
+function Spots({ establishment: { id: establishmentId, phone }, plan, markedIds, againIds }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useNavigation();
   const toast = useToast();
+  const call = useCall();
+  const callBeach = phone && { label: t('establishment.callShort'), onPress: () => call(phone) };
   const { date, dayState, spots } = plan;
 
   // The server counts the traveller's own holds as taken.
@@ -51,6 +53,7 @@ function Spots({ establishmentId, plan, markedIds, againIds }) {
     if (hold) navigation.navigate('PaymentReturn', { orderId: hold.orderId });
     else if (dayState !== 'open') toast(t(`establishment.day.${dayState}`, words));
     else if (isOffered(spot)) book(offeredIds);
+    else if (look === 'not_online') toast(t('establishment.spot.not_online', words), callBeach);
     else if (look !== 'free') toast(t(`establishment.spot.${look}`, words));
     else book([spot.id]);
   }

@@ -70,7 +70,7 @@ function OpenBeach({ establishment, range, date, markedIds, againIds }) {
     <Screen edgeToEdge footer={<PlanHint plan={plan.data} againIds={againIds} />}>
       <PlanPage header={header} onScroll={(offset) => setPastPhoto(offset > PHOTO_HEIGHT / 2)}>
         <DayPlan
-          establishmentId={establishment.id}
+          establishment={establishment}
           query={plan}
           markedIds={markedIds}
           againIds={againIds}
