@@ -130,6 +130,7 @@ test('two spots for three days are one charge, and one day can be cancelled', as
   await page.getByRole('radio', { name: 'A2' }).click();
   await expect(qrCode(page)).toHaveAccessibleName(`QR code for A2 on ${longDate(days[1])}`);
   await button(page, 'Cancel all or part').click();
+  await expect(page.getByRole('radio', { name: 'The whole booking' })).toContainText('A1, A2');
   await page.getByRole('radio', { name: 'This whole day' }).click();
   await expect(page.getByRole('dialog')).toContainText('You get €50.00 back');
   await loseNextAnswer(page, '/cancel');

@@ -15,6 +15,7 @@ export function CancelDialog({ order, choices, onClose }) {
   const cancel = useCancelBookings(order.id);
   const [picked, pick] = useState(choices[0]);
   const hasChoice = choices.length > 1;
+  const isWhole = ({ bookings }) => bookings.length === order.bookings.length;
 
   function wordsOf({ bookings }) {
     const { spotLabels, dates, totalCents } = stayOf(bookings);
@@ -51,7 +52,7 @@ export function CancelDialog({ order, choices, onClose }) {
           {choices.map((choice) => (
             <Option
               key={choice.scope}
-              title={t(`pass.cancel.scope.${choice.scope}`)}
+              title={t(`pass.cancel.scope.${isWhole(choice) ? 'whole' : choice.scope}`)}
               note={t('pass.cancel.part', wordsOf(choice))}
               checked={choice === picked}
               disabled={cancel.isPending}
