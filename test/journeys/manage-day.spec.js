@@ -62,14 +62,23 @@ test('the day is filtered, searched as it is typed, and left for another', async
   await expectSpots(page, ['A1', 'B7']);
 });
 
+test('on a small phone, an empty day says so clear of the floating buttons', async ({
+  openDevice,
+  beach,
+}) => {
+  const page = await openDevice(beach.owner, { viewport: { width: 320, height: 568 } });
+  await openManage(page);
+
+  const words = await text(page, 'New ones appear here by themselves.').boundingBox();
+  const sell = await button(page, 'Sell a spot').boundingBox();
+  expect(words.y + words.height).toBeLessThan(sell.y);
+});
+
 test('a family with a dead phone is checked in from the list, and a slip undone', async ({
   page,
-  stack,
-  beach,
-  traveller,
-  today,
+  bookOnline,
 }) => {
-  await book(stack, traveller, ['A1', 'A2', 'A3'].map(beach.spot), today);
+  await bookOnline(['A1', 'A2', 'A3']);
   await openManage(page);
 
   await row(page, 'A2').click();

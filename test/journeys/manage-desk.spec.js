@@ -1,4 +1,4 @@
-import { book, dayFromNow, hire, moneyOf, ok, subscribe } from '@battigia/dev/scenario.js';
+import { dayFromNow, hire, moneyOf, ok, subscribe } from '@battigia/dev/scenario.js';
 import { formatDates } from '@battigia/rules';
 import { longDate, text } from '../support/booking.js';
 import {
@@ -54,6 +54,19 @@ test('a sale whose reply is lost is asked about again, and not sold twice', asyn
   await expect(button(page, 'Takings: €25')).toBeVisible();
 });
 
+test('a sale after a reload ends on its own day’s list', async ({ page, stack }) => {
+  await openManage(page, `?date=${dayFromNow(stack, 1)}`);
+  await button(page, 'Sell a spot').click();
+  await expect(page).toHaveURL(/sell/);
+  await page.reload();
+  await freeSpot(page, 'B3').click();
+  await guestName(page).fill('Luca Neri');
+  await cash(page).click();
+
+  await expectSpots(page, ['B3']);
+  await expect(button(page, 'Back to today')).toBeVisible();
+});
+
 test('a spot taken meanwhile keeps what was typed', async ({ page, sell }) => {
   await openManage(page);
   await startSale(page, 'B3', 'Luca Neri');
@@ -106,12 +119,12 @@ test('a caller books two spots for two days to pay later, and then pays', async 
 test('a stay is moved for one day, and then for the rest', async ({
   page,
   stack,
-  beach,
   traveller,
   sell,
+  bookOnline,
 }) => {
   const dates = [0, 1, 2].map((days) => dayFromNow(stack, days));
-  const order = await book(stack, traveller, beach.spot('A1'), dates);
+  const order = await bookOnline('A1', dates);
   await sell('B2', 'Elena Serra', { dates: dates[2] });
   await openManage(page);
 
@@ -140,11 +153,11 @@ test('cancelling refunds a card by itself, and says what to hand back for cash',
   page,
   stack,
   beach,
-  traveller,
   today,
   sell,
+  bookOnline,
 }) => {
-  const order = await book(stack, traveller, beach.spot('A1'), [today, dayFromNow(stack, 1)]);
+  const order = await bookOnline('A1', [today, dayFromNow(stack, 1)]);
   await sell('B2', 'Luca Neri');
   await page.goto(`manage?establishmentId=${beach.id}&orderId=${order.id}`);
 
@@ -173,12 +186,12 @@ test('the day’s close adds up each way of paying, the till and the credit', as
   stack,
   beach,
   traveller,
-  today,
   sell,
   change,
+  bookOnline,
 }) => {
   const tomorrow = dayFromNow(stack, 1);
-  await book(stack, traveller, ['A1', 'A2', 'A3', 'A4'].map(beach.spot), today);
+  await bookOnline(['A1', 'A2', 'A3', 'A4']);
   await sell(['B1', 'B2', 'B3'], 'Luca Neri');
   await sell(['B4', 'B5'], 'Elena Serra', { paidWith: 'card' });
   await sell(['C1', 'C2', 'C3', 'C4', 'C5'], 'Paolo Riva', { paidWith: 'later' });

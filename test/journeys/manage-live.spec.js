@@ -1,5 +1,4 @@
 import {
-  book,
   checkOut,
   dayFromNow,
   grid,
@@ -27,12 +26,9 @@ const topOf = async (locator) => (await locator.boundingBox()).y;
 
 test('a traveller’s booking appears on the open screen, lit up, and moves no row', async ({
   page,
-  stack,
-  beach,
-  traveller,
-  today,
   sell,
   change,
+  bookOnline,
 }) => {
   const leaving = await sell('A3', 'Luca Neri');
   const arriving = await sell('B2', 'Elena Serra');
@@ -41,7 +37,7 @@ test('a traveller’s booking appears on the open screen, lit up, and moves no r
   await choice(page, 'To arrive 3').click();
   const underThumb = await topOf(row(page, 'C5'));
 
-  await book(stack, traveller, beach.spot('A1'), today);
+  await bookOnline('A1');
   await expect(row(page, 'A1').getByTestId('glow')).toBeVisible();
   await expect(row(page, 'A1')).toHaveAccessibleName('A1, Anna Rossi, Online · €25.00, Confirmed');
   await change(arriving, 'arrivals', { arrived: true });

@@ -3,9 +3,11 @@ import { isDeepStrictEqual } from 'node:util';
 const MOST_KEPT = 4;
 const EVENTS = ['console', 'dialog', 'request', 'response', 'weberror', 'websocket'];
 
-// Playwright cannot take a fake clock or a routed WebSocket out of a context again.
+// Playwright cannot take a fake clock, a start-up script or a routed WebSocket out of a context again.
 const hasOwnBuiltIns = () =>
-  [setTimeout, WebSocket].every((builtIn) => String(builtIn).includes('[native code]'));
+  [setTimeout, requestIdleCallback, WebSocket].every((builtIn) =>
+    String(builtIn).includes('[native code]'),
+  );
 
 async function forgetHistory(page) {
   const session = await page.context().newCDPSession(page);
@@ -38,7 +40,7 @@ export function createDevices(browser, origin) {
     await Promise.all([
       forgetHistory(page),
       page.evaluate(() => [localStorage, sessionStorage].forEach((storage) => storage.clear())),
-      page.emulateMedia({ media: null }),
+      page.emulateMedia({ media: null, reducedMotion: null }),
       page.mouse.move(0, 0),
       context.clearPermissions(),
     ]);

@@ -1,4 +1,4 @@
-import { dayFromNow, ok, sellAtDesk } from '@battigia/dev/scenario.js';
+import { book, dayFromNow, ok, sellAtDesk } from '@battigia/dev/scenario.js';
 import { text } from './booking.js';
 import { test as base, expect } from './fixtures.js';
 import { button } from './steps.js';
@@ -9,6 +9,10 @@ export { expect };
 export const test = base.extend({
   page: async ({ openDevice, beach }, use) => use(await openDevice(beach.owner)),
   today: ({ stack }, use) => use(dayFromNow(stack, 0)),
+
+  /** An order that Anna Rossi pays online, by default for today. */
+  bookOnline: ({ stack, beach, traveller, today }, use) =>
+    use((labels, dates = today) => book(stack, traveller, [labels].flat().map(beach.spot), dates)),
 
   /** A sale made at another desk, by default for today and in cash. */
   sell: ({ beach, today }, use) =>
@@ -27,7 +31,7 @@ export const test = base.extend({
 export async function openManage(page, query = '') {
   await page.goto(`manage${query}`);
   await expect(text(page, '● Live')).toBeVisible();
-  await expect(choice(page, /^All \d/)).toBeVisible();
+  await expect(page.getByRole('group', { name: /^Still free: \d/ })).toBeVisible();
 }
 
 export const rows = (page) => button(page, /, (Confirmed|Checked in|Cancelled)$/);

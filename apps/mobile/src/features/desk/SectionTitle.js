@@ -1,4 +1,4 @@
-import { sizes } from '@battigia/theme';
+import { sizes, space } from '@battigia/theme';
 import { StyleSheet, View } from 'react-native';
 import { Text, WRAPPING_ROW, Words } from '../../ui';
 
@@ -6,7 +6,7 @@ import { Text, WRAPPING_ROW, Words } from '../../ui';
 export function SectionTitle({ title, style, children }) {
   return (
     <View style={[styles.line, style]}>
-      <Words>
+      <Words style={styles.title}>
         <Text role="heading" aria-level={2} variant="heading">
           {title}
         </Text>
@@ -18,4 +18,5 @@ export function SectionTitle({ title, style, children }) {
 
 const styles = StyleSheet.create({
   line: { ...WRAPPING_ROW, minHeight: sizes.touch },
+  title: { paddingVertical: space.xs },
 });

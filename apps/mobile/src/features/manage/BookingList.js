@@ -1,15 +1,16 @@
-import { colors, shadows, sizes, space } from '@battigia/theme';
+import { shadows, sizes, space } from '@battigia/theme';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
-import { Button, QueryView } from '../../ui';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button, QueryView, usePullToRefresh } from '../../ui';
 import { BookingRow, useRowHeight } from './BookingRow';
 import { useJustChanged } from './useJustChanged';
 import { useSteadyRows } from './useSteadyRows';
 
 // Rows stay put when the header changes height above them. Browsers do this unasked.
 const ANCHORED = { minIndexForVisible: 0 };
+const DRAWING_MS = 100;
 
 const stateOf = ({ status, spotId, isPaid }) => `${status} ${spotId} ${isPaid}`;
 
@@ -20,7 +21,7 @@ export function BookingList({ day, wanted, question, header, empty }) {
   const rowHeight = useRowHeight();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isPastHeader, setPastHeader] = useState(false);
-  const [isRefreshing, setRefreshing] = useState(false);
+  const { isRefreshing, refreshControl } = usePullToRefresh(day);
 
   const all = day.data?.bookings;
   const occasion = [question, isRefreshing, useIsFocused(), day.isFetchedAfterMount].join();
@@ -28,10 +29,17 @@ export function BookingList({ day, wanted, question, header, empty }) {
   const justChanged = useJustChanged(all, stateOf);
   const { unseen, onViewableItemsChanged } = useUnseen(rows.slice(sortedCount));
 
-  async function refresh() {
-    setRefreshing(true);
-    await day.refetch();
-    setRefreshing(false);
+  const placeOf = (_, index) => ({
+    index,
+    length: rowHeight,
+    offset: headerHeight + index * rowHeight,
+  });
+  const showNewcomer = () => list.current?.scrollToItem({ item: unseen[0], viewPosition: 0.2 });
+
+  // A row with no set height has no place until the rows before it have been drawn.
+  function approachNewcomer() {
+    list.current.scrollToEnd({ animated: false });
+    setTimeout(showNewcomer, DRAWING_MS);
   }
 
   return (
@@ -47,11 +55,8 @@ export function BookingList({ day, wanted, question, header, empty }) {
             change={justChanged.has(item.id) && stateOf(item)}
           />
         )}
-        getItemLayout={(_, index) => ({
-          index,
-          length: rowHeight,
-          offset: headerHeight + index * rowHeight,
-        })}
+        getItemLayout={rowHeight && placeOf}
+        onScrollToIndexFailed={approachNewcomer}
         windowSize={5}
         onScroll={({ nativeEvent }) => setPastHeader(nativeEvent.contentOffset.y > headerHeight)}
         maintainVisibleContentPosition={isPastHeader ? ANCHORED : undefined}
@@ -64,14 +69,7 @@ export function BookingList({ day, wanted, question, header, empty }) {
           </View>
         }
         ListEmptyComponent={<QueryView query={day}>{() => empty}</QueryView>}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refresh}
-            colors={[colors.sea]}
-            tintColor={colors.sea}
-          />
-        }
+        refreshControl={refreshControl}
       />
       {unseen.length > 0 && (
         <Button

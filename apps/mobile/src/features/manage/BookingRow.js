@@ -1,21 +1,22 @@
 import { useDeskWords } from '@battigia/app-kit';
 import { remarkOn } from '@battigia/rules';
-import { colors, radii, sizes, space, typeScale } from '@battigia/theme';
+import { colors, sizes, space, typeScale } from '@battigia/theme';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useFontScale } from '../../platform/textSize';
-import { Badge, Glow, Text, Touchable } from '../../ui';
+import { Badge, Glow, Text, Touchable, joinedRow, useIsNarrow, useIsVeryNarrow } from '../../ui';
 import { StatusTag } from '../desk/StatusTag';
 
-// On a screen narrower than this, a status in words would crowd the name out.
-const ROOM_FOR_WORDS = 360;
-
-/** All rows are this high whatever they say, so a change to one never moves another. */
+/**
+ * All rows are this high whatever they say, so a change to one never moves another. Where that
+ * would cut names short it is undefined, and each row takes the lines that it needs.
+ */
 export function useRowHeight() {
   const lines = typeScale.strong.lineHeight + typeScale.note.lineHeight;
-  return Math.max(sizes.touch, Math.ceil(lines * useFontScale())) + space.xl;
+  const height = Math.max(sizes.touch, Math.ceil(lines * useFontScale())) + space.xl;
+  return useIsVeryNarrow() ? undefined : height;
 }
 
 /** It glows afresh each time `change` takes a new value. */
@@ -24,8 +25,7 @@ export const BookingRow = memo(function BookingRow({ booking, isFirst, isLast, c
   const navigation = useNavigation();
   const words = useDeskWords();
   const height = useRowHeight();
-  const { width } = useWindowDimensions();
-  const fontScale = useFontScale();
+  const isNarrow = useIsNarrow();
 
   const { spotLabel, status, checkedInAt } = booking;
   const { remark, alert } = remarkOn(booking);
@@ -38,23 +38,29 @@ export const BookingRow = memo(function BookingRow({ booking, isFirst, isLast, c
     navigation.setParams({ orderId: booking.orderId, bookingId: booking.id });
   }
 
+  const lines = height ? 1 : undefined;
+  const guest = (
+    <View style={height ? styles.beside : styles.below}>
+      <Text variant="strong" numberOfLines={lines} style={status === 'cancelled' && styles.struck}>
+        {name}
+      </Text>
+      <Text variant={alert ? 'label' : 'note'} color={alert ?? 'mute'} numberOfLines={lines}>
+        {note}
+      </Text>
+    </View>
+  );
+
   return (
     <Touchable
       aria-label={[spotLabel, name, note, t(`desk.status.${status}`)].join(', ')}
       onPress={open}
-      style={[styles.row, { height }, isFirst && styles.first, isLast && styles.last]}
+      style={[joinedRow({ isFirst, isLast }), styles.row, height ? { height } : styles.tall]}
     >
       {change && <Glow key={change} />}
       <Badge label={spotLabel} />
-      <View style={styles.words}>
-        <Text variant="strong" numberOfLines={1} style={status === 'cancelled' && styles.struck}>
-          {name}
-        </Text>
-        <Text variant={alert ? 'label' : 'note'} color={alert ?? 'mute'} numberOfLines={1}>
-          {note}
-        </Text>
-      </View>
-      <StatusTag status={status} compact={width / fontScale < ROOM_FOR_WORDS} />
+      {height && guest}
+      <StatusTag status={status} compact={height && isNarrow} />
+      {!height && guest}
     </Touchable>
   );
 });
@@ -63,16 +69,17 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    columnGap: space.md,
     marginHorizontal: space.lg,
     paddingHorizontal: space.md,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.line,
-    backgroundColor: colors.white,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  words: { flex: 1 },
+  tall: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space.xs,
+    paddingVertical: space.md,
+  },
+  beside: { flex: 1 },
+  below: { width: '100%' },
   struck: { color: colors.mute, textDecorationLine: 'line-through' },
 });

@@ -23,7 +23,9 @@ export function DayList({ day, header }) {
       header={
         <>
           {header}
-          {bookings && <Filters counts={countDay(bookings)} chosen={filter} onChoose={setFilter} />}
+          {bookings?.length > 0 && (
+            <Filters counts={countDay(bookings)} chosen={filter} onChoose={setFilter} />
+          )}
         </>
       }
       empty={
@@ -47,7 +49,6 @@ function Filters({ counts, chosen, onChoose }) {
       horizontal
       role="radiogroup"
       aria-label={t('manage.filters.title')}
-      showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.filters}
     >
       {DAY_FILTERS.filter(isOffered).map((name) => (

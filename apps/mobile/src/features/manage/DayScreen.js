@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner, OfflineHint } from '../../connection';
-import { Screen } from '../../ui';
+import { Screen, useIsVeryNarrow } from '../../ui';
 import { BookingSheet } from '../desk-booking/BookingSheet';
 import { RequestsPreview } from '../requests/RequestsPreview';
 import { DayFigures } from './DayFigures';
@@ -27,10 +27,22 @@ export function DayScreen({ header, date, view, opened, onDate, onView }) {
   const [isSearching, setSearching] = useState(false);
   const Bookings = view === 'plan' ? StaffPlan : DayList;
 
+  // In large text, floating buttons would hide too much of the day.
+  const float = !useIsVeryNarrow();
+  const buttons = (
+    <ThumbButtons
+      date={date}
+      canSell={day.data?.dayState === 'open'}
+      float={float}
+      onSearch={() => setSearching(true)}
+    />
+  );
+
   const overview = (
     <View style={styles.overview}>
       <DayFigures date={date} day={day.data} />
       <GateButtons date={date} onDate={onDate} />
+      {!float && buttons}
       {runsBeach(role) && <WeekStrip date={date} onDate={onDate} />}
       {runsBeach(role) && view === 'list' && date === today && <RequestsPreview />}
       <DayTools date={date} view={view} onView={onView} />
@@ -45,12 +57,7 @@ export function DayScreen({ header, date, view, opened, onDate, onView }) {
         ) : (
           <>
             <Bookings date={date} day={day} header={overview} />
-            <ThumbButtons
-              date={date}
-              canSell={day.data?.dayState === 'open'}
-              float={view === 'plan' || day.data?.bookings.length > 0}
-              onSearch={() => setSearching(true)}
-            />
+            {float && buttons}
           </>
         )}
       </View>

@@ -6,20 +6,20 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../connection';
 import { Button, IconButton } from '../../ui';
 
-/** Search and Sell stay within the thumb's reach, over the day if they `float`, or else below it. */
+/** Search and Sell. If they `float`, they stay over the day, within the thumb's reach. */
 export function ThumbButtons({ date, canSell, float, onSearch }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { id: establishmentId } = useWorkplace();
   return (
-    <View style={[styles.corner, float && styles.floating]}>
+    <View style={[styles.buttons, float && styles.floating]}>
       <IconButton
         kind="soft"
         icon="magnify"
         label={t('manage.search.open')}
         onPress={onSearch}
-        style={[styles.raised, styles.search]}
+        style={[styles.search, float && styles.raised]}
       />
       {canSell && (
         <Button
@@ -27,7 +27,7 @@ export function ThumbButtons({ date, canSell, float, onSearch }) {
           aria-label={t('deskSale.title')}
           disabled={!isOnline}
           onPress={() => navigation.navigate('DeskSale', { establishmentId, date })}
-          style={styles.raised}
+          style={float ? styles.raised : styles.wide}
         >
           {t('manage.sell')}
         </Button>
@@ -37,15 +37,9 @@ export function ThumbButtons({ date, canSell, float, onSearch }) {
 }
 
 const styles = StyleSheet.create({
-  corner: {
-    alignSelf: 'flex-end',
-    marginRight: space.lg,
-    marginBottom: space.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-  },
-  floating: { position: 'absolute', right: 0, bottom: 0 },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  floating: { position: 'absolute', right: space.lg, bottom: space.md },
   raised: { boxShadow: shadows.raised },
+  wide: { flex: 1 },
   search: { width: sizes.button, height: sizes.button },
 });

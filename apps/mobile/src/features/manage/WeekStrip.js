@@ -25,7 +25,6 @@ export function WeekStrip({ date, onDate }) {
         horizontal
         role="radiogroup"
         aria-label={t('manage.week.title')}
-        showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.days}
       >
         {datesFrom(first, addDays(first, WEEK - 1)).map((each, index) => (
