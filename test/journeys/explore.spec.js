@@ -69,7 +69,12 @@ test('the date filter takes tomorrow, any date or a picked one', async ({ page, 
   await expect(cards(page)).toHaveText([/Lido Ultimo/]);
 });
 
-test('scrolling brings the next page', async ({ page, stack, traveller: owner }) => {
+test('scrolling brings the next page, even in a browser that is never idle', async ({
+  page,
+  stack,
+  traveller: owner,
+}) => {
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
   const names = Array.from({ length: LIMITS.defaultPageSize + 2 }, (_, n) => `Bagno ${101 + n}`);
   for (const name of names) await openBeach(stack, { name, town: 'Cesenatico', owner });
   await page.goto('.?q=cesenatico');
