@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, ListRow, useToast } from '../../ui';
+import { Button, IconButton, ListRow, useToast } from '../../ui';
 import { formatPhone } from './formatPhone';
 import { NameForm } from './NameForm';
 import { LeadingRow, Section } from './Section';
@@ -51,13 +51,18 @@ function EditableName({ displayName }) {
   }
   return (
     <ListRow icon="account-outline" title={displayName} note={t('profile.nameNote')}>
-      <Button kind="text" aria-label={t('profile.editName')} onPress={() => setEditing(true)}>
-        {t('profile.edit')}
-      </Button>
+      <IconButton
+        icon="pencil-outline"
+        color="sea"
+        label={t('profile.editName')}
+        onPress={() => setEditing(true)}
+        style={styles.edit}
+      />
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
+  edit: { marginRight: -space.md },
   form: { gap: space.md, padding: space.lg, paddingBottom: space.md },
 });
