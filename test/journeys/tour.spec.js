@@ -23,6 +23,8 @@ for (const [site, viewport] of Object.entries(SMALLEST)) {
     const findings = [];
 
     for (const person of new Set(stops.map((stop) => stop.person))) {
+      // The payer's hold lasts only minutes.
+      demo.rewind();
       const setting = { site, person, viewport, language: 'it' };
       const { page, visit } = await openVisitor(browser, demo, setting);
       collectComplaints(page.context(), findings);

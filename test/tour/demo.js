@@ -2,7 +2,16 @@ import { createSettableClock } from '@battigia/dev/clock.js';
 import { createScratchDatabase } from '@battigia/dev/databases.js';
 import { prepareDemo } from '@battigia/dev/launch/api.js';
 import { LOGINS } from '@battigia/dev/logins.js';
-import { book, caller, dayFromNow, ok, signIn, wanting } from '@battigia/dev/scenario.js';
+import {
+  book,
+  caller,
+  dayFromNow,
+  ok,
+  seasonOf,
+  sellAtDesk,
+  signIn,
+  wanting,
+} from '@battigia/dev/scenario.js';
 import { startStack } from '@battigia/dev/stack.js';
 import { settings } from '../support/fixtures.js';
 import { newestCode } from '../support/steps.js';
@@ -16,10 +25,35 @@ async function signInNameless(stack, email = 'nameless@battigia.test') {
 
 async function gatherPeople(stack) {
   const people = { nameless: await signInNameless(stack) };
-  for (const [person, details] of Object.entries({ ...LOGINS, newcomer: {}, payer: {} })) {
+  const extras = { newcomer: {}, payer: {}, unlucky: {} };
+  for (const [person, details] of Object.entries({ ...LOGINS, ...extras })) {
     people[person] = await signIn(stack, details);
   }
   return people;
+}
+
+/** Leaves someone with a rejected request and a refund that failed, and gives that order's id. */
+async function bringBadLuck(stack, { unlucky, manager }, beach, wanted) {
+  const season = seasonOf(await ok(unlucky.get(`/establishments/${beach}`)), 'C4');
+  const request = await ok(unlucky.post('/subscriptions', season));
+  const refusal = { decision: 'reject', reason: 'Non risulta nei nostri registri' };
+  await ok(manager.post(`/subscriptions/${request.id}/decision`, refusal));
+
+  const order = await book(stack, unlucky, ...wanted);
+  stack.gateway.addFault({ operation: 'refund', fault: 'refused', times: 10 });
+  await ok(unlucky.post(`/orders/${order.id}/cancel`, {}));
+  await stack.app.jobs.drain();
+  stack.gateway.clearFaults();
+  return order.id;
+}
+
+/** A booking for today that is still to pay, so its check-in stays on the screen. */
+async function sellUnpaid(stack, beach) {
+  const today = dayFromNow(stack, 0);
+  const { spots } = await ok(beach.owner.get(`/establishments/${beach.id}/spots?date=${today}`));
+  const { id, priceCents } = spots.find(({ state }) => state === 'free');
+  const sale = sellAtDesk(beach, { id, dayPriceCents: priceCents }, today, { paidWith: 'later' });
+  return (await ok(sale)).bookings[0];
 }
 
 async function setScene(stack) {
@@ -43,6 +77,7 @@ async function setScene(stack) {
   for (const { establishment } of [stay, pastStay]) {
     await ok(traveller.put(`/favourites/${establishment.id}`, {}));
   }
+  const unrefunded = await bringBadLuck(stack, people, beach, await offer('C4', 28));
   await book(stack, payer, ...(await offer('B7', 6)));
   await ok(payer.post('/bookings', wanting(...(await offer('C4', 3)))));
   await stack.app.jobs.drain();
@@ -57,9 +92,12 @@ async function setScene(stack) {
     stay: stay.id,
     pastStay: pastStay.id,
     subscription: subscription.id,
+    unrefunded,
     sale: day.bookings.find(({ status, isPaid }) => status === 'confirmed' && isPaid),
     codes: {
       credit: () => ok(subscriber.post('/redeem-tokens', { subscriptionId: subscription.id })),
+      unpaidPass: () => sellUnpaid(stack, { id: beach, owner: manager }),
+      unknown: () => ({ shortCode: 'AAAAAA' }),
       laterPass: () => stay.bookings[0],
     },
   };

@@ -87,7 +87,8 @@ const devices = options.language.flatMap((language) =>
 );
 
 await withDemo(async (demo) => {
-  const browser = await chromium.launch(launchOptions);
+  const args = [...launchOptions.args, '--use-fake-device-for-media-stream'];
+  const browser = await chromium.launch({ ...launchOptions, args });
   try {
     for (const device of devices) {
       await shootStops(browser, demo, device);

@@ -22,6 +22,13 @@ export const STATES = {
       await settle();
     },
   },
+  filming: {
+    async show({ page, visit }, stop) {
+      await page.context().grantPermissions(['camera']);
+      await visit(stop);
+      await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
+    },
+  },
   printed: {
     async show({ page, visit }, stop) {
       await visit(stop);

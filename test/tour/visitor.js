@@ -63,10 +63,20 @@ export async function openVisitor(browser, demo, { site, person, language, viewp
     await settle();
   }
 
+  async function send(field, typed) {
+    await page.getByRole('textbox', { name: texts[field] }).fill(typed);
+    await Promise.all([page.waitForEvent('response'), page.keyboard.press('Enter')]);
+    await settle();
+  }
+
   async function typeCode({ shortCode }) {
     await press('scanner.typed.title');
-    await page.getByLabel(texts['scanner.typed.label']).fill(shortCode);
-    await Promise.all([page.waitForEvent('response'), page.keyboard.press('Enter')]);
+    await send('scanner.typed.label', shortCode);
+  }
+
+  async function scrollDown(key) {
+    const words = shown(page.getByText(texts[key], { exact: true })).first();
+    await words.evaluate((element) => element.scrollIntoView());
     await settle();
   }
 
@@ -79,7 +89,7 @@ export async function openVisitor(browser, demo, { site, person, language, viewp
     }, url);
   }
 
-  async function visit({ name, path, press: controls = [], code }) {
+  async function visit({ name, path, press: controls = [], code, answer, scrollTo }) {
     const url = new URL(`${apiUrl}/${site}/${path}`);
     // At the same address, a screen would stay as the last stop left it.
     url.searchParams.set('stop', name);
@@ -87,6 +97,8 @@ export async function openVisitor(browser, demo, { site, person, language, viewp
     await settle();
     for (const control of controls) await press(control);
     if (code) await typeCode(await demo.codes[code]());
+    if (answer) await send(...answer);
+    if (scrollTo) await scrollDown(scrollTo);
   }
 
   return { page, visit, settle };
