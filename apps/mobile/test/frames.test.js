@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import {
   DeviceEventEmitter,
   KeyboardAvoidingView,
@@ -8,6 +9,7 @@ import {
   StyleSheet,
 } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { i18n } from '../src/locales/i18n';
 import { ConfirmDialog, Screen, Sheet, Text } from '../src/ui';
 
 const INSETS = { top: 59, bottom: 48, left: 0, right: 0 };
@@ -21,9 +23,11 @@ function draw(Frame, props) {
   const settings = Frame === Screen ? { scroll: true } : { visible: true, title: 'Title' };
   render(
     <SafeAreaInsetsContext value={INSETS}>
-      <Frame {...settings} {...props}>
-        <Text>Content</Text>
-      </Frame>
+      <I18nextProvider i18n={i18n}>
+        <Frame {...settings} {...props}>
+          <Text>Content</Text>
+        </Frame>
+      </I18nextProvider>
     </SafeAreaInsetsContext>,
   );
 }
