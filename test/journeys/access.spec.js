@@ -64,6 +64,8 @@ test('in 200% text on a small phone, Manage shows whole names and covers none', 
   await name.evaluate((element) => element.scrollIntoView());
   expect(await name.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
   await expect(name).toHaveCSS('font-size', '30px');
+  await expect(name).toBeInViewport({ ratio: 0.95 });
+  await expect(text(page, '● Live')).toHaveCSS('font-size', '15.6px');
   await expect(button(page, 'Sell a spot')).not.toBeInViewport();
 
   await sell(first, 'Elena Serra');

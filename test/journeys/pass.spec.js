@@ -42,7 +42,7 @@ test('a refund that fails says that the money is still owed, and whom to call', 
   await cancel(page, await book(stack, traveller, beach.spot('A1'), dayFromNow(stack, 2)));
 
   await expect(page.getByRole('alert')).toContainText(
-    /Refund failed€25\.00 .* still owed.*0584\s123456/,
+    /Refund failed€25\.00 .* still owed.*0584 123456/,
   );
   await expect(button(page, 'Call the beach')).toBeVisible();
 });

@@ -23,7 +23,7 @@ import { PhoneScreen } from '../features/profile/PhoneScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { SubscriptionFormScreen } from '../features/subscriptions/SubscriptionFormScreen';
 import { SubscriptionsScreen } from '../features/subscriptions/SubscriptionsScreen';
-import { TabHeaderButtons } from '../ui';
+import { ModestText, TabHeaderButtons } from '../ui';
 import {
   DayCloseScreen,
   DeskSaleScreen,
@@ -144,7 +144,9 @@ function Tabs() {
       )}
       tabBar={(props) => (
         <>
-          <PaymentsUnderWay />
+          <ModestText>
+            <PaymentsUnderWay />
+          </ModestText>
           <TabBar {...props} />
         </>
       )}

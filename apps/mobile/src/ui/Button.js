@@ -41,6 +41,7 @@ export function Button({ kind = 'primary', icon, loading, disabled, style, child
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     padding: space.sm,
   },
   body: { width: '100%', maxWidth: 288 },
-  action: { maxWidth: '100%', marginTop: space.md, paddingHorizontal: space.xl },
+  action: { marginTop: space.md, paddingHorizontal: space.xl },
 });

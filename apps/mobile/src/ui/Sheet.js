@@ -29,10 +29,13 @@ export function Sheet({ visible, onClose, title, aside, footer, children }) {
           </View>
           <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, footer && styles.aboveFooter]}
+        >
           {children}
         </ScrollView>
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
       </Rising>
     </Overlay>
   );
@@ -72,4 +75,6 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  aboveFooter: { paddingBottom: space.sm },
+  footer: { paddingTop: space.sm },
 });

@@ -19,6 +19,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
   },
 });

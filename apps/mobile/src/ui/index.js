@@ -35,7 +35,7 @@ export { Sheet } from './Sheet';
 export { SwitchRow } from './SwitchRow';
 export { TabHeader, TabHeaderButtons } from './TabHeader';
 export { Tag } from './Tag';
-export { Text } from './Text';
+export { ModestText, Text } from './Text';
 export { Touchable } from './Touchable';
 export { ToastProvider, useLowToasts, useToast } from './Toast';
 export { WRAPPING_ROW, Words } from './Words';

@@ -1,7 +1,7 @@
 import { space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from '../../ui';
+import { Icon, ModestText, Text } from '../../ui';
 
 const named = (spots) => ({
   count: spots.length,
@@ -22,9 +22,11 @@ export function PlanHint({ plan, againIds }) {
   return (
     <View aria-live="polite" style={styles.hint}>
       <Icon name="gesture-tap" color="sea" />
-      <Text variant="note" color="mute" style={styles.words}>
-        {t(...hintFor(plan, againIds))}
-      </Text>
+      <ModestText>
+        <Text variant="note" color="mute" style={styles.words}>
+          {t(...hintFor(plan, againIds))}
+        </Text>
+      </ModestText>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../session';
-import { Icon, IconButton, Option, Sheet, Text, Touchable } from '../../ui';
+import { Icon, IconButton, ModestText, Option, Sheet, Text, Touchable } from '../../ui';
 import { InboxBell } from '../notifications/InboxBell';
 
 /** The establishment's name, which is a switcher for those who work at several, over `children`. */
@@ -16,9 +16,11 @@ export function HomeHeader({ establishmentId, onSwitch, children }) {
   const beach = posts.find((post) => post.establishmentId === establishmentId)?.establishmentName;
 
   const title = (
-    <Text role="heading" variant="large" numberOfLines={2} style={styles.title}>
-      {beach ?? t('manage.tab')}
-    </Text>
+    <ModestText>
+      <Text role="heading" variant="large" numberOfLines={2} style={styles.title}>
+        {beach ?? t('manage.tab')}
+      </Text>
+    </ModestText>
   );
 
   return (
@@ -44,7 +46,9 @@ export function HomeHeader({ establishmentId, onSwitch, children }) {
         label={t('profile.title')}
         onPress={() => navigation.navigate('Profile')}
       />
-      <View style={styles.below}>{children}</View>
+      <View style={styles.below}>
+        <ModestText>{children}</ModestText>
+      </View>
       <Sheet
         visible={isSwitching}
         title={t('manage.switcher.title')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../locales';
 import { MapMarker } from '../../platform/MapCanvas';
-import { Icon, Text } from '../../ui';
+import { Icon, ModestText, Text } from '../../ui';
 
 export function PricePin({ beach, onPress }) {
   const { t } = useTranslation();
@@ -22,9 +22,11 @@ export function PricePin({ beach, onPress }) {
       <View style={styles.target}>
         <View style={[styles.price, freeSpots === 0 && styles.spent]}>
           {price ? (
-            <Text variant="strong" color={ink}>
-              {price}
-            </Text>
+            <ModestText>
+              <Text variant="strong" color={ink}>
+                {price}
+              </Text>
+            </ModestText>
           ) : (
             <Icon name="umbrella-beach-outline" size={20} color={ink} />
           )}
@@ -46,9 +48,11 @@ export function ClusterPin({ cluster: { lat, lng, count }, isExact, onPress }) {
     >
       <View style={styles.target}>
         <View style={[styles.cluster, !isExact && styles.rough]}>
-          <Text variant="strong" color="white">
-            {count}
-          </Text>
+          <ModestText>
+            <Text variant="strong" color="white">
+              {count}
+            </Text>
+          </ModestText>
         </View>
       </View>
     </MapMarker>

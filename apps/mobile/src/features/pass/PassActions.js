@@ -58,5 +58,5 @@ export function PassActions({ order, booking, today }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { flexGrow: 1, maxWidth: '100%', minHeight: sizes.touch + space.xs },
+  action: { flexGrow: 1, minHeight: sizes.touch + space.xs },
 });

@@ -4,8 +4,6 @@ import { useFormats } from '../../locales';
 import { Notice, useCall } from '../../ui';
 import { REFUND_LOOKS } from '../bookings/refundLooks';
 
-const UNBROKEN_SPACE = '\u00a0';
-
 export function RefundNotices({ order }) {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -14,11 +12,7 @@ export function RefundNotices({ order }) {
   const callBeach = phone && { label: t('establishment.call'), onPress: () => call(phone) };
 
   return refundsOf(order.bookings).map(({ state, totalCents }) => {
-    const words = {
-      total: formats.money(totalCents),
-      name,
-      phone: phone?.replaceAll(' ', UNBROKEN_SPACE),
-    };
+    const words = { total: formats.money(totalCents), name, phone };
     return (
       <Notice
         key={state}

@@ -1,7 +1,7 @@
 import { colors, radii, sizes, space } from '@battigia/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Text } from '../../ui';
+import { Button, ModestText, Text } from '../../ui';
 import { useScanner } from './useScanner';
 
 export function AimingHint() {
@@ -26,15 +26,17 @@ export function AimingHint() {
 function Hint({ children }) {
   return (
     <View style={styles.hint}>
-      <Text aria-live="polite" variant="strong" color="white" align="center">
-        {children}
-      </Text>
+      <ModestText>
+        <Text aria-live="polite" variant="strong" color="white" align="center">
+          {children}
+        </Text>
+      </ModestText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  again: { minHeight: sizes.touch, maxWidth: '100%' },
+  again: { minHeight: sizes.touch },
   hint: {
     minHeight: sizes.touch,
     maxWidth: '100%',

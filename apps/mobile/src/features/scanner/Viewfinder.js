@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../connection';
-import { IconButton, Text } from '../../ui';
+import { IconButton, ModestText, Text } from '../../ui';
 import { AimingFrame } from './AimingFrame';
 import { AimingHint } from './AimingHint';
 import { CannotScan } from './CannotScan';
@@ -52,7 +52,9 @@ export function Viewfinder({ children }) {
       </ScrollView>
       <View style={[styles.controls, { paddingBottom: insets.bottom + space.lg }]}>
         {children}
-        <ScannerControls />
+        <ModestText>
+          <ScannerControls />
+        </ModestText>
       </View>
     </>
   );
