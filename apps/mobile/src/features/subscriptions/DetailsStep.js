@@ -1,5 +1,7 @@
+import { space } from '@battigia/theme';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { OfflineHint, useIsOnline } from '../../connection';
 import { useErrorText } from '../../locales';
 import { BackHeader, Button, Notice, QueryView, Screen } from '../../ui';
@@ -42,7 +44,7 @@ export function DetailsStep({ request, original, onStep }) {
           <>
             <BeachRow establishment={establishment}>
               {!original && (
-                <Button kind="text" onPress={() => onStep('beach')}>
+                <Button kind="text" onPress={() => onStep('beach')} style={styles.change}>
                   {t('subscriptions.beach.change')}
                 </Button>
               )}
@@ -63,3 +65,7 @@ export function DetailsStep({ request, original, onStep }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  change: { marginHorizontal: -space.sm },
+});
