@@ -173,10 +173,12 @@ test('cancelling refunds a card by itself, and says what to hand back for cash',
 
   await row(page, 'B2').click();
   await button(page, 'Cancel and refund').click();
-  await expect(text(page, 'Hand back €25.00 in cash')).toBeVisible();
+  await expect(text(page, 'You will owe the guest €25.00, paid in cash')).toBeVisible();
   await button(page, 'Bad weather').click();
   await button(page, 'Cancel booking').click();
-  await expect(text(page, '€25.00 back in cash')).toBeVisible();
+  await button(page, 'Give cash').click();
+  await button(page, 'Yes, it’s repaid').click();
+  await expect(text(page, '€25.00 handed back in cash')).toBeVisible();
   await closeSheet(page);
   await expectFact(page, 'Still free: 24');
 });

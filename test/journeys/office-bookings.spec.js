@@ -1,6 +1,6 @@
-import { book, dayFromNow, moneyOf } from '@battigia/dev/scenario.js';
+import { book, dayFromNow, moneyOf, ok } from '@battigia/dev/scenario.js';
 import { datesFrom } from '@battigia/rules';
-import { dialog, figure, panel, spot, test } from '../support/office-desk.js';
+import { dialog, figure, loseAnswer, panel, spot, test } from '../support/office-desk.js';
 import { expect, expectAccessible } from '../support/office.js';
 import { button } from '../support/steps.js';
 
@@ -33,7 +33,7 @@ test('bookings are paged, searched and filtered, and a row opens its panel', asy
   await button(office, 'Cancel and refund').click();
   await office.getByLabel('Reason').fill('Fell ill');
   await office.keyboard.press('Enter');
-  await expect(panel(office)).toContainText('€25.00 back on the card reader');
+  await expect(panel(office)).toContainText('€25.00 to hand back');
   await expect(dialog(office, 'Cancel this booking?')).toBeHidden();
   await office.keyboard.press('Escape');
 
@@ -74,7 +74,7 @@ test('a storm closes a day, a failed refund is shown, and the day reopens', asyn
   await office.goto('today');
   await office.getByRole('link', { name: 'Close this day' }).click();
   await expect(figure(office, 'Back to guests’ cards')).toContainText('€50.00');
-  await expect(figure(office, 'To repay at the till')).toContainText('€25.00');
+  await expect(figure(office, 'To hand back at the till')).toContainText('€25.00');
   await expect(office.getByRole('row', { name: 'Pia Galli' })).toContainText('333 1234567');
 
   stack.gateway.addFault({ operation: 'refund', fault: 'refused', times: 1 });
@@ -97,4 +97,42 @@ test('a storm closes a day, a failed refund is shown, and the day reopens', asyn
   await office.getByRole('link', { name: 'Beach today' }).click();
   await spot(office, 'A1').click();
   await expect(button(office, 'Sell A1')).toBeVisible();
+});
+
+test('desk customers are owed their money after a storm, until it is handed back', async ({
+  office,
+  beach,
+  today,
+  sell,
+}) => {
+  const at = (path) => `/establishments/${beach.id}/${path}`;
+  const handedBack = async () =>
+    (await ok(beach.owner.get(at('day-close')))).till.map((line) => line.returnedCents);
+  await sell('B1', 'Pia Galli');
+  await sell(['B2', 'B3'], 'Luca Neri', { paidWith: 'card', customerPhone: '333 1234567' });
+  await ok(beach.owner.put(at(`closures/${today}`), { reason: 'Storm' }));
+
+  await office.goto('bookings/close');
+  await expect(figure(office, 'To hand back at the till')).toContainText('€75.00');
+  expect(await handedBack()).toEqual([0, 0]);
+
+  await button(office, /Pia Galli/).click();
+  await button(office, 'Give cash').click();
+  await loseAnswer(office, 'hand-back');
+  await button(office, 'Yes, it’s repaid').click();
+  await expect(panel(office)).toContainText(/€25\.00 handed back in cash.*Marco Bianchi/);
+  await button(panel(office), 'Close').click();
+  await expect(rows(office)).toContainText(['Refunded', 'To hand back']);
+  await expect(figure(office, 'To hand back at the till')).toContainText('€50.00');
+
+  await office.getByRole('link', { name: 'Takings' }).click();
+  const reminder = office.getByText('1 desk customer has not had their money back yet.');
+  await expect(reminder).toBeVisible();
+  await expect(office.getByRole('row', { name: 'Luca Neri' })).toContainText(/1234567.*€50\.00/);
+  await expectAccessible(office);
+  await button(office, 'Hand back').click();
+  await button(office, 'Refund card').click();
+  await button(office, 'Yes, it’s repaid').click();
+  await expect(reminder).toBeHidden();
+  expect(await handedBack()).toEqual([2500, 5000]);
 });

@@ -4,6 +4,7 @@ export * from './desk/mutations.js';
 export * from './desk/queries.js';
 export * from './desk/redeem.js';
 export * from './desk/sell.js';
+export * from './desk/till.js';
 export * from './desk/words.js';
 export * from './desk/workplace.js';
 export * from './session/clock.js';

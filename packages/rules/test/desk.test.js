@@ -101,6 +101,7 @@ test('a closure waits for refunds under way, but not for failed or deferred ones
   assert.equal(travellers.length, 3);
   assert.deepEqual(impact, {
     atDesk: [[family, family]],
+    inTill: [[family, family]],
     standing: 2,
     settled: 2,
     failedCents: 2500,

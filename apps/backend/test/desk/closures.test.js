@@ -44,7 +44,7 @@ test('closing a day refunds it past the deadline, reverses credit and tells ever
   assert.deepEqual(
     bookings.map((each) => [each.status, each.refundStatus]),
     [
-      ['cancelled', null],
+      ['cancelled', 'owed'],
       ['cancelled', 'done'],
     ],
   );

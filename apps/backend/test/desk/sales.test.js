@@ -130,7 +130,9 @@ test('the day’s close tells online, cash, card, unpaid, refunds and credit apa
   await book(server, anna, beach.spot('A1'), TODAY);
   await ok(sell('B2', TODAY));
   await ok(sell('C1', TODAY, { paidWith: 'later' }));
-  await ok(cancel((await ok(sell('C2', TODAY))).bookings[0]));
+  const [repaid] = (await ok(sell('C2', TODAY))).bookings;
+  await ok(cancel(repaid));
+  await ok(change(repaid.orderId, 'hand-back', { bookingIds: [repaid.id], paidWith: 'cash' }));
   const byPhone = await ok(
     sellAtDesk(beach, ['C3', 'C4'].map(beach.spot), TODAY, { paidWith: 'later' }),
   );

@@ -80,6 +80,7 @@ test('the screen, the exports, each day’s close and the gateway agree to the c
     resaleCents: 2 * 2501,
     unpaidCents: 2501,
     refundsCents: 4 * 2501,
+    owedRefundsCents: 2501,
     pendingRefundsCents: 0,
     failedRefundsCents: 0,
     creditEarnedCents: 2 * 1251,
@@ -140,6 +141,7 @@ test('a refund shows as pending, then failed, until the gateway has made it', as
   assert.deepEqual((await read('balances')).refunds, {
     count: 0,
     failedCount: 0,
+    owedCount: 0,
     totalCents: 0,
     items: [],
   });
@@ -165,7 +167,7 @@ test('an export suits the Excel asked for, and a formula in a name stays text', 
   assert.match(english[0], /^\ufeffDate,Type,Customer,/);
   assert.equal(
     english[2],
-    `2027-07-10,Refund,'=1+1,A1,-25.01,Cash,Direct,Done,2027-07-10 10:00,${orderId}`,
+    `2027-07-10,Refund,'=1+1,A1,-25.01,Cash,Direct,To hand back,2027-07-10 10:00,${orderId}`,
   );
   assert.match(english[3], /,"Rè;=2\+2",A2,25\.01,/);
 

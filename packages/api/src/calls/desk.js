@@ -24,6 +24,7 @@ export function deskCalls(http) {
     takePayment: change('payment'),
     move: change('move'),
     cancel: change('cancel'),
+    handBack: change('hand-back'),
     closeDay: (id, date, reason) => http.put(`/establishments/${id}/closures/${date}`, { reason }),
     reopenDay: (id, date) => http.delete(`/establishments/${id}/closures/${date}`),
   };

@@ -4,6 +4,9 @@ const stands = (booking) => booking.status !== 'cancelled';
 
 export const isUnpaid = (booking) => stands(booking) && !booking.isPaid;
 
+/** A cancelled desk sale whose money staff have yet to hand back. */
+export const isOwed = (booking) => booking.refundStatus === 'owed';
+
 const FILTERS = {
   all: stands,
   to_arrive: (booking) => booking.status === 'confirmed',
@@ -89,6 +92,7 @@ export function occupancyPercent({ spots, bookedSpots, seasonSpots }) {
 /** What matters most about a booking at the gate, and its colour if it needs attention. */
 export function remarkOn(booking) {
   if (booking.refundStatus === 'failed') return { remark: 'refundFailed', alert: 'danger' };
+  if (isOwed(booking)) return { remark: 'owed', alert: 'sunInk' };
   if (isUnpaid(booking)) return { remark: 'unpaid', alert: 'sunInk' };
   if (booking.status === 'checked_in') return { remark: 'arrived' };
   return { remark: booking.source === 'resale' ? 'resale' : booking.paidWith };

@@ -87,9 +87,12 @@ export function closureImpact(bookings) {
   const parties = [...sales.values()];
   const isSettled = (booking) =>
     booking.status === 'cancelled' && refundState(booking) !== 'pending';
+  const atDesk = parties.filter(([first]) => first.paidWith !== 'online');
+  const isInTill = ({ isPaid, refundStatus }) => isPaid && refundStatus !== 'done';
   return {
     online: parties.filter(([first]) => first.paidWith === 'online'),
-    atDesk: parties.filter(([first]) => first.paidWith !== 'online'),
+    atDesk,
+    inTill: atDesk.map((party) => party.filter(isInTill)).filter((party) => party.length > 0),
     standing: keptBookings(bookings).length,
     settled: bookings.filter(isSettled).length,
     failedCents: paidCents(bookings.filter(({ refundStatus }) => refundStatus === 'failed')),

@@ -55,9 +55,13 @@ create table bookings (
   cancel_reason text,
   -- True for a pay-later sale that was cancelled before it was paid: nothing is to be given back.
   cancelled_unpaid boolean not null default false,
+  -- A cancelled desk sale's money stays in the till until staff record that they handed it back.
+  handed_back_at timestamptz,
+  handed_back_with text check (handed_back_with in ('cash', 'card')),
   created_at timestamptz not null,
   unique (establishment_id, short_code),
   check (held_until is null or status = 'held'),
+  check ((handed_back_at is null) = (handed_back_with is null)),
   check ((source = 'resale') = (subscription_day_id is not null))
 );
 create unique index one_booking_per_spot_and_date on bookings (spot_id, date)

@@ -23,6 +23,14 @@ export async function undoBookings(tx, order, bookings, { reason = null, refundI
   cueBookings(tx, bookings);
 }
 
+export async function markHandedBack({ db, clock }, bookingIds, handedBackWith) {
+  await db
+    .updateTable('bookings')
+    .set({ handedBackWith, handedBackAt: clock.now() })
+    .where('id', 'in', bookingIds)
+    .execute();
+}
+
 /** Blanks the reasons, which still show that it was the beach that cancelled. Gives their orders' ids. */
 export async function forgetCancelReasons({ db }, userId) {
   const blanked = await db

@@ -6,7 +6,7 @@ import { readDayClose } from './read-day-close.js';
 import { DESK_STATES, readDayPlan } from './read-day-plan.js';
 import { readDay } from './read-day.js';
 import { readWeek } from './read-week.js';
-import { deskBooking, personName, takings } from './shapes.js';
+import { deskBooking, personName, takings, tillWay } from './shapes.js';
 
 const count = z.int32();
 
@@ -36,7 +36,7 @@ const deskSpot = spot.extend({
 const weekDay = z.object({ date, dayState, spots: count, bookedSpots: count, seasonSpots: count });
 
 const tillLine = z.object({
-  paidWith: z.enum(['cash', 'card']),
+  paidWith: tillWay,
   takenCents: cents,
   returnedCents: cents,
 });

@@ -7,6 +7,14 @@ export const customerName = sql`coalesce(profiles.display_name, orders.customer_
 /** Whether the money for a booking was taken. Expects `bookings` and `orders` in scope. */
 export const wasPaid = sql`(orders.paid_at is not null and not bookings.cancelled_unpaid)`;
 
+/** A cancelled desk sale whose money is still in the till. Expects `bookings` in scope. */
+export const isOwedAtTill = sql`(
+  bookings.status = 'cancelled' and refund_id is null and not cancelled_unpaid and handed_back_at is null
+)`;
+
+const anyRefundStatus = sql`
+  case when ${isOwedAtTill} then 'owed' when handed_back_at is not null then 'done' else ${refundStatus} end`;
+
 /** An establishment's sold bookings, cancelled ones too, as its staff see them. */
 export function selectDeskBookings({ db }, establishmentId) {
   return db
@@ -32,7 +40,7 @@ export function selectDeskBookings({ db }, establishmentId) {
       'bookings.createdAt',
       customerName.as('customerName'),
       wasPaid.as('isPaid'),
-      refundStatus.as('refundStatus'),
+      anyRefundStatus.as('refundStatus'),
     ])
     .where('bookings.establishmentId', '=', establishmentId)
     .where(sql`bookings.status in ('confirmed', 'checked_in', 'cancelled')`)

@@ -5,9 +5,10 @@ import { idField, idParams } from '../../http/shapes.js';
 import { bookingIdsField } from '../bookings/shapes.js';
 import { cancelAtDesk, moveAtDesk } from './change-bookings.js';
 import { markArrivals } from './check-in.js';
+import { handBack } from './hand-back.js';
 import { readOrderSheet } from './read-order-sheet.js';
 import { takePayment } from './sell-at-desk.js';
-import { orderSheet } from './shapes.js';
+import { orderSheet, tillWay } from './shapes.js';
 
 const SHEET = '/establishments/:establishmentId/orders/:orderId';
 
@@ -22,7 +23,7 @@ const CHANGES = {
   payment: {
     summary: 'Mark a pay-later sale as paid',
     audience: 'staff',
-    body: z.object({ paidWith: z.enum(['cash', 'card']) }),
+    body: z.object({ paidWith: tillWay }),
     change: takePayment,
   },
   move: {
@@ -36,6 +37,12 @@ const CHANGES = {
     audience: 'manager',
     body: z.object({ bookingIds: bookingIdsField, reason: reasonField }),
     change: cancelAtDesk,
+  },
+  'hand-back': {
+    summary: 'Record that the refund of a cancelled desk sale has left the till',
+    audience: 'staff',
+    body: z.object({ bookingIds: bookingIdsField, paidWith: tillWay }),
+    change: handBack,
   },
 };
 

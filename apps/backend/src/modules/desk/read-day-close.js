@@ -8,15 +8,16 @@ const during = (column, { start, end }) =>
 
 /** What went into and out of the till in those hours, whichever dates it was for. */
 async function readTill({ db }, establishmentId, hours) {
-  const total = (column) => sql`(
+  const total = (wayColumn, timeColumn) => sql`(
     select coalesce(sum(amount_cents), 0)
     from orders
     join bookings on bookings.order_id = orders.id and bookings.establishment_id = orders.establishment_id
-    where orders.establishment_id = ${establishmentId} and paid_with <> 'online' and paid_with = way
-      and ${wasPaid} and ${during(column, hours)}
+    where orders.establishment_id = ${establishmentId} and paid_with <> 'online' and ${wasPaid}
+      and ${sql.ref(wayColumn)} = way and ${during(timeColumn, hours)}
   )`;
   const { rows } = await sql`
-    select way as paid_with, ${total('paid_at')} as taken_cents, ${total('cancelled_at')} as returned_cents
+    select way as paid_with, ${total('paid_with', 'paid_at')} as taken_cents,
+      ${total('handed_back_with', 'handed_back_at')} as returned_cents
     from unnest(array['cash', 'card']) as way
     order by way desc
   `.execute(db);

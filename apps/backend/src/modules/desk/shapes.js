@@ -4,6 +4,8 @@ import { booking } from '../bookings/shapes.js';
 
 const paidWith = z.enum(['online', 'cash', 'card', 'later']);
 
+export const tillWay = paidWith.extract(['cash', 'card']);
+
 export const personName = z.string().nullable().describe('Null once the account is deleted');
 
 export const deskBooking = booking
@@ -19,9 +21,17 @@ export const deskBooking = booking
     shortCode: true,
     checkedInAt: true,
     cancelReason: true,
-    refundStatus: true,
   })
-  .extend({ customerName: personName, paidWith, isPaid: z.boolean(), createdAt: instant });
+  .extend({
+    customerName: personName,
+    paidWith,
+    isPaid: z.boolean(),
+    refundStatus: z
+      .enum(['owed', 'pending', 'done', 'failed'])
+      .nullable()
+      .describe('A desk sale’s is owed until staff have handed it back'),
+    createdAt: instant,
+  });
 
 export const takings = z.object({
   takingsCents: cents.describe('Paid for bookings that stand: online, cash and card together'),
@@ -41,6 +51,7 @@ const historyEntry = z.object({
     'check_in_undone',
     'bookings_moved',
     'bookings_cancelled',
+    'refund_handed_back',
   ]),
   actorName: personName,
   at: instant,

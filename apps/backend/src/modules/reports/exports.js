@@ -28,8 +28,9 @@ function paymentAndRefund(booking, words) {
     ...payment,
     entry: words.entry.refund,
     amount: -booking.amountCents,
-    status: words.status[booking.refundStatus ?? 'done'],
-    recordedAt: booking.cancelledOn,
+    paidWith: words.paidWith[booking.handedBackWith ?? booking.paidWith],
+    status: words.status[booking.refundStatus],
+    recordedAt: booking.handedBackOn ?? booking.cancelledOn,
   };
   return [payment, refund];
 }
@@ -47,6 +48,7 @@ async function* takingsRows(services, establishmentId, { from, to }, words) {
       .innerJoin('establishments as e', 'e.id', 'bookings.establishmentId')
       .select(['paymentRef', localTime('orders.paid_at').as('paidOn')])
       .select(localTime('bookings.cancelled_at').as('cancelledOn'))
+      .select(['handedBackWith', localTime('bookings.handed_back_at').as('handedBackOn')])
       .where('date', '=', date)
       .where(wasPaid)
       .execute();

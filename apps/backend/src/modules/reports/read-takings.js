@@ -26,6 +26,7 @@ function moneyOf(sales) {
   return {
     ...takingsOf(sales),
     resaleCents: among('source', 'resale').takingsCents,
+    owedRefundsCents: among('refundStatus', 'owed').refundsCents,
     pendingRefundsCents: among('refundStatus', 'pending').refundsCents,
     failedRefundsCents: among('refundStatus', 'failed').refundsCents,
   };

@@ -6,9 +6,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi, useWorkplace } from '../../session';
 import { Card, EmptyState, PagedTable, usePagedQuery } from '../../ui';
-import { BookingPanel } from '../desk/BookingPanel';
+import { BookingDrawer } from '../desk/BookingPanel';
 import { Guest } from '../desk/Guest';
-import { PanelDrawer } from '../desk/Panel';
 import { StatusTag } from '../desk/StatusTag';
 import { useAddress } from '../desk/useAddress';
 import { BookingFilters, FILTER_FIELDS } from './BookingFilters';
@@ -61,7 +60,6 @@ export function BookingTable() {
   const query = usePagedQuery(queryKeys.deskBookings(id, filter), (cursor) =>
     api.desk.bookings(id, { ...filter, cursor }),
   );
-  const close = () => setOpened(null);
 
   function clear() {
     changeFilter(NO_FILTER);
@@ -101,9 +99,7 @@ export function BookingTable() {
         empty={empty}
         onOpen={setOpened}
       />
-      <PanelDrawer onClose={close}>
-        {opened && <BookingPanel orderId={opened.orderId} bookingId={opened.id} onClose={close} />}
-      </PanelDrawer>
+      <BookingDrawer opened={opened} onClose={() => setOpened(null)} />
     </Card>
   );
 }

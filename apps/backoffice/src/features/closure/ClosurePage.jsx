@@ -30,10 +30,10 @@ function Closure({ closure }) {
   const { t } = useTranslation();
   const { money } = useDeskWords();
   const impact = closureImpact(closure.bookings);
-  const { online, atDesk } = impact;
+  const { online, atDesk, inTill } = impact;
   const amounts = {
     online: money(paidCents(online.flat())),
-    desk: money(paidCents(atDesk.flat())),
+    desk: money(paidCents(inTill.flat())),
   };
   const guests = (count) => t('closure.guests', { count });
   const Status = closure.isClosed ? ClosedDay : OpenDay;
@@ -52,11 +52,7 @@ function Closure({ closure }) {
           value={amounts.online}
           note={guests(online.length)}
         />
-        <FigureCard
-          label={t('closure.atTill')}
-          value={amounts.desk}
-          note={guests(atDesk.filter((party) => paidCents(party) > 0).length)}
-        />
+        <FigureCard label={t('closure.atTill')} value={amounts.desk} note={guests(inTill.length)} />
       </Figures>
       {atDesk.length > 0 && <DeskGuests parties={atDesk} />}
       {online.length > 0 && <OnlineGuests parties={online} />}

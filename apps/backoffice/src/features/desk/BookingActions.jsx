@@ -1,10 +1,10 @@
 import { useDeskWords, useSaleChange } from '@battigia/app-kit';
 import { stayOf } from '@battigia/rules';
-import { Button, Group, Paper, Stack, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import { mdiCheckCircle } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, DialogActions, Icon, SendButton } from '../../ui';
+import { Icon, SendButton } from '../../ui';
 import { CancelDialog } from './CancelDialog';
 import { DeskProblem } from './DeskProblem';
 import { MoveDialog } from './MoveDialog';
@@ -56,43 +56,6 @@ export function Arrival({ booking, canCheckIn, companions }) {
         </SendButton>
       )}
     </>
-  );
-}
-
-export function PaymentDue({ sale }) {
-  const { t } = useTranslation();
-  const { money } = useDeskWords();
-  const payment = useSaleChange(sale.id, 'takePayment');
-  const [paidWith, setPaidWith] = useState(null);
-  const amount = money(sale.dueCents);
-  const stopAsking = () => setPaidWith(null);
-  return (
-    <Paper component={Stack} bg="sunSoft" p="md" gap="sm" display="flex">
-      <Text size="lg" fw={700} c="sunInk">
-        {t('desk.due.title', { amount })}
-      </Text>
-      <DeskProblem error={payment.error} />
-      <Group grow gap="sm">
-        {['cash', 'card'].map((way) => (
-          <SendButton key={way} variant="outline" onClick={() => setPaidWith(way)}>
-            {t(`desk.due.${way}`)}
-          </SendButton>
-        ))}
-      </Group>
-      {paidWith && (
-        <Dialog title={t(`desk.due.ask.${paidWith}`, { amount })} onClose={stopAsking}>
-          <Text mb="lg">{t('desk.due.final')}</Text>
-          <DialogActions onCancel={stopAsking}>
-            <SendButton
-              loading={payment.isPending}
-              onClick={() => payment.mutate({ paidWith }, { onSettled: stopAsking })}
-            >
-              {t('desk.due.confirm')}
-            </SendButton>
-          </DialogActions>
-        </Dialog>
-      )}
-    </Paper>
   );
 }
 

@@ -11,12 +11,22 @@ import { Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useWorkplace } from '../../session';
 import { QueryView } from '../../ui';
-import { Arrival, Changes, PaymentDue } from './BookingActions';
+import { Arrival, Changes } from './BookingActions';
 import { History, Refunds } from './BookingRecord';
 import { Fact } from './Fact';
-import { PanelHeader } from './Panel';
+import { PanelDrawer, PanelHeader } from './Panel';
 import { PhoneLink } from './PhoneLink';
 import { StatusTag } from './StatusTag';
+import { PaymentDue } from './TillEntry';
+
+/** The panel over a list, for as long as one of its rows is `opened`. */
+export function BookingDrawer({ opened, onClose }) {
+  return (
+    <PanelDrawer onClose={onClose}>
+      {opened && <BookingPanel orderId={opened.orderId} bookingId={opened.id} onClose={onClose} />}
+    </PanelDrawer>
+  );
+}
 
 export function BookingPanel({ orderId, bookingId, onClose }) {
   const { t } = useTranslation();

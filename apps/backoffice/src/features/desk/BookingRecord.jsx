@@ -1,32 +1,27 @@
 import { useDeskWords } from '@battigia/app-kit';
-import { filterDay, paidCents, refundsOf } from '@battigia/rules';
+import { refundsOf } from '@battigia/rules';
 import { Stack, Text, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui';
 import { REFUND_TONES } from './refundTones';
+import { RefundOwed } from './TillEntry';
 
-export function Refunds({ sale: { bookings, paidWith } }) {
+export function Refunds({ sale }) {
   const { t } = useTranslation();
   const { money } = useDeskWords();
 
-  if (paidWith === 'online') {
-    return refundsOf(bookings).map(({ state, totalCents }) => (
+  return refundsOf(sale.bookings).map(({ state, totalCents }) =>
+    state === 'owed' ? (
+      <RefundOwed key={state} sale={sale} />
+    ) : (
       <Notice
         key={state}
         tone={REFUND_TONES[state]}
         title={t(`desk.refund.${state}.title`, { amount: money(totalCents) })}
       >
-        {t(`desk.refund.${state}.body`)}
+        {t(sale.paidWith === 'online' ? `desk.refund.${state}.body` : 'desk.refund.atTill')}
       </Notice>
-    ));
-  }
-
-  const returnedCents = paidCents(filterDay(bookings, 'cancelled'));
-  if (returnedCents === 0) return null;
-  return (
-    <Notice tone="sun" title={t(`desk.refund.${paidWith}`, { amount: money(returnedCents) })}>
-      {t('desk.refund.atTill')}
-    </Notice>
+    ),
   );
 }
 

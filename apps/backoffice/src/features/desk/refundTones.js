@@ -1,1 +1,7 @@
-export const REFUND_TONES = { pending: 'sea', deferred: 'sun', done: 'ok', failed: 'danger' };
+export const REFUND_TONES = {
+  owed: 'sun',
+  pending: 'sea',
+  deferred: 'sun',
+  done: 'ok',
+  failed: 'danger',
+};

@@ -35,6 +35,7 @@ export function SalesAccount({ totals }) {
         <Line name="takings" cents={totals.takingsCents} isTotal />
         <Divider color="line" my="xs" />
         <Line name="unpaid" cents={totals.unpaidCents} hasNote />
+        <Line name="owedRefunds" cents={totals.owedRefundsCents} hasNote />
         <Line
           name="unsentRefunds"
           cents={totals.pendingRefundsCents + totals.failedRefundsCents}

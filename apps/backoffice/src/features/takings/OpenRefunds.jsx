@@ -1,18 +1,20 @@
-import { Anchor, Text } from '@mantine/core';
+import { Anchor, Button, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
 import { useWorkplace } from '../../session';
 import { Card, Notice, PagedTable, Tag } from '../../ui';
+import { PhoneLink } from '../desk/PhoneLink';
+import { REFUND_TONES } from '../desk/refundTones';
 
 const ANCHOR = 'refunds';
 
-export function FailedRefundsNotice({ failedCount: count }) {
+export function RefundsNotice({ status, count }) {
   const { t } = useTranslation();
   if (count === 0) return null;
   return (
-    <Notice tone="danger">
-      {t('takings.refunds.failedNotice', { count })}{' '}
-      <Anchor href={`#${ANCHOR}`} c="danger" fw={600} underline="always">
+    <Notice tone={REFUND_TONES[status]}>
+      {t(`takings.refunds.${status}Notice`, { count })}{' '}
+      <Anchor href={`#${ANCHOR}`} c="inherit" fw={600} underline="always">
         {t('takings.refunds.see')}
       </Anchor>
     </Notice>
@@ -25,7 +27,7 @@ function nextStepOf({ status, deferred, nextTryAt }) {
   return nextTryAt ? 'retry' : 'operator';
 }
 
-export function OpenRefunds({ refunds }) {
+export function OpenRefunds({ refunds, onOpen }) {
   const { t } = useTranslation();
   const { moment, money } = useFormats();
   const { timeZone } = useWorkplace();
@@ -35,23 +37,31 @@ export function OpenRefunds({ refunds }) {
   const columns = [
     {
       title: t('takings.refunds.customer'),
-      cell: ({ customerName }) => (
-        <Text fw={700}>{customerName ?? t('subscriptions.deletedAccount')}</Text>
+      cell: ({ customerName, customerPhone }) => (
+        <>
+          <Text fw={700}>{customerName ?? t('desk.deletedAccount')}</Text>
+          {customerPhone && <PhoneLink phone={customerPhone} />}
+        </>
       ),
     },
     { title: t('takings.refunds.since'), cell: ({ createdAt }) => when(createdAt) },
     {
       title: t('subscriptions.statusTitle'),
-      cell: (refund) => (
-        <>
-          <Tag tone={refund.status === 'failed' ? 'danger' : 'sun'}>
-            {t(`takings.refunds.status.${refund.status}`)}
-          </Tag>
-          <Text size="sm" c="mute" mt={2}>
-            {t(`takings.refunds.next.${nextStepOf(refund)}`, { when: when(refund.nextTryAt) })}
-          </Text>
-        </>
-      ),
+      cell: (refund) =>
+        refund.status === 'owed' ? (
+          <Button variant="outline" onClick={() => onOpen(refund)}>
+            {t('takings.refunds.handBack')}
+          </Button>
+        ) : (
+          <>
+            <Tag tone={REFUND_TONES[refund.status]}>
+              {t(`takings.refunds.status.${refund.status}`)}
+            </Tag>
+            <Text size="sm" c="mute" mt={2}>
+              {t(`takings.refunds.next.${nextStepOf(refund)}`, { when: when(refund.nextTryAt) })}
+            </Text>
+          </>
+        ),
     },
     {
       title: t('takings.refunds.amount'),

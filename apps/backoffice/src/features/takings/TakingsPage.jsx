@@ -6,10 +6,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi, useWorkplace } from '../../session';
 import { PageHeader, QueryView } from '../../ui';
+import { BookingDrawer } from '../desk/BookingPanel';
 import { CreditAccount, SalesAccount } from './Accounts';
 import { DailyCharts } from './DailyCharts';
 import { ExportMenu } from './ExportMenu';
-import { FailedRefundsNotice, OpenRefunds } from './OpenRefunds';
+import { OpenRefunds, RefundsNotice } from './OpenRefunds';
 import { RangePicker } from './RangePicker';
 import { TakingsFigures } from './TakingsFigures';
 
@@ -35,6 +36,7 @@ export function TakingsPage() {
   const isSeasonMonth =
     presets.thisMonth.from <= presets.season.to && presets.thisMonth.to >= presets.season.from;
   const [range, setRange] = useState(isSeasonMonth ? presets.thisMonth : presets.season);
+  const [opened, setOpened] = useState(null);
   const books = useBooks(range);
 
   return (
@@ -51,17 +53,19 @@ export function TakingsPage() {
             aria-busy={books.isPlaceholderData}
             opacity={books.isPlaceholderData ? 0.6 : 1}
           >
-            <FailedRefundsNotice {...refunds} />
+            <RefundsNotice status="failed" count={refunds.failedCount} />
+            <RefundsNotice status="owed" count={refunds.owedCount} />
             <TakingsFigures totals={totals} days={days} />
             {days.length > 1 && <DailyCharts days={days} />}
             <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
               <SalesAccount totals={totals} />
               <CreditAccount totals={totals} credit={credit} />
             </SimpleGrid>
-            {refunds.count > 0 && <OpenRefunds refunds={refunds} />}
+            {refunds.count > 0 && <OpenRefunds refunds={refunds} onOpen={setOpened} />}
           </Stack>
         )}
       </QueryView>
+      <BookingDrawer opened={opened} onClose={() => setOpened(null)} />
     </>
   );
 }

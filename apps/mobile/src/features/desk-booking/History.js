@@ -8,6 +8,7 @@ const ICONS = {
   booked_online: 'cellphone',
   desk_sale: 'storefront-outline',
   payment_taken: 'cash-check',
+  refund_handed_back: 'cash-refund',
   checked_in: 'check-circle-outline',
   check_in_undone: 'undo',
   bookings_moved: 'swap-horizontal',

@@ -1,6 +1,5 @@
-import { useSaleChange } from '@battigia/app-kit';
+import { usePaymentDue, useRefundOwed } from '@battigia/app-kit';
 import { colors, radii, space } from '@battigia/theme';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../connection';
@@ -8,39 +7,38 @@ import { useFormats } from '../../locales';
 import { Button, ButtonRow, ConfirmDialog, Text } from '../../ui';
 import { DeskProblem } from '../desk/DeskProblem';
 
-export function PaymentDue({ sale, onPaid }) {
+export const PaymentDue = ({ sale, onPaid }) => <TillEntry {...usePaymentDue(sale, onPaid)} />;
+
+export const RefundOwed = ({ sale }) => <TillEntry {...useRefundOwed(sale)} />;
+
+function TillEntry({ kind, cents, ...entry }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const isOnline = useIsOnline();
-  const payment = useSaleChange(sale.id, 'takePayment');
-  const [paidWith, setPaidWith] = useState(null);
-  const amount = formats.money(sale.dueCents);
-  const stopAsking = () => setPaidWith(null);
+  const amount = formats.money(cents);
 
   return (
     <View style={styles.due}>
       <Text variant="heading" color="sunInk">
-        {t('desk.due.title', { amount })}
+        {t(`desk.${kind}.title`, { amount })}
       </Text>
-      <DeskProblem error={payment.error} />
+      <DeskProblem error={entry.error} />
       <ButtonRow>
         {['cash', 'card'].map((way) => (
-          <Button key={way} kind="outline" disabled={!isOnline} onPress={() => setPaidWith(way)}>
-            {t(`desk.due.${way}`)}
+          <Button key={way} kind="outline" disabled={!isOnline} onPress={() => entry.ask(way)}>
+            {t(`desk.${kind}.${way}`)}
           </Button>
         ))}
       </ButtonRow>
-      {paidWith && (
+      {entry.way && (
         <ConfirmDialog
           visible
-          title={t(`desk.due.ask.${paidWith}`, { amount })}
-          body={t('desk.due.final')}
-          confirmLabel={t('desk.due.confirm')}
-          loading={payment.isPending}
-          onConfirm={() =>
-            payment.mutate({ paidWith }, { onSuccess: onPaid, onSettled: stopAsking })
-          }
-          onClose={stopAsking}
+          title={t(`desk.${kind}.ask.${entry.way}`, { amount })}
+          body={t(`desk.${kind}.final`)}
+          confirmLabel={t(`desk.${kind}.confirm`)}
+          loading={entry.isPending}
+          onConfirm={entry.confirm}
+          onClose={entry.stopAsking}
         />
       )}
     </View>

@@ -1,34 +1,25 @@
-import { filterDay, paidCents, refundsOf } from '@battigia/rules';
+import { refundsOf } from '@battigia/rules';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
 import { Notice } from '../../ui';
 import { REFUND_LOOKS } from '../bookings/refundLooks';
+import { RefundOwed } from './PaymentDue';
 
-export function Refunds({ sale: { bookings, paidWith } }) {
+export function Refunds({ sale }) {
   const { t } = useTranslation();
   const formats = useFormats();
 
-  if (paidWith === 'online') {
-    return refundsOf(bookings).map(({ state, totalCents }) => (
+  return refundsOf(sale.bookings).map(({ state, totalCents }) =>
+    state === 'owed' ? (
+      <RefundOwed key={state} sale={sale} />
+    ) : (
       <Notice
         key={state}
         {...REFUND_LOOKS[state]}
         title={t(`desk.refund.${state}.title`, { amount: formats.money(totalCents) })}
       >
-        {t(`desk.refund.${state}.body`)}
+        {t(sale.paidWith === 'online' ? `desk.refund.${state}.body` : 'desk.refund.atTill')}
       </Notice>
-    ));
-  }
-
-  const returnedCents = paidCents(filterDay(bookings, 'cancelled'));
-  if (returnedCents === 0) return null;
-  return (
-    <Notice
-      tone="sun"
-      icon="cash-refund"
-      title={t(`desk.refund.${paidWith}`, { amount: formats.money(returnedCents) })}
-    >
-      {t('desk.refund.atTill')}
-    </Notice>
+    ),
   );
 }
