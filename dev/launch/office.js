@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { createServer as createHttpServer } from 'node:http';
 import { fileURLToPath } from 'node:url';
 import { createServer } from 'vite';
@@ -12,6 +13,7 @@ export async function startOffice({ host = '127.0.0.1', port, apiUrl, deskUrl })
     configFile: fromHere('../../apps/backoffice/vite.config.js'),
     publicDir: fromHere('../../apps/backoffice/public'),
     root: fromHere('../office'),
+    appType: 'custom',
     logLevel: 'warn',
     clearScreen: false,
     define: {
@@ -22,9 +24,15 @@ export async function startOffice({ host = '127.0.0.1', port, apiUrl, deskUrl })
       middlewareMode: true,
       hmr: { server },
       allowedHosts: [host],
-      warmup: { clientFiles: ['main.jsx'] },
+      warmup: { clientFiles: ['src/main.jsx'] },
     },
   });
+  // The office's own page, whose script is the dev entry under this root.
+  const page = await vite.transformIndexHtml(
+    '/index.html',
+    await readFile(fromHere('../../apps/backoffice/index.html'), 'utf8'),
+  );
+  vite.middlewares.use((_, response) => response.setHeader('content-type', 'text/html').end(page));
   await once(server.on('request', vite.middlewares).listen(port, host), 'listening');
 
   return {

@@ -1,7 +1,7 @@
 import { App } from '@battigia/backoffice/src/app/App';
 import { stored } from '@battigia/backoffice/src/session/stored';
 import { createRoot } from 'react-dom/client';
-import { storeDeskLogins } from '../front-ends/desk-logins';
+import { storeDeskLogins } from '../../front-ends/desk-logins';
 import { MailBanner } from './MailBanner';
 
 storeDeskLogins(stored.token);

@@ -1,6 +1,6 @@
 import { stored } from '@battigia/backoffice/src/session/stored';
 import { CloseButton, Group, Paper, Text } from '@mantine/core';
-import { useArrivingMail } from '../front-ends/arriving-mail';
+import { useArrivingMail } from '../../front-ends/arriving-mail';
 
 export function MailBanner({ deskUrl }) {
   const { mail, dismiss } = useArrivingMail(deskUrl, stored.token);
