@@ -35,7 +35,11 @@ function momentOfSale({ offers: [{ date }] }, { establishment, today, now, chanc
 function orderRow(sale, round) {
   const { customer, offers, paidWith = 'online' } = sale;
   const createdAt = momentOfSale(sale, round);
-  const atDesk = { customerName: customer.name, soldBy: ownerOf(round.beach).id };
+  const atDesk = {
+    customerName: customer.name,
+    customerPhone: customer.phone,
+    soldBy: ownerOf(round.beach).id,
+  };
   return {
     id: round.chance.id(),
     establishmentId: round.establishment.id,

@@ -12,7 +12,10 @@ const person = ({ name, email }) => ({ id: demoId(email), name, email });
 
 function guest(firstName, surname) {
   const mailbox = `${firstName}.${surname}`.toLowerCase().replace('’', '');
-  return person({ name: `${firstName} ${surname}`, email: `${mailbox}@guests.battigia.test` });
+  // No Italian area code begins with 00, so this number rings nobody.
+  const phone = `+39 000 555 ${10 + FIRST_NAMES.indexOf(firstName)}${10 + SURNAMES.indexOf(surname)}`;
+  const name = `${firstName} ${surname}`;
+  return { ...person({ name, email: `${mailbox}@guests.battigia.test` }), phone };
 }
 
 export const TRAVELLER = person(LOGINS.traveller);

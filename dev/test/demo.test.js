@@ -21,6 +21,9 @@ const RULES = {
   'a booking costs the day price': sql`
     select b.id from bookings b join spots s on s.id = b.spot_id
     where b.amount_cents <> s.day_price_cents`,
+  'a desk sale has a phone number that rings nobody': sql`
+    select id from orders
+    where paid_with <> 'online' and coalesce(customer_phone, '') not like '+39 000 %'`,
   'a subscriber’s spot is sold only on a resold day': sql`
     select b.id from bookings b
     join subscriptions u on u.spot_id = b.spot_id and u.status = 'confirmed'
