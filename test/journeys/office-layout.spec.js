@@ -123,6 +123,7 @@ test('on a tablet, half the beach goes online and spots are blocked', async ({
   const tablet = { viewport: { width: 820, height: 1180 }, hasTouch: true };
   const office = await openOffice(beach.owner, `${beach.id}/layout`, tablet);
 
+  await expect(office.getByRole('gridcell', { name: 'Subscriber' })).toHaveText(['C8']);
   await office.getByRole('tab', { name: 'Online share' }).tap();
   await office.getByLabel('Percentage').fill('50');
   await spot(office, 'A2').tap();

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { svgUrl } from '../../../ui/Drawing';
 import classes from './Cell.module.css';
 
-export const LOOKS = ['free', 'vacant', 'blocked', 'selected'];
+export const LOOKS = ['free', 'vacant', 'season', 'blocked', 'selected'];
 
 // As backgrounds, thousands of umbrellas change their look far quicker than as images.
 export const LOOK_STYLES = LOOKS.map(
@@ -24,11 +24,12 @@ export const Cell = memo(function Cell({ id, col, spot, describe, ...marks }) {
   };
   if (!spot) return <div {...cell} />;
 
-  const { isSelected, isBlocked, isDuplicate } = marks;
+  const { isSelected, isSubscribed, isBlocked, isDuplicate } = marks;
   const look = spot.soldOnline ? 'free' : 'vacant';
   return (
     <div title={name} aria-selected={isSelected} aria-invalid={isDuplicate || undefined} {...cell}>
       <i data-look={isSelected ? 'selected' : look} />
+      {isSubscribed && <i data-look="season" />}
       {isBlocked && <i data-look="blocked" />}
       <span>{spot.label}</span>
     </div>

@@ -29,6 +29,14 @@
     transform-origin: top right;
   }
 
+  & [data-look='season'] {
+    position: absolute;
+    top: 0;
+    left: 0;
+    scale: 0.55;
+    transform-origin: top left;
+  }
+
   & span {
     max-width: 100%;
     overflow: hidden;

@@ -63,6 +63,7 @@ export function PlanGrid({ editor, tool, blockedIds, isZoomedOut, scrollsByTouch
         spot={spot}
         describe={describe}
         isSelected={selectedIds.has(spot?.id)}
+        isSubscribed={editor.subscribedIds.has(spot?.id)}
         isBlocked={blockedIds.has(spot?.id)}
         isDuplicate={duplicateIds.has(spot?.id)}
       />

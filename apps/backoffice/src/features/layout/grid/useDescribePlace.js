@@ -14,13 +14,14 @@ export function useDescribePlace() {
       t('layout.loungers', { count }),
     );
 
-    return (spot, { isBlocked, isDuplicate }) => {
+    return (spot, { isSubscribed, isBlocked, isDuplicate }) => {
       if (!spot) return sand;
       const facts = [
         spot.label,
         price(spot.dayPriceCents),
         loungers[spot.loungers],
         spot.soldOnline ? looks.free : looks.vacant,
+        isSubscribed && looks.season,
         isBlocked && looks.blocked,
         isDuplicate && labelTaken,
       ];
