@@ -5,6 +5,7 @@ export { FigureCard, Figures } from './FigureCard';
 export { FileDrop } from './FileDrop';
 export { DateField, DayPicker } from './forms/DateField';
 export { MoneyInput, amountText, typedAmount } from './forms/MoneyInput';
+export { SearchField } from './forms/SearchField';
 export { UnsavedGuard } from './forms/UnsavedGuard';
 export { useIssueText } from './forms/useIssueText';
 export { useSendForm } from './forms/useSendForm';

@@ -1,13 +1,9 @@
-import { LIMITS, dateField, lineField } from '@battigia/rules';
-import { Group, NativeSelect, TextInput } from '@mantine/core';
-import { useDebouncedCallback } from '@mantine/hooks';
-import { mdiMagnify } from '@mdi/js';
+import { dateField, lineField } from '@battigia/rules';
+import { Group, NativeSelect } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { DateField, Icon } from '../../ui';
-
-const TYPING_PAUSE_MS = 250;
+import { DateField, SearchField } from '../../ui';
 
 export const FILTER_FIELDS = {
   q: lineField(),
@@ -20,7 +16,6 @@ export const FILTER_FIELDS = {
 /** `typed` is what the text fields start with. */
 export function BookingFilters({ filter, typed, onChange }) {
   const { t } = useTranslation();
-  const search = useDebouncedCallback((q) => onChange({ q }), TYPING_PAUSE_MS);
 
   const choice = (name, label, textOf) => (
     <NativeSelect
@@ -37,15 +32,12 @@ export function BookingFilters({ filter, typed, onChange }) {
 
   return (
     <Group role="search" align="flex-start" gap="sm" p="lg" pb="xs">
-      <TextInput
-        type="search"
+      <SearchField
         flex={{ base: '100%', md: '3 1 240px' }}
         label={t('bookings.search')}
         placeholder={t('bookings.searchBy')}
-        leftSection={<Icon path={mdiMagnify} />}
-        maxLength={LIMITS.textLength}
         defaultValue={typed.q}
-        onChange={(event) => search(event.target.value)}
+        onSearch={(q) => onChange({ q })}
       />
       <DateFilter
         label={t('bookings.from')}
@@ -84,7 +76,7 @@ function DateFilter({ defaultValue = '', min, onChange, ...props }) {
     : wasLeft && t('form.invalid_format.date');
   return (
     <DateField
-      flex="1 1 160px"
+      flex="1 1 155px"
       min={min}
       value={value}
       error={error}

@@ -1,15 +1,16 @@
-import { quickDebits, readDebit } from '@battigia/rules';
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { readDebit } from '@battigia/rules';
+import { Group, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText, useFormats } from '../../locales';
-import { DialogActions, MoneyInput, Notice, SendButton, amountText } from '../../ui';
+import { DialogActions, MoneyInput, Notice, SendButton } from '../../ui';
 import { Fact } from './Fact';
 import { Guest } from './Guest';
+import { QuickDebits } from './QuickDebits';
 
 export function RedeemAmount({ flow, onClose }) {
   const { t } = useTranslation();
-  const { money, price } = useFormats();
+  const { money } = useFormats();
   const errorText = useErrorText();
   const [tried, setTried] = useState(null);
   const { typed, balanceCents, cancellableCents, spotLabel, customerName } = flow.sale;
@@ -48,18 +49,7 @@ export function RedeemAmount({ flow, onClose }) {
         error={isWrong && t(`redeem.problems.${problem}`, { balance: money(balanceCents) })}
         onChange={(event) => flow.type(event.target.value)}
       />
-      <Group gap="sm">
-        {quickDebits(balanceCents).map((each) => (
-          <Button
-            key={each}
-            variant="light"
-            disabled={flow.isWaiting}
-            onClick={() => flow.type(amountText(each))}
-          >
-            {each === balanceCents ? t('redeem.all', { amount: price(each) }) : price(each)}
-          </Button>
-        ))}
-      </Group>
+      <QuickDebits balanceCents={balanceCents} disabled={flow.isWaiting} onPick={flow.type} />
       <Fact label={t('redeem.left')}>{cents ? money(balanceCents - cents) : '–'}</Fact>
       {error && error.code !== 'balance_too_low' && (
         <Notice tone="danger" title={t('redeem.notTaken.title')}>

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
 import { Card, PagedTable, Tag } from '../../ui';
-import { Subscriber } from '../subscriptions/Subscriber';
+import { Guest } from '../desk/Guest';
 import { useProblemText } from './useProblemText';
 
 const PAGE_SIZE = 25;
@@ -36,10 +36,7 @@ export function Rows({ title, rows, problems, skippedLines = [] }) {
       title: t('subscriptions.subscriber'),
       width: '40%',
       cell: (row) => (
-        <Subscriber
-          subscription={{ spotLabel: row.spotLabel ?? '?', customerName: row.name ?? '–' }}
-          note={noteOf(row)}
-        />
+        <Guest label={row.spotLabel ?? '?'} name={row.name ?? '–'} note={noteOf(row)} />
       ),
     },
     {

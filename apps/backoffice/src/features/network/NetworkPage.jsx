@@ -1,24 +1,18 @@
 import { queryKeys } from '@battigia/api';
-import { LIMITS } from '@battigia/rules';
-import { SegmentedControl, TextInput } from '@mantine/core';
-import { useDebouncedValue, useInputState } from '@mantine/hooks';
-import { mdiMagnify } from '@mdi/js';
+import { SegmentedControl } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../session';
-import { Card, EmptyState, Icon, PageHeader, PagedTable, usePagedQuery } from '../../ui';
+import { Card, EmptyState, PageHeader, PagedTable, SearchField, usePagedQuery } from '../../ui';
 import { ApproveDialog, SuspendDialog } from './ApprovalDialogs';
 import { Actions, Contacts, Member, Standing } from './MemberCells';
 import { NETWORK_STATUSES } from './NetworkStatusTag';
-
-const TYPING_PAUSE_MS = 250;
 
 export function NetworkPage() {
   const { t } = useTranslation();
   const api = useApi();
   const [status, setStatus] = useState('all');
-  const [typed, setTyped] = useInputState('');
-  const [q] = useDebouncedValue(typed.trim(), TYPING_PAUSE_MS);
+  const [q, setQ] = useState('');
   const [approving, setApproving] = useState(null);
   const [suspending, setSuspending] = useState(null);
 
@@ -48,15 +42,7 @@ export function NetworkPage() {
   return (
     <>
       <PageHeader above={t('frame.operator')} title={t('nav.network')}>
-        <TextInput
-          type="search"
-          aria-label={t('network.search')}
-          placeholder={t('network.search')}
-          leftSection={<Icon path={mdiMagnify} />}
-          maxLength={LIMITS.textLength}
-          value={typed}
-          onChange={setTyped}
-        />
+        <SearchField flex="auto" placeholder={t('network.search')} onSearch={setQ} />
         <SegmentedControl
           aria-label={t('network.standing')}
           data={['all', ...NETWORK_STATUSES].map((value) => ({

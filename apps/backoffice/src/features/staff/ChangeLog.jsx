@@ -26,7 +26,7 @@ export function ChangeLog() {
     {
       title: t('changes.who'),
       width: '22%',
-      cell: ({ actorName }) => <Text fw={600}>{actorName ?? t('changes.someone')}</Text>,
+      cell: ({ actorName }) => <Text fw={600}>{actorName ?? t('desk.deletedAccount')}</Text>,
     },
     { title: t('changes.what'), cell: (change) => <Sentence {...change} /> },
   ];

@@ -1,5 +1,4 @@
-import { quickDebits } from '@battigia/rules';
-import { Button, Group, Stack } from '@mantine/core';
+import { Stack } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -11,17 +10,17 @@ import {
   MoneyInput,
   Problem,
   SendButton,
-  amountText,
   typedAmount,
   useSendForm,
   useToast,
 } from '../../ui';
+import { QuickDebits } from '../desk/QuickDebits';
 import { Subscriber } from './Subscriber';
 import { useThenRefresh } from './useSubscribers';
 
 export function RedeemDialog({ subscription, onClose }) {
   const { t } = useTranslation();
-  const { money, price } = useFormats();
+  const { money } = useFormats();
   const toast = useToast();
   const api = useApi();
   const thenRefresh = useThenRefresh();
@@ -53,27 +52,18 @@ export function RedeemDialog({ subscription, onClose }) {
         />
         <MoneyInput
           data-autofocus
-          label={t('subscriptions.redeem.amount')}
+          label={t('redeem.amount')}
           description={t('subscriptions.redeem.note')}
           {...form.getInputProps('amountCents')}
         />
-        <Group gap="sm">
-          {quickDebits(balanceCents).map((cents) => (
-            <Button
-              key={cents}
-              variant="light"
-              onClick={() => form.setFieldValue('amountCents', amountText(cents))}
-            >
-              {cents === balanceCents
-                ? t('subscriptions.redeem.all', { amount: price(cents) })
-                : price(cents)}
-            </Button>
-          ))}
-        </Group>
+        <QuickDebits
+          balanceCents={balanceCents}
+          onPick={(typed) => form.setFieldValue('amountCents', typed)}
+        />
         <Problem error={form.problem} values={{ context: 'subscriber' }} />
         <DialogActions onCancel={onClose}>
           <SendButton type="submit" loading={form.isSending}>
-            {t('subscriptions.redeem.action')}
+            {t('redeem.confirm')}
           </SendButton>
         </DialogActions>
       </Stack>

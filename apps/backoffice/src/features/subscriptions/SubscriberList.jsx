@@ -1,31 +1,18 @@
-import { LIMITS } from '@battigia/rules';
-import { Group, SegmentedControl, Text, TextInput } from '@mantine/core';
-import { useDebouncedCallback } from '@mantine/hooks';
-import { mdiMagnify } from '@mdi/js';
+import { lineField } from '@battigia/rules';
+import { Group, SegmentedControl, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNavigate, useSearchParams } from 'react-router';
+import { useNavigate } from 'react-router';
+import { z } from 'zod';
 import { useFormats } from '../../locales';
-import { Card, EmptyState, Icon, PagedTable } from '../../ui';
+import { Card, EmptyState, PagedTable, SearchField } from '../../ui';
+import { useAddress } from '../desk/useAddress';
 import { RequestDialog } from './RequestDialog';
 import { STATUSES, StatusTag } from './StatusTag';
 import { Subscriber } from './Subscriber';
 import { useSubscriberCounts, useSubscribers } from './useSubscribers';
 
-const TYPING_PAUSE_MS = 250;
-
-/** The filter lives in the address, so that it is still there on the way back from a subscriber. */
-function useFilter() {
-  const [params, setParams] = useSearchParams();
-  const filter = {
-    status: STATUSES.find((status) => status === params.get('status')),
-    q: params.get('q') || undefined,
-  };
-  return [
-    filter,
-    (change) => setParams({ ...Object.fromEntries(params), ...change }, { replace: true }),
-  ];
-}
+const FILTER_FIELDS = { status: z.enum(STATUSES), q: lineField() };
 
 function Credit({ balanceCents, owedCents, customerName }) {
   const { t } = useTranslation();
@@ -47,11 +34,7 @@ export function SubscriberList() {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const formats = useFormats();
-  const [filter, changeFilter] = useFilter();
-  const search = useDebouncedCallback(
-    (typed) => changeFilter({ q: typed.trim() }),
-    TYPING_PAUSE_MS,
-  );
+  const [filter, changeFilter] = useAddress(FILTER_FIELDS);
   const query = useSubscribers(filter);
   const counts = useSubscriberCounts().data;
   const [request, setRequest] = useState(null);
@@ -87,16 +70,12 @@ export function SubscriberList() {
           value={filter.status ?? 'all'}
           onChange={(status) => changeFilter({ status })}
         />
-        <TextInput
-          type="search"
+        <SearchField
           flex="1 1 260px"
           maw={{ md: 320 }}
-          aria-label={t('subscriptions.search')}
           placeholder={t('subscriptions.search')}
-          leftSection={<Icon path={mdiMagnify} />}
-          maxLength={LIMITS.textLength}
           defaultValue={filter.q}
-          onChange={(event) => search(event.target.value)}
+          onSearch={(q) => changeFilter({ q })}
         />
       </Group>
       <PagedTable

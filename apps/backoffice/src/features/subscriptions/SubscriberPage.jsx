@@ -37,7 +37,7 @@ function Details({ subscription }) {
 
   return (
     <>
-      <PageHeader title={customerName ?? t('subscriptions.deletedAccount')}>
+      <PageHeader title={customerName ?? t('desk.deletedAccount')}>
         <BackToList />
         {holderName && (
           <Button

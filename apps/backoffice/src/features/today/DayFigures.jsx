@@ -40,7 +40,7 @@ export function DayFigures({ day }) {
         <FigureCard
           label={t('today.figures.takings')}
           value={money(day.takingsCents)}
-          note={t('today.figures.split', {
+          note={t('takings.figures.takingsNote', {
             online: price(day.onlineCents),
             desk: price(day.cashCents + day.cardCents),
           })}
