@@ -80,6 +80,10 @@ async function setScene(stack) {
   const unrefunded = await bringBadLuck(stack, people, beach, await offer('C4', 28));
   await book(stack, payer, ...(await offer('B7', 6)));
   await ok(payer.post('/bookings', wanting(...(await offer('C4', 3)))));
+  const [stormSpot, stormyDay] = await offer('C4', 45);
+  const guest = { customerName: 'Sara Galli', customerPhone: '+39 000 555 2718' };
+  await ok(sellAtDesk({ id: beach, owner: manager }, stormSpot, stormyDay, guest));
+  await ok(manager.put(`/establishments/${beach}/closures/${stormyDay}`, { reason: 'Libeccio' }));
   await stack.app.jobs.drain();
   const [spot, date] = await offer('C4', 2);
 
@@ -87,6 +91,7 @@ async function setScene(stack) {
     people,
     beach,
     offer,
+    stormyDay,
     quietDay: dayFromNow(stack, 60),
     spot: `spots=${spot.id}&dates=${date}`,
     stay: stay.id,

@@ -1,4 +1,5 @@
 import { book, ok, signIn } from '@battigia/dev/scenario.js';
+import { addDays, datesFrom } from '@battigia/rules';
 
 /** Has the server send one e-mail of each kind, and gives their pages by name. */
 export async function collectMails({ stack, offer, people, beach }, language) {
@@ -27,5 +28,14 @@ export async function collectMails({ stack, offer, people, beach }, language) {
 
   await ok(guest.post(`/orders/${order.id}/cancel`, {}));
   await keepNewest('cancelled');
+
+  const [spot, firstDay] = await offer('C4', 32);
+  const stay = await book(stack, guest, spot, datesFrom(firstDay, addDays(firstDay, 2)));
+  await keepNewest('confirmed-stay');
+
+  const storm = { bookingIds: [stay.bookings[0].id], reason: 'Libeccio' };
+  await ok(people.manager.post(`/establishments/${beach}/orders/${stay.id}/cancel`, storm));
+  await keepNewest('cancelled-by-beach');
+  await ok(guest.post(`/orders/${stay.id}/cancel`, {}));
   return pages;
 }

@@ -11,7 +11,7 @@ import { stopsOf } from './stops.js';
 import { openVisitor } from './visitor.js';
 
 const HEIGHTS = { 320: 568, 390: 844, 820: 1180, 1280: 800 };
-const WIDTHS = { app: [320, 390, 1280], office: [820, 1280], mail: [390, 1280] };
+const WIDTHS = { app: [320, 390, 1280], office: [390, 820, 1280], mail: [390, 1280] };
 
 const { values: options } = parseArgs({
   options: {

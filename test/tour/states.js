@@ -1,5 +1,6 @@
 const STILL_ANSWERED = /^\/(app\/|office\/|me$|health$)/;
 const FAILURE = { code: 'server_error', message: 'The tour broke it' };
+const A4_WITHIN_MARGINS = { width: 710, height: 1032 };
 
 /** How a new visitor comes to see a stop in each of its states. */
 export const STATES = {
@@ -32,6 +33,7 @@ export const STATES = {
   printed: {
     async show({ page, visit }, stop) {
       await visit(stop);
+      await page.setViewportSize(A4_WITHIN_MARGINS);
       await page.emulateMedia({ media: 'print' });
       await page.evaluate(() => dispatchEvent(new Event('beforeprint')));
     },

@@ -1,4 +1,5 @@
 import { newAddress } from '../support/steps.js';
+import { officeRouteOf } from './office-stops.js';
 
 const EVERY_STATE = ['empty', 'failed', 'offline'];
 const TROUBLES = ['failed', 'offline'];
@@ -7,6 +8,8 @@ const TROUBLES = ['failed', 'offline'];
  * Every screen and page, by who opens it. A stop is `[name, path, { press, states }]`.
  *
  * - `press` lists controls to press in turn, each by the key of its text or by a pattern.
+ *   One that is no button comes as `[control, role]`.
+ * - `sheet` is the text of a CSV file to upload.
  * - `code` names one of the demo's codes, to be typed into the scanner.
  * - `answer` is the key of a field's label, and what to send in it.
  * - `scrollTo` is the key of a text to bring to the top.
@@ -98,36 +101,10 @@ const routeOf = ({ beach, quietDay, spot, stay, pastStay, unrefunded, subscripti
       ],
     ],
   },
-  office: {
-    nobody: [['sign-in', '']],
-    newcomer: [['join', 'join']],
-    manager: [
-      ['today', `${beach}/today`, { states: [...TROUBLES, 'printed'] }],
-      ['today-sell', `${beach}/today`, { press: ['desk.sale.title'] }],
-      ['today-redeem', `${beach}/today`, { press: ['manage.redeem'] }],
-      ['bookings', `${beach}/bookings`, { states: ['failed'] }],
-      ['close-day', `${beach}/bookings/close`],
-      ['subscriptions', `${beach}/subscriptions`, { states: ['failed'] }],
-      ['subscriptions-add', `${beach}/subscriptions`, { press: ['subscriptions.add.title'] }],
-      ['subscriber', `${beach}/subscriptions/${subscription}`],
-      ['import', `${beach}/subscriptions/import`],
-      ['layout', `${beach}/layout`],
-      ['prices', `${beach}/prices`],
-      ['prices-period', `${beach}/prices`, { press: ['prices.addPeriod'] }],
-      ['takings', `${beach}/takings`, { states: ['failed'] }],
-      ['establishment', `${beach}/establishment`],
-      ['staff', `${beach}/staff`],
-      ['staff-add', `${beach}/staff`, { press: ['staff.add'] }],
-    ],
-    operator: [
-      ['network', 'network'],
-      ['network-payments', 'network/payments'],
-    ],
-  },
 });
 
 export const stopsOf = (demo) =>
-  Object.entries(routeOf(demo)).flatMap(([site, people]) =>
+  Object.entries({ ...routeOf(demo), office: officeRouteOf(demo) }).flatMap(([site, people]) =>
     Object.entries(people).flatMap(([person, stops]) =>
       stops.map(([name, path, more]) => ({ site, person, name, path, ...more })),
     ),

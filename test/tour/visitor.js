@@ -52,12 +52,12 @@ export async function openVisitor(browser, demo, { site, person, language, viewp
     await expect.poll(isSettled, { intervals: [50], timeout: 20_000 }).toBe(true);
   }
 
-  async function press(control) {
+  async function press(control, role = 'button') {
     // A plan draws only the spots that are near the view.
     const sea = shown(page.getByText(texts['plan.sea'], { exact: true }));
     if (control instanceof RegExp && (await sea.count())) await sea.scrollIntoViewIfNeeded();
     await page
-      .getByRole('button', { name: texts[control] ?? control })
+      .getByRole(role, { name: texts[control] ?? control })
       .first()
       .click();
     await settle();
@@ -80,6 +80,13 @@ export async function openVisitor(browser, demo, { site, person, language, viewp
     await settle();
   }
 
+  async function upload(sheet) {
+    const file = { name: 'abbonati.csv', mimeType: 'text/csv', buffer: Buffer.from(sheet) };
+    await page.locator('input[type=file]').setInputFiles(file);
+    await page.getByRole('table').first().waitFor();
+    await settle();
+  }
+
   async function moveTo(url) {
     if (site === 'office' || page.url() === 'about:blank') return page.goto(url);
     await page.keyboard.press('Escape');
@@ -89,13 +96,14 @@ export async function openVisitor(browser, demo, { site, person, language, viewp
     }, url);
   }
 
-  async function visit({ name, path, press: controls = [], code, answer, scrollTo }) {
+  async function visit({ name, path, press: controls = [], sheet, code, answer, scrollTo }) {
     const url = new URL(`${apiUrl}/${site}/${path}`);
     // At the same address, a screen would stay as the last stop left it.
     url.searchParams.set('stop', name);
     await moveTo(url.href);
     await settle();
-    for (const control of controls) await press(control);
+    for (const control of controls) await press(...[control].flat());
+    if (sheet) await upload(sheet);
     if (code) await typeCode(await demo.codes[code]());
     if (answer) await send(...answer);
     if (scrollTo) await scrollDown(scrollTo);
