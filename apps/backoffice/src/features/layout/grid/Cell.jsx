@@ -11,6 +11,12 @@ export const LOOK_STYLES = LOOKS.map(
     `.${classes.cell} [data-look=${look}] { background-image: url("${svgUrl(umbrellaSvg(look))}") }`,
 ).join('\n');
 
+function lookOf({ soldOnline }, { isSelected, isSubscribed }) {
+  if (isSelected) return 'selected';
+  if (isSubscribed) return 'season';
+  return soldOnline ? 'free' : 'vacant';
+}
+
 // An edit keeps the objects of the spots that it leaves alone, so their cells are not redrawn.
 export const Cell = memo(function Cell({ id, col, spot, describe, ...marks }) {
   const name = describe(spot, marks);
@@ -24,12 +30,10 @@ export const Cell = memo(function Cell({ id, col, spot, describe, ...marks }) {
   };
   if (!spot) return <div {...cell} />;
 
-  const { isSelected, isSubscribed, isBlocked, isDuplicate } = marks;
-  const look = spot.soldOnline ? 'free' : 'vacant';
+  const { isSelected, isBlocked, isDuplicate } = marks;
   return (
     <div title={name} aria-selected={isSelected} aria-invalid={isDuplicate || undefined} {...cell}>
-      <i data-look={isSelected ? 'selected' : look} />
-      {isSubscribed && <i data-look="season" />}
+      <i data-look={lookOf(spot, marks)} data-online={spot.soldOnline} />
       {isBlocked && <i data-look="blocked" />}
       <span>{spot.label}</span>
     </div>

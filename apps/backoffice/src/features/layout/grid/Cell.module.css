@@ -29,12 +29,9 @@
     transform-origin: top right;
   }
 
-  & [data-look='season'] {
-    position: absolute;
-    top: 0;
-    left: 0;
-    scale: 0.55;
-    transform-origin: top left;
+  & [data-look='season'][data-online='false'] {
+    filter: grayscale(1);
+    opacity: 0.6;
   }
 
   & span {

@@ -1,6 +1,7 @@
 import { idsOf, layoutRows, placeKey, usedLines } from '@battigia/rules';
 import { useId, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMinSpotWidth } from '../../desk/useMinSpotWidth';
 import { Cell, LOOK_STYLES } from './Cell';
 import { ColumnHeads, RowHead } from './Heads';
 import { Carried, MarkedArea, Walkways } from './Overlays';
@@ -35,7 +36,13 @@ export function PlanGrid({ editor, tool, blockedIds, isZoomedOut, scrollsByTouch
     axis === 'row'
       ? { top: line, bottom: line, left: 1, right: lastColumn }
       : { top: 1, bottom: lastRow, left: line, right: line };
-  const { windowProps, ...grid } = useGridWindow({ lastRow, lastColumn, isZoomedOut });
+  const minCellWidth = useMinSpotWidth(spots);
+  const { windowProps, ...grid } = useGridWindow({
+    lastRow,
+    lastColumn,
+    minCellWidth,
+    isZoomedOut,
+  });
   const { cursor, markedArea, carriedBy, gridProps } = useGridInput({
     grid,
     editor,

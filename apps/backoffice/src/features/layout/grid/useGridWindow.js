@@ -20,7 +20,7 @@ function linesAround(first, length, cellLength, count) {
 }
 
 /** The grid's measures, and which of its rows and columns are in sight: only those are drawn. */
-export function useGridWindow({ lastRow, lastColumn, isZoomedOut }) {
+export function useGridWindow({ lastRow, lastColumn, minCellWidth, isZoomedOut }) {
   const element = useRef(null);
   const { ref: sizeRef, width, height } = useElementSize();
   const [corner, setCorner] = useState({ row: 1, col: 1 });
@@ -30,7 +30,7 @@ export function useGridWindow({ lastRow, lastColumn, isZoomedOut }) {
   const fitting = Math.floor((width - HEAD.width) / columns);
   const cellWidth = isZoomedOut
     ? clamp(fitting, NARROWEST_CELL, NARROWEST_LABELLED)
-    : clamp(fitting, sizes.touch, WIDEST_CELL);
+    : clamp(fitting, minCellWidth, WIDEST_CELL);
   const isLabelled = cellWidth >= NARROWEST_LABELLED;
   const cellHeight = Math.min(cellWidth, sizes.touch) + (isLabelled ? LABEL_ROOM : 0);
 
