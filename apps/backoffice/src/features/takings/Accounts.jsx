@@ -1,19 +1,21 @@
+import { useDayClose } from '@battigia/app-kit';
 import { Divider, Group, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../locales';
-import { Card } from '../../ui';
+import { Card, QueryView } from '../../ui';
 
-function Line({ name, cents, isTotal, hasNote }) {
+function Line({ name, cents, isTotal, note }) {
   const { t } = useTranslation();
   const { money } = useFormats();
   const label = t(`takings.lines.${name}`);
+  const remark = note ?? t(`takings.lines.${name}Note`, { defaultValue: '' });
   return (
     <Group role="group" aria-label={label} justify="space-between" align="start" wrap="nowrap">
       <div>
         <Text fw={isTotal ? 700 : 400}>{label}</Text>
-        {hasNote && (
+        {remark && (
           <Text size="sm" c="mute">
-            {t(`takings.lines.${name}Note`)}
+            {remark}
           </Text>
         )}
       </div>
@@ -21,6 +23,34 @@ function Line({ name, cents, isTotal, hasNote }) {
         {money(cents)}
       </Text>
     </Group>
+  );
+}
+
+export function TillAccount({ date }) {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const query = useDayClose(date);
+  return (
+    <Card title={t('takings.till.title')} note={t('takings.till.note')}>
+      <QueryView query={query}>
+        {({ till }) => (
+          <Stack gap="sm">
+            {till.map(({ paidWith, takenCents, returnedCents }) => (
+              <Line
+                key={paidWith}
+                isTotal
+                name={`${paidWith}Till`}
+                cents={takenCents - returnedCents}
+                note={t('takings.till.flow', {
+                  taken: money(takenCents),
+                  returned: money(returnedCents),
+                })}
+              />
+            ))}
+          </Stack>
+        )}
+      </QueryView>
+    </Card>
   );
 }
 
@@ -34,13 +64,9 @@ export function SalesAccount({ totals }) {
         <Line name="card" cents={totals.cardCents} />
         <Line name="takings" cents={totals.takingsCents} isTotal />
         <Divider color="line" my="xs" />
-        <Line name="unpaid" cents={totals.unpaidCents} hasNote />
-        <Line name="owedRefunds" cents={totals.owedRefundsCents} hasNote />
-        <Line
-          name="unsentRefunds"
-          cents={totals.pendingRefundsCents + totals.failedRefundsCents}
-          hasNote
-        />
+        <Line name="unpaid" cents={totals.unpaidCents} />
+        <Line name="owedRefunds" cents={totals.owedRefundsCents} />
+        <Line name="unsentRefunds" cents={totals.pendingRefundsCents + totals.failedRefundsCents} />
       </Stack>
     </Card>
   );
@@ -54,9 +80,9 @@ export function CreditAccount({ totals, credit }) {
         <Line name="earned" cents={totals.creditEarnedCents} />
         <Line name="spent" cents={totals.creditSpentCents} />
         <Divider color="line" my="xs" />
-        <Line name="outstanding" cents={credit.outstandingCents} isTotal hasNote />
-        <Line name="owed" cents={credit.owedCents} hasNote />
-        <Line name="forfeited" cents={credit.forfeitedCents} hasNote />
+        <Line name="outstanding" cents={credit.outstandingCents} isTotal />
+        <Line name="owed" cents={credit.owedCents} />
+        <Line name="forfeited" cents={credit.forfeitedCents} />
       </Stack>
     </Card>
   );

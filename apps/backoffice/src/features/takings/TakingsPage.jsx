@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useApi, useWorkplace } from '../../session';
 import { PageHeader, QueryView } from '../../ui';
 import { BookingDrawer } from '../desk/BookingPanel';
-import { CreditAccount, SalesAccount } from './Accounts';
+import { CreditAccount, SalesAccount, TillAccount } from './Accounts';
 import { DailyCharts } from './DailyCharts';
 import { ExportMenu } from './ExportMenu';
 import { OpenRefunds, RefundsNotice } from './OpenRefunds';
@@ -56,7 +56,7 @@ export function TakingsPage() {
             <RefundsNotice status="failed" count={refunds.failedCount} />
             <RefundsNotice status="owed" count={refunds.owedCount} />
             <TakingsFigures totals={totals} days={days} />
-            {days.length > 1 && <DailyCharts days={days} />}
+            {days.length > 1 ? <DailyCharts days={days} /> : <TillAccount date={days[0].date} />}
             <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
               <SalesAccount totals={totals} />
               <CreditAccount totals={totals} credit={credit} />

@@ -9,11 +9,8 @@ export function DayFigures({ day }) {
   const { money, price } = useFormats();
   const { role, today } = useWorkplace();
   const counts = countDay(day.bookings);
-  const percent = occupancyPercent({
-    spots: day.spots,
-    bookedSpots: day.occupiedSpots,
-    seasonSpots: 0,
-  });
+  const used = day.dayState === 'closed' ? 0 : day.occupiedSpots;
+  const percent = occupancyPercent({ spots: day.spots, bookedSpots: used, seasonSpots: 0 });
   const resold = keptBookings(day.bookings).filter(({ source }) => source === 'resale').length;
   const released = resold + day.plan.filter(({ state }) => state === 'released').length;
   const toPay = t('today.figures.toPay', { count: counts.unpaid });
@@ -23,7 +20,7 @@ export function DayFigures({ day }) {
       <FigureCard
         label={t('today.figures.occupied')}
         value={`${percent}%`}
-        note={t('today.figures.ofSpots', { used: day.occupiedSpots, count: day.spots })}
+        note={t('today.figures.ofSpots', { used, count: day.spots })}
       />
       {day.date > today ? (
         <FigureCard label={t('today.figures.booked')} value={counts.all} note={toPay} />
