@@ -1,4 +1,4 @@
-import { hire, ok, openBeach } from '@battigia/dev/scenario.js';
+import { dayFromNow, hire, ok, openBeach, sellAtDesk } from '@battigia/dev/scenario.js';
 import { expect, expectAccessible, test } from '../support/office.js';
 import { askForCode, button, heading, newAddress, newestCode } from '../support/steps.js';
 
@@ -106,4 +106,25 @@ test('one Retry mends a whole page, and a form waits for the connection', async 
   await expect(button(office, 'Save')).toBeDisabled();
   await office.context().setOffline(false);
   await expect(button(office, 'Save')).toBeEnabled();
+});
+
+test('on a phone the pages fold into a menu, and a list shows each row whole', async ({
+  stack,
+  beach,
+  openOffice,
+}) => {
+  await ok(sellAtDesk(beach, beach.spot('A1'), dayFromNow(stack, 0)));
+  const phone = { viewport: { width: 390, height: 844 }, hasTouch: true };
+  const page = await openOffice(beach.owner, `${beach.id}/today`, phone);
+  const link = page.getByRole('link', { name: 'Bookings' });
+
+  await button(page, 'Menu').tap();
+  await button(page, 'Account').tap();
+  await expect(menuItem(page, 'Sign out')).toBeInViewport({ ratio: 1 });
+  await page.keyboard.press('Escape');
+  await link.tap();
+
+  await expect(link).toBeHidden();
+  await expect(page.getByRole('cell', { name: '€25.00' })).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
 });

@@ -1,6 +1,10 @@
 .frame {
   display: flex;
   min-height: 100dvh;
+
+  @media (width < 36em) {
+    flex-direction: column;
+  }
 }
 
 .page {

@@ -1,7 +1,9 @@
 import { hasRole } from '@battigia/rules';
 import { logoSvg } from '@battigia/theme';
+import { Burger } from '@mantine/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavLink } from 'react-router';
+import { NavLink, useLocation } from 'react-router';
 import { useProfile } from '../session';
 import { usePost } from '../session/usePost';
 import { Drawing, Icon } from '../ui';
@@ -13,13 +15,26 @@ export function SideBar() {
   const { t } = useTranslation();
   const { isOperator } = useProfile().data;
   const post = usePost();
+  // On a phone the bar folds away, and going anywhere folds it again.
+  const location = useLocation();
+  const [openedAt, setOpenedAt] = useState(null);
+  const isOpen = openedAt === location;
 
   return (
-    <header className={classes.bar} data-screen-only>
+    <header className={classes.bar} data-open={isOpen} data-screen-only>
       <div className={classes.content}>
         <div className={classes.brand}>
           <Drawing svg={logoSvg()} width={32} />
           <span className={classes.wideOnly}>{t('common.appName')}</span>
+          <Burger
+            className={classes.burger}
+            color="white"
+            size="sm"
+            opened={isOpen}
+            aria-label={t('frame.menu')}
+            aria-expanded={isOpen}
+            onClick={() => setOpenedAt(isOpen ? null : location)}
+          />
         </div>
         {post && (
           <Links

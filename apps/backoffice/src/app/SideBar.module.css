@@ -76,7 +76,42 @@
   overflow-wrap: anywhere;
 }
 
-@media (width < 1100px) {
+.burger {
+  display: none;
+}
+
+@media (width < 36em) {
+  .bar {
+    position: sticky;
+    top: 0;
+    z-index: var(--mantine-z-index-app);
+    width: auto;
+  }
+
+  .content {
+    height: auto;
+    max-height: 100dvh;
+    padding: var(--space-xs) var(--space-sm);
+  }
+
+  .bar[data-open='false'] :is(.links, .menus) {
+    display: none;
+  }
+
+  .brand {
+    padding: 0 0 0 var(--space-sm);
+  }
+
+  .burger {
+    display: grid;
+    place-content: center;
+    width: var(--size-touch);
+    height: var(--size-touch);
+    margin-left: auto;
+  }
+}
+
+@media (36em <= width < 1100px) {
   .bar {
     width: 96px;
   }

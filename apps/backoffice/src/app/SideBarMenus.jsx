@@ -14,7 +14,11 @@ const tickIf = (isChosen) =>
 
 function BarMenu({ icon, label, title, note, children }) {
   return (
-    <Menu position="right-end" width={280}>
+    <Menu
+      position="right-end"
+      width={280}
+      middlewares={{ flip: { fallbackPlacements: ['top-end', 'bottom-end'] } }}
+    >
       <Menu.Target>
         <UnstyledButton className={classes.item} aria-label={`${label}: ${title} ${note}`}>
           <Icon path={icon} size={22} />

@@ -19,6 +19,11 @@ body {
   }
 }
 
+/* Whatever is scrolled to must clear the phone's top bar. */
+html {
+  scroll-padding-top: 64px;
+}
+
 /* A field that takes the focus must not end up beneath a bar pinned to the bottom. */
 html:has([data-pinned-bar]) {
   scroll-padding-bottom: 120px;

@@ -78,7 +78,14 @@ export const theme = createTheme({
       classNames: { item: classes.menuItem },
     },
     Modal: {
-      defaultProps: { centered: true, radius: 'lg', padding: 'xl', overlayProps: OVERLAY },
+      defaultProps: {
+        centered: true,
+        radius: 'lg',
+        padding: 'xl',
+        xOffset: space.md,
+        yOffset: space.lg,
+        overlayProps: OVERLAY,
+      },
       classNames: { title: classes.dialogTitle },
     },
     MultiSelect: MEDIUM,

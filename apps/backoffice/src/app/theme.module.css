@@ -67,12 +67,19 @@
 }
 
 .segments {
+  max-width: 100%;
+  overflow-x: auto;
   background: var(--color-muteSoft);
 }
 
 .segment {
   padding: var(--space-sm) var(--space-md);
   font-weight: 600;
+
+  @media (width < 36em) {
+    padding: 10px;
+    font: var(--font-label);
+  }
 }
 
 .tableHead th {

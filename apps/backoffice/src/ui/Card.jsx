@@ -1,4 +1,4 @@
-import { Group, Paper, Text, Title } from '@mantine/core';
+import { Box, Group, Paper, Text, Title } from '@mantine/core';
 
 /** With `flush`, a table or list inside reaches the card's edges. */
 export function Card({ title, note, aside, flush, children, ...props }) {
@@ -12,15 +12,15 @@ export function Card({ title, note, aside, flush, children, ...props }) {
       {...props}
     >
       {title && (
-        <Group justify="space-between" wrap="nowrap" p={flush ? 'lg' : 0} pb="md">
-          <div>
+        <Group p={flush ? 'lg' : 0} pb="md">
+          <Box flex="1 1 160px">
             <Title order={2}>{title}</Title>
             {note && (
               <Text size="sm" c="mute" mt={2}>
                 {note}
               </Text>
             )}
-          </div>
+          </Box>
           {aside}
         </Group>
       )}

@@ -2,12 +2,12 @@ import { SimpleGrid, Text } from '@mantine/core';
 import { Children } from 'react';
 import { Card } from './Card';
 
-/** A row of figure cards, two abreast on a tablet. */
+/** A row of figure cards, two abreast on a tablet or a phone. */
 export function Figures({ children, ...props }) {
   return (
     <SimpleGrid
-      cols={{ base: 1, xs: 2, md: Children.toArray(children).length }}
-      spacing="lg"
+      cols={{ base: 2, md: Children.toArray(children).length }}
+      spacing={{ base: 'sm', xs: 'lg' }}
       {...props}
     >
       {children}

@@ -2,6 +2,7 @@ import { Group, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
 import { useWorkplace } from '../session';
+import classes from './PageHeader.module.css';
 
 export function usePageTitle(title) {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function PageHeader({ title, above, children }) {
         </Text>
         <Title lts="-0.02em">{title}</Title>
       </div>
-      <Group gap="sm" data-screen-only>
+      <Group gap="sm" className={classes.actions} data-screen-only>
         {children}
       </Group>
     </Group>

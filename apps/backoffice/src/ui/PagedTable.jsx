@@ -1,6 +1,7 @@
 import { Button, Stack, Table, UnstyledButton, VisuallyHidden } from '@mantine/core';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import classes from './PagedTable.module.css';
 import { Problem } from './Problem';
 import { QueryView } from './QueryView';
 
@@ -20,14 +21,29 @@ export function usePagedQuery(queryKey, fetchPage) {
 
 /**
  * A column is `{ title, cell(item), align?, width?, hideTitle? }`. With `onOpen`, a click on a row
- * opens it, and its first cell is a button for the keyboard.
+ * opens it, and its first cell is a button for the keyboard. A table of bare figures `keepsColumns`
+ * on a phone too.
  */
-export function PagedTable({ query, label, columns, empty, onOpen, keyOf = (item) => item.id }) {
+export function PagedTable({
+  query,
+  label,
+  columns,
+  empty,
+  onOpen,
+  keepsColumns,
+  keyOf = (item) => item.id,
+}) {
   return (
     <QueryView query={query} empty={empty}>
       {(data) => (
         <>
-          <Table.ScrollContainer type="native" minWidth={560} tabIndex={0} pos="relative">
+          <Table.ScrollContainer
+            type="native"
+            minWidth={560}
+            tabIndex={0}
+            pos="relative"
+            className={keepsColumns ? undefined : classes.list}
+          >
             <Table
               aria-label={label}
               aria-busy={query.isPlaceholderData}
@@ -62,7 +78,7 @@ function Row({ item, columns, onOpen }) {
   return (
     <Table.Tr {...opening}>
       {columns.map(({ title, align, cell }, index) => (
-        <Table.Td key={title} ta={align}>
+        <Table.Td key={title} ta={align} data-align={align}>
           {onOpen && index === 0 ? (
             <UnstyledButton display="block">{cell(item)}</UnstyledButton>
           ) : (

@@ -56,17 +56,18 @@ function Finder({ first, last, onSell }) {
           max={last}
           onChange={(date) => change({ start: date })}
         />
-        <Text c="mute">{t('bookings.spots.for')}</Text>
-        <NativeSelect
-          aria-label={t('bookings.spots.length')}
-          mr="auto"
-          data={LENGTHS.map((count) => ({
-            value: String(count),
-            label: t('desk.days', { count }),
-          }))}
-          value={String(days)}
-          onChange={(event) => change({ days: event.target.value })}
-        />
+        <Group gap="sm" mr="auto">
+          <Text c="mute">{t('bookings.spots.for')}</Text>
+          <NativeSelect
+            aria-label={t('bookings.spots.length')}
+            data={LENGTHS.map((count) => ({
+              value: String(count),
+              label: t('desk.days', { count }),
+            }))}
+            value={String(days)}
+            onChange={(event) => change({ days: event.target.value })}
+          />
+        </Group>
         <Switch
           label={t('bookings.spots.onlyFree')}
           styles={{ body: { paddingBlock: 10 } }}

@@ -73,6 +73,12 @@
   font: var(--font-label);
   white-space: nowrap;
 
+  /* The middle of a long bar is out of a phone's sight. */
+  @media (width < 36em) {
+    justify-content: flex-start;
+    padding-left: var(--space-md);
+  }
+
   &[data-state='booked'] {
     --fill: var(--color-seaSoft);
     color: var(--color-sea);

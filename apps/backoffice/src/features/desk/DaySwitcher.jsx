@@ -45,6 +45,7 @@ export function DaySwitcher({ date, min, max, onChange }) {
             color="ink"
             px="xs"
             miw={104}
+            flex="auto"
             onClick={() => setPicking(!isPicking)}
           >
             {words.shortDay(date)}

@@ -12,7 +12,7 @@ const isFree = (spot) => spot.state === 'free';
 export function PlanDialog({ title, plan, chosenIds, onPick, onClose, children }) {
   const pick = useCallbackRef(onPick);
   return (
-    <Dialog title={title} size={1160} xOffset={16} onClose={onClose}>
+    <Dialog title={title} size={1160} onClose={onClose}>
       <div className={classes.halves}>
         {children}
         <div className={classes.plan}>

@@ -1,5 +1,5 @@
 .halves {
-  --plan-height: max(240px, 90dvh - 210px);
+  --plan-height: max(240px, 100dvh - 242px);
   display: grid;
   grid-template-columns: minmax(0, 1fr) 320px;
   gap: var(--space-lg) var(--space-xl);

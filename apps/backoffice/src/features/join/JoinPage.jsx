@@ -1,4 +1,4 @@
-import { Button, Grid, Group, Stack, Stepper } from '@mantine/core';
+import { Box, Button, Grid, Group, Stack, Stepper } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Navigate } from 'react-router';
 import { useProfile } from '../../session';
@@ -37,7 +37,11 @@ export function JoinPage() {
             key={each}
             component="div"
             aria-current={each === name && 'step'}
-            label={t(`join.${each}.step`)}
+            label={
+              <Box component="span" visibleFrom={each === name ? undefined : 'xs'}>
+                {t(`join.${each}.step`)}
+              </Box>
+            }
           />
         ))}
       </Stepper>

@@ -83,3 +83,25 @@
     font-weight: 700;
   }
 }
+
+@media (width < 36em) {
+  .day {
+    height: 56px;
+    padding: 1px;
+  }
+
+  .face {
+    justify-content: center;
+    padding: 0;
+    text-align: center;
+
+    & b {
+      font: var(--font-tag);
+      letter-spacing: -0.04em;
+    }
+
+    & small {
+      display: none;
+    }
+  }
+}

@@ -41,7 +41,9 @@ export function PriceList({ rows, periods, onEdit }) {
               onEdit={() => onEdit({ kind: 'base' })}
             >
               {rows.map((row) => (
-                <Table.Td key={row.row}>{priceRange(row)}</Table.Td>
+                <Table.Td key={row.row} data-row={t('prices.row', row)}>
+                  {priceRange(row)}
+                </Table.Td>
               ))}
             </Line>
             {periods.map((period) => (
@@ -67,8 +69,8 @@ function PeriodLine({ period, rows, onEdit }) {
       when={weekendsOnly ? t('prices.list.weekends', { dates }) : dates}
       onEdit={() => onEdit({ kind: 'period', period })}
     >
-      {rows.map(({ row }) => (
-        <Table.Td key={row}>
+      {rows.map(({ row, name: rowName }) => (
+        <Table.Td key={row} data-row={t('prices.row', { name: rowName })}>
           {rowPricesCents[row - 1] ? (
             price(rowPricesCents[row - 1])
           ) : (

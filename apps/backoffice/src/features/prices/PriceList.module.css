@@ -39,3 +39,45 @@
   max-width: 22vw;
   overflow-wrap: anywhere;
 }
+
+/* On a phone each period's prices wrap beneath its name, so that no row is out of sight. */
+@media (width < 36em) {
+  .table thead {
+    display: none;
+  }
+
+  .table tr.line {
+    display: grid;
+    grid-template-columns: repeat(4, 1fr);
+    gap: var(--space-sm);
+    padding: var(--space-md) var(--space-lg);
+
+    & > :is(th, td) {
+      width: auto;
+      padding: 0;
+      text-align: left;
+      white-space: normal;
+      mask: none;
+    }
+
+    & > th {
+      grid-column: span 3;
+    }
+
+    & > td:last-child {
+      grid-area: 1 / 4;
+      text-align: right;
+    }
+
+    & > [data-row]::before {
+      content: attr(data-row);
+      display: block;
+      color: var(--color-mute);
+      font: var(--font-note);
+    }
+  }
+
+  .name {
+    max-width: 48vw;
+  }
+}

@@ -67,6 +67,7 @@ export function StaffList() {
     {
       title: t('common.actions'),
       hideTitle: true,
+      align: 'right',
       width: 76,
       cell: (member) => (
         <ActionIcon

@@ -46,7 +46,7 @@ function HolderDialog({ form, title, action, onClose, children }) {
           description={t('subscriptions.emailNote')}
           {...form.getInputProps('holderEmail')}
         />
-        <SimpleGrid cols={2}>
+        <SimpleGrid cols={{ base: 1, xs: 2 }}>
           <TextInput
             type="tel"
             autoComplete="off"

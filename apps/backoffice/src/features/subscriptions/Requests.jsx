@@ -1,4 +1,4 @@
-import { Button, Divider, Group } from '@mantine/core';
+import { Box, Button, Divider, Group } from '@mantine/core';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useSearchParams } from 'react-router';
@@ -33,7 +33,9 @@ export function Requests() {
               <Group px="lg" py="md" wrap="nowrap" justify="space-between">
                 <Subscriber subscription={request} note={formats.season(request)} />
                 <Group wrap="nowrap" flex="none">
-                  <ClashTag {...request} />
+                  <Box visibleFrom="xs">
+                    <ClashTag {...request} />
+                  </Box>
                   <Button
                     variant="light"
                     aria-label={t('subscriptions.request.reviewOf', request)}

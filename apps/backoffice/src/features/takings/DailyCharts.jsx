@@ -46,6 +46,7 @@ export function DailyCharts({ days }) {
       note={t('takings.daily.note')}
       aside={
         <SegmentedControl
+          flex="none"
           aria-label={t('takings.daily.title')}
           data={views}
           value={view}
@@ -162,6 +163,7 @@ function DailyTable({ data }) {
   ];
   return (
     <PagedTable
+      keepsColumns
       query={{ data }}
       label={t('takings.daily.title')}
       columns={columns}
