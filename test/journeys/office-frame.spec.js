@@ -128,3 +128,16 @@ test('on a phone the pages fold into a menu, and a list shows each row whole', a
   await expect(page.getByRole('cell', { name: '€25.00' })).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
 });
+
+test('a page first asked for without a connection opens when it is back', async ({ office }) => {
+  await office.goto('staff');
+  await expect(office.getByText('Created the establishment')).toBeVisible();
+  await office.route('**/PricesPage*', (route) => route.abort());
+  await office.context().setOffline(true);
+  await office.getByRole('link', { name: 'Prices' }).click();
+  await expect(heading(office, 'This page didn’t open')).toBeVisible();
+
+  await office.unroute('**/PricesPage*');
+  await office.context().setOffline(false);
+  await expect(heading(office, 'Price list')).toBeVisible();
+});

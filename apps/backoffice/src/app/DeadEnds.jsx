@@ -1,6 +1,8 @@
 import { Button, Center } from '@mantine/core';
+import { useDidUpdate } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import { useIsOnline } from '../session';
 import { EmptyState, usePageTitle } from '../ui';
 
 function DeadEnd({ action, ...state }) {
@@ -27,6 +29,20 @@ export function NotAllowed({ who }) {
   const { t } = useTranslation();
   return (
     <DeadEnd illustration="closed" title={t('frame.notAllowed')} body={t(`frame.onlyFor.${who}`)} />
+  );
+}
+
+/** The page's code did not arrive. A browser asks for it again only after a reload. */
+export function NotLoaded() {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  useDidUpdate(() => {
+    if (isOnline) location.reload();
+  }, [isOnline]);
+
+  if (isOnline) return <Crashed />;
+  return (
+    <DeadEnd illustration="offline" title={t('frame.crashed')} body={t('frame.opensOnline')} />
   );
 }
 

@@ -1,6 +1,7 @@
+import { Progress } from '@mantine/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Outlet, useLocation } from 'react-router';
+import { Outlet, useLocation, useNavigation } from 'react-router';
 import { useConnection, useIsOnline } from '../session';
 import { OfflineNotice } from '../ui';
 import classes from './Frame.module.css';
@@ -9,6 +10,7 @@ import { SideBar } from './SideBar';
 export function Frame() {
   const { t } = useTranslation();
   const { pathname } = useLocation();
+  const isPageOnItsWay = useNavigation().state === 'loading';
   const { feed } = useConnection();
   const isOnline = useIsOnline();
 
@@ -28,6 +30,17 @@ export function Frame() {
         {t('frame.skip')}
       </a>
       <SideBar />
+      {isPageOnItsWay && (
+        <Progress
+          animated
+          value={100}
+          size="sm"
+          radius={0}
+          color="sun"
+          className={classes.progress}
+          aria-label={t('common.loading')}
+        />
+      )}
       <main id="page" tabIndex={-1} className={classes.page}>
         <OfflineNotice />
         <Outlet />

@@ -22,6 +22,12 @@
   }
 }
 
+.progress {
+  position: fixed;
+  inset: 0 0 auto;
+  z-index: 300;
+}
+
 .skip {
   position: fixed;
   z-index: 300;

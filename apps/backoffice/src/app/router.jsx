@@ -1,11 +1,15 @@
 import { createBrowserRouter } from 'react-router';
 import { Loading } from '../ui';
-import { Crashed, NotFound } from './DeadEnds';
+import { Crashed, NotFound, NotLoaded } from './DeadEnds';
 import { Frame } from './Frame';
 import { EstablishmentGate, FirstPage, Home, OperatorGate, RoleGate, SignInGate } from './Gates';
 import { ESTABLISHMENT_PAGES, OPERATOR_PAGES } from './pages';
 
-const routeTo = ({ path, load }) => ({ path, lazy: { Component: load } });
+// Left to the router, a page whose code fails to arrive stays blank.
+const routeTo = ({ path, load }) => ({
+  path,
+  lazy: { Component: () => load().catch(() => NotLoaded) },
+});
 
 const PAGES = [
   { index: true, Component: Home },
