@@ -1,4 +1,5 @@
 import { ok } from '@battigia/dev/scenario.js';
+import { loseAnswer } from '../support/office-desk.js';
 import { expect, expectAccessible, test } from '../support/office.js';
 import { answer, button, heading } from '../support/steps.js';
 
@@ -76,8 +77,7 @@ test('failures halfway, and an edit between them, make one establishment', async
   openOffice,
 }) => {
   const page = await openOffice(traveller, 'join');
-  const loseAnswer = (route) => route.fetch().then(() => route.abort());
-  await page.route('**/establishments', loseAnswer, { times: 1 });
+  await loseAnswer(page, 'establishments');
   await page.route('**/establishments/*/layout', (route) => route.fulfill({ status: 500 }), {
     times: 1,
   });

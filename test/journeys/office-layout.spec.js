@@ -1,4 +1,5 @@
 import { dayFromNow, ok, sellAtDesk, signIn, subscribe } from '@battigia/dev/scenario.js';
+import { loseAnswer } from '../support/office-desk.js';
 import { expect, expectAccessible, test } from '../support/office.js';
 
 const spot = (page, label) => page.getByRole('gridcell', { name: new RegExp(`^${label},`) });
@@ -152,4 +153,13 @@ test('on a tablet, half the beach goes online and spots are blocked', async ({
   await button(office, 'Lift the block on A1 and A2').tap();
   await expect(office.getByText('No spot is blocked.')).toBeVisible();
   expect(await freeOnline()).toContain('A1');
+});
+
+test('a save whose answer is lost is not taken for a colleague’s', async ({ office, beach }) => {
+  await office.goto('layout');
+  await insert(office, 'Row at the back');
+  await loseAnswer(office, 'layout');
+
+  expect(await save(office, beach)).toHaveProperty('D8');
+  await expect(office.getByRole('alert')).toBeHidden();
 });

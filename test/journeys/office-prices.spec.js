@@ -1,5 +1,6 @@
 import { dayFromNow, ok, openBeach } from '@battigia/dev/scenario.js';
 import { yearOf } from '@battigia/rules';
+import { loseAnswer } from '../support/office-desk.js';
 import { expect, expectAccessible, test } from '../support/office.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -77,4 +78,15 @@ test('a clash names the other period, and a removal can be undone', async ({ off
   await expect(day(office, /, €25$/)).toBeVisible();
   await button(office, 'Undo').click();
   await expect(day(office, /, €40, High summer$/)).toBeVisible();
+});
+
+test('a period whose answer was lost is saved once by the next try', async ({ office }) => {
+  await office.goto('prices');
+  await startPeriod(office, 'Weekends');
+  await loseAnswer(office, 'price-periods');
+  await button(office, 'Save').click();
+  await expect(office.getByRole('alert')).toContainText('We can’t reach Battigia');
+
+  await save(office);
+  await expect(office.getByRole('rowheader', { name: 'Weekends' })).toHaveCount(1);
 });

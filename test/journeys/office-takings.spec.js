@@ -1,9 +1,8 @@
 import { text } from 'node:stream/consumers';
 import { book, dayFromNow, ok, sellAtDesk, signIn, subscribe } from '@battigia/dev/scenario.js';
 import { formatDate } from '@battigia/rules';
+import { figure } from '../support/office-desk.js';
 import { expect, expectAccessible, test } from '../support/office.js';
-
-const figure = (page, name) => page.getByRole('group', { name, exact: true });
 
 async function exportOf(page, name, excel) {
   const download = page.waitForEvent('download');

@@ -14,6 +14,13 @@ export const spot = (scope, label) => button(scope, new RegExp(`^${label},`));
 
 export const panel = (page) => page.getByLabel('Spot details');
 
-/** The next such call reaches the server, and its answer never comes back. */
-export const loseAnswer = (page, path) =>
-  page.route(`**/${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+/** The next write to `path` reaches the server, and its answer never comes back. */
+export async function loseAnswer(page, path) {
+  let isLost = false;
+  await page.route(`**/${path}`, async (route) => {
+    if (isLost || route.request().method() === 'GET') return route.fallback();
+    isLost = true;
+    await route.fetch();
+    await route.abort();
+  });
+}

@@ -21,6 +21,7 @@ export function useToast() {
     notifications.show({
       ...look,
       id,
+      withBorder: true,
       icon: <Icon path={icon} />,
       closeButtonProps: { 'aria-label': t('common.close'), size: 'xl', iconSize: 18 },
       message: (

@@ -18,6 +18,13 @@ export function isSameLayout(spots, others) {
   );
 }
 
+/** Whether `saved` is this draft, as after a save whose answer was lost. New spots have ids by then. */
+export function isSavedAs({ base, spots }, saved) {
+  const original = byId(base.spots);
+  const identify = (spot) => (original.has(spot.id) ? spot : { ...spot, id: placeKey(spot) });
+  return isSameLayout(spots.map(identify), saved.spots.map(identify));
+}
+
 /** A draft is the `base` layout as it was saved, the `spots` as edited, and the steps around them. */
 export const startDraft = (base) => ({ base, spots: base.spots, past: [], future: [] });
 

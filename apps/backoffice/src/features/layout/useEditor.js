@@ -3,6 +3,7 @@ import {
   editDraft,
   idsOf,
   isSameLayout,
+  isSavedAs,
   layoutToSave,
   rebaseDraft,
   redoDraft,
@@ -38,7 +39,7 @@ export function useEditor(saved) {
 
   // A colleague's save shows at once, but never in place of unsaved work.
   const isOutdated = saved.version > base.version && !saving.isPending;
-  if (isOutdated && !isDirty) setDraft(startDraft(saved));
+  if (isOutdated && (!isDirty || isSavedAs(draft, saved))) setDraft(startDraft(saved));
 
   function goTo(next) {
     if (saving.isPending) return;
@@ -63,7 +64,7 @@ export function useEditor(saved) {
     isDirty,
     isOutdated,
     isSaving: saving.isPending,
-    problem: saving.error,
+    problem: isDirty ? saving.error : null,
     canUndo: draft.past.length > 0,
     canRedo: draft.future.length > 0,
     edit,

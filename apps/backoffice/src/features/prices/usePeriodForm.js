@@ -44,13 +44,22 @@ export function usePeriodForm({ period, periods, spots, onSaved }) {
   const [rows] = useState(() => layoutRows(spots));
   const initialCents = rows.map(period ? ({ row }) => period.rowPricesCents[row - 1] : soleCents);
 
+  // A save can go through unanswered, and the next try must not clash with it.
+  const savedAlready = (next) =>
+    periods.find(
+      (each) =>
+        Object.keys(NEW_PERIOD).every((field) => each[field] === next[field]) &&
+        rows.every((row) => rowPriceIn(each, row) === rowPriceIn(next, row)),
+    );
+
   const form = useSendForm({
     schema,
     initialValues: { ...(period ?? NEW_PERIOD), prices: initialCents.map(priceText) },
     send({ prices, ...details }) {
       const origins = rowOrigins(spotsAtOpening, spots);
       const next = { ...details, rowPricesCents: followRows(byRowNumber(rows, prices), origins) };
-      return period ? calls.replace(period, next) : calls.add(next);
+      const saved = period ?? savedAlready(next);
+      return saved ? calls.replace(saved, next) : calls.add(next);
     },
     onSent(saved) {
       toast.done(t('prices.period.saved', { name: saved.name }));
