@@ -9,6 +9,14 @@ import { useApi, useWorkplace } from '../../session';
 import { Icon } from '../../ui';
 import classes from './DaySheet.module.css';
 
+const SPOTS_ON_A_PAGE = 116;
+
+/** Lines are as tall as the fewest pages allow, so that a handful never spill onto one more. */
+function linesInColumn(spots) {
+  const pages = Math.ceil(spots / SPOTS_ON_A_PAGE) || 1;
+  return Math.ceil(spots / pages / 2);
+}
+
 /** The page on paper: a line for each spot, left blank to write on where it is free. */
 export function DaySheet({ day }) {
   const { serverNow } = useApi();
@@ -50,12 +58,14 @@ function Sheet({ day, printedAt }) {
           })}
         </p>
       </header>
-      <div className={classes.columns}>
+      <div className={classes.columns} style={{ '--lines': linesInColumn(day.plan.length) }}>
         <table>
           <thead>
             <tr>
               <th colSpan={2}>{t('desk.spotColumn')}</th>
-              <th className={classes.name}>{t('desk.guest')}</th>
+              <th className={classes.name}>
+                {t('today.sheet.guestOn', { date: words.date(day.date, 'dayMonth') })}
+              </th>
               <th>{t('desk.code')}</th>
               <th>{t('desk.payment')}</th>
             </tr>

@@ -49,7 +49,7 @@
   }
 
   & tr {
-    height: 4.9mm;
+    height: min(8mm, 250mm / (var(--lines) + 1));
     break-inside: avoid;
   }
 
@@ -75,6 +75,7 @@
 
   & .name {
     width: 100%;
+    padding-left: var(--space-xs);
     overflow-wrap: anywhere;
     white-space: normal;
   }
