@@ -99,10 +99,12 @@ test('a booking cancelled before its confirmation leaves gets a receipt and no p
   assert.equal(attachedCalendar(receipt), undefined);
 });
 
-test('a refund that is known to have failed is not promised', async () => {
+test('a refund that is known to have failed is not promised, and the beach can be rung', async () => {
+  const phone = '+39 000 123 4567';
+  await server.db.updateTable('establishments').set({ phone }).where('id', '=', beach.id).execute();
   server.gateway.addFault({ operation: 'refund', fault: 'refused', times: 3 });
   const [mail] = await duringOutage(() => cancel(order));
 
-  assertSays(mail, 'The refund did not go through', '€75.00 could not be sent');
+  assertSays(mail, 'The refund did not go through', '€75.00 could not be sent', phone);
   assertNeverSays(mail, /goes back/);
 });

@@ -3,7 +3,8 @@ import { heading, qrCards } from '../../../mail/blocks.js';
 import { byPrice, bySpot, daysOf } from './order-facts.js';
 
 export function beachHeading({ establishment }) {
-  return heading(establishment.name, fullAddress(establishment));
+  const { name, phone } = establishment;
+  return heading(name, ...[fullAddress(establishment), phone].filter(Boolean));
 }
 
 /** One pass for each spot, since the code of any day of a stay works at the gate. */
