@@ -197,7 +197,9 @@ test('the day’s close adds up each way of paying, the till and the credit', as
   await sell(['B1', 'B2', 'B3'], 'Luca Neri');
   await sell(['B4', 'B5'], 'Elena Serra', { paidWith: 'card' });
   await sell(['C1', 'C2', 'C3', 'C4', 'C5'], 'Paolo Riva', { paidWith: 'later' });
-  await change(await sell('C6', 'Rita Fabbri'), 'cancel', { reason: 'Ill' });
+  const repaid = await sell('C6', 'Rita Fabbri');
+  await change(repaid, 'cancel', { reason: 'Ill' });
+  await change(repaid, 'hand-back', { paidWith: 'cash' });
 
   const subscription = await subscribe(traveller, beach, 'B7');
   await ok(subscription.release(tomorrow));
