@@ -1,5 +1,5 @@
 import { ROLES } from '@battigia/rules';
-import { ActionIcon, Group, NativeSelect, Text } from '@mantine/core';
+import { ActionIcon, Flex, Group, NativeSelect, Text } from '@mantine/core';
 import { mdiTrashCanOutline } from '@mdi/js';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -43,7 +43,9 @@ export function StaffList() {
       title: t('signIn.email'),
       cell: ({ userId, email }) => (
         <Group wrap="nowrap">
-          <Badge>{email[0].toUpperCase()}</Badge>
+          <Flex visibleFrom="xs">
+            <Badge>{email[0].toUpperCase()}</Badge>
+          </Flex>
           <Text fw={600} style={{ overflowWrap: 'anywhere' }}>
             {email}
           </Text>
