@@ -1,3 +1,4 @@
+import { anyId } from '../../db/any-id.js';
 import { cueDesk } from '../../live/cues.js';
 import { brokenRule } from '../../refusal.js';
 import { aboutBookings, pickBookings } from '../bookings/lock-order.js';
@@ -12,7 +13,7 @@ export async function handBack(tx, staff, orderId, { bookingIds, paidWith }) {
   const refunds = await tx.db
     .selectFrom('bookings')
     .select(['handedBackWith', isOwedAtTill.as('isOwed')])
-    .where('id', 'in', bookingIds)
+    .where('id', '=', anyId(bookingIds))
     .execute();
   if (refunds.every(({ handedBackWith }) => handedBackWith === paidWith)) return;
   if (!refunds.every(({ isOwed }) => isOwed)) {
