@@ -34,7 +34,7 @@ export async function openManage(page, query = '') {
   await expect(page.getByRole('group', { name: /^Still free: \d/ })).toBeVisible();
 }
 
-export const rows = (page) => button(page, /, (Confirmed|Checked in|Cancelled)$/);
+const rows = (page) => button(page, /, (Confirmed|Checked in|Cancelled)$/);
 
 export const row = (page, label) => rows(page).and(button(page, new RegExp(`^${label},`)));
 

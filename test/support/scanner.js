@@ -34,8 +34,7 @@ export const test = base.extend({
   },
 });
 
-export const verdict = (phone) =>
-  phone.getByRole('alert').filter({ has: phone.getByRole('heading') });
+const verdict = (phone) => phone.getByRole('alert').filter({ has: phone.getByRole('heading') });
 
 export async function expectVerdict(phone, ...words) {
   for (const each of words) await expect(verdict(phone)).toContainText(each);
