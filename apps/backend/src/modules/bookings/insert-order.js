@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { HOLD_DURATION, after, cancellationDeadline } from '@battigia/rules';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { compiledOnce } from '../../db/compiled-once.js';
 import { drawCode } from '../../draw-code.js';
 import { readBookingsOfOrders, selectSortedBookings, withQr } from './read-bookings.js';
+
+// Reading a zone's rules is slow, and everyone books the same few dates.
+const deadlines = new LRUCache({
+  max: 1000,
+  memoMethod: (dateAndZone) => cancellationDeadline(...dateAndZone.split(' ')),
+});
 
 const insertedBookings = (order, items) => sql`(
   insert into bookings (
@@ -62,7 +69,7 @@ export async function insertOrder(tx, claim, buyerColumns) {
     ...buyerColumns,
   };
   const items = claim.offers.map(({ spotId, date, priceCents, source, releasedDayId }) => {
-    const cancellableUntil = cancellationDeadline(date, timeZone);
+    const cancellableUntil = deadlines.memo(`${date} ${timeZone}`);
     return { spotId, date, priceCents, cancellableUntil, source, releasedDayId };
   });
 
