@@ -97,3 +97,20 @@ test('failures halfway, and an edit between them, make one establishment', async
   await expect(heading(page, 'Before you sell online')).toBeVisible();
   expect(await readOnlyBeach(traveller)).toMatchObject({ name: 'Bagno Paolina', onlineSpots: 36 });
 });
+
+test('on a phone the map comes before Continue, and a tap on it sets the position', async ({
+  traveller,
+  openOffice,
+}) => {
+  const page = await openOffice(traveller);
+  await page.setViewportSize({ width: 390, height: 844 });
+  const map = page.locator('form .leaflet-container');
+  await map.click();
+
+  await expect(page.getByRole('textbox', { name: 'Position' })).toHaveValue(
+    /^41\.\d+° N, 12\.\d+° E$/,
+  );
+  expect((await map.boundingBox()).y).toBeLessThan(
+    (await button(page, 'Continue').boundingBox()).y,
+  );
+});

@@ -1,4 +1,4 @@
-import { Box, Button, Grid, Group, Stack, Stepper } from '@mantine/core';
+import { Box, Button, Grid, Group, Stack, Stepper, useMatches } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Navigate } from 'react-router';
 import { useProfile } from '../../session';
@@ -12,6 +12,7 @@ const STEPS = ['details', 'grid', 'pricing'];
 export function JoinPage() {
   const { t } = useTranslation();
   const { step, goBack, joinedId, ...forms } = useJoinForms();
+  const isPhone = useMatches({ base: true, sm: false }, { getInitialValueInEffect: false });
   if (joinedId) return <Navigate replace to={`/${joinedId}/establishment`} />;
 
   const { details, grid, pricing } = forms;
@@ -58,6 +59,7 @@ export function JoinPage() {
                 <>
                   <NameField form={details} autoFocus />
                   <AddressFields form={details} />
+                  {isPhone && <MapField form={details} h={280} />}
                   <SeasonFields form={details} />
                 </>
               )}
@@ -84,11 +86,12 @@ export function JoinPage() {
           </Card>
         </Grid.Col>
         <Grid.Col span={{ base: 12, sm, md: 7, lg: 7.5 }}>
-          {form === details ? (
+          {form === details && !isPhone && (
             <Card p="sm" h="100%">
               <MapField form={details} h="100%" mih={380} />
             </Card>
-          ) : (
+          )}
+          {form !== details && (
             <PlanPreview grid={grid.values} typedPrices={pricing.values.prices} />
           )}
         </Grid.Col>
