@@ -136,3 +136,16 @@ test('paper gets a line for each spot, and a day out of season says so', async (
   await expect(office.getByRole('row', { name: 'Pia Galli' })).toContainText('€25 to pay');
   await expect(office.getByRole('button')).toHaveCount(0);
 });
+
+test('turning a tablet keeps the reason that is being typed', async ({ office, sell }) => {
+  await sell('A1', 'Pia Galli');
+  await office.goto('today');
+  await spot(office, 'A1').click();
+  await button(office, /^Cancel/).click();
+  await dialog(office).getByRole('textbox').fill('The guest is ill');
+
+  await office.setViewportSize({ width: 820, height: 1180 });
+  await button(office, 'Cancel booking').click();
+
+  await expect(panel(office)).toContainText('The guest is ill');
+});

@@ -2,7 +2,7 @@ import { useDeskWords } from '@battigia/app-kit';
 import { runsBeach } from '@battigia/rules';
 import { Box, Button, Stack } from '@mantine/core';
 import { useMediaQuery } from '@mantine/hooks';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useWorkplace } from '../../session';
@@ -32,17 +32,25 @@ function resolve(selection, plan, bookingsById) {
   };
 }
 
+/** An open panel stays where it is, or turning a tablet would lose what its dialog holds. */
+function useRoomForPanel(isOpen) {
+  const isWide = useMediaQuery(ROOM_FOR_PANEL, undefined, { getInitialValueInEffect: false });
+  const [hasRoom, setHasRoom] = useState(isWide);
+  if (!isOpen && hasRoom !== isWide) setHasRoom(isWide);
+  return hasRoom;
+}
+
 /** `selection` is `{ spotId?, bookingId? }`, or null. */
 export function DayBoard({ day, selection, onSelect, onSell }) {
   const { t } = useTranslation();
   const words = useDeskWords();
   const { role } = useWorkplace();
-  const hasRoom = useMediaQuery(ROOM_FOR_PANEL, undefined, { getInitialValueInEffect: false });
   const bookingsById = useMemo(
     () => new Map(day.bookings.map((each) => [each.id, each])),
     [day.bookings],
   );
   const { spot, booking } = resolve(selection, day.plan, bookingsById);
+  const hasRoom = useRoomForPanel(Boolean(spot ?? booking));
   const minSpotWidth = useMinSpotWidth(day.plan);
   const close = () => onSelect(null);
 
