@@ -75,6 +75,7 @@ const routeOf = ({ beach, quietDay, spot, stay, pastStay, unrefunded, subscripti
     ],
     manager: [
       ['manage', 'manage', { states: TROUBLES }],
+      ['profile-hand-over', 'profile/delete'],
       ['manage-list', 'manage', { scrollTo: 'manage.list.today' }],
       ['manage-quiet-day', `manage?date=${quietDay}`],
       ['manage-plan', 'manage', { press: ['manage.show.plan'] }],
